@@ -1,0 +1,40 @@
+import pg from 'pg';
+import { requireReachableDatabase } from '../src/database/reachability';
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs a statement in the `postgres` database of the same server, and returns its row count. */
+async function runMaintenanceStatement(databaseUrl: string, text: string, values: string[] = []) {
+  const connectionString = replaceDatabaseName(databaseUrl, 'postgres');
+  await requireReachableDatabase(connectionString);
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rowCount;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string, templateName = 'template1') {
+  const name = getDatabaseName(databaseUrl);
+  const query = 'SELECT FROM pg_database WHERE datname = $1';
+  if (await runMaintenanceStatement(databaseUrl, query, [name])) return;
+  await runMaintenanceStatement(
+    databaseUrl,
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+  );
+}
+
+export async function dropDatabase(databaseUrl: string) {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await runMaintenanceStatement(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+}

@@ -1,0 +1,69 @@
+import sql from 'sql-template-tag';
+import { executeStatement, type Queryable, queryOptionalRow, queryRow } from '../database/query';
+import type { Role, User } from '../types/api.generated';
+
+export const USER_COLUMNS = sql`id, email, role, display_name, created_at`;
+
+interface NewPasswordUser {
+  email: string;
+  passwordHash: string;
+  displayName: string;
+  role: Role;
+}
+
+/** Returns undefined when the address already has an account. */
+export function insertPasswordUser(
+  database: Queryable,
+  { email, passwordHash, displayName, role }: NewPasswordUser,
+): Promise<User | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`INSERT INTO users (email, password_hash, display_name, role)
+        VALUES (${email}, ${passwordHash}, ${displayName}, ${role})
+        ON CONFLICT (email) DO NOTHING
+        RETURNING ${USER_COLUMNS}`,
+  );
+}
+
+export function selectUser(database: Queryable, userId: string): Promise<User> {
+  return queryRow(database, sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId}`);
+}
+
+export function selectCredentialsByEmail(
+  database: Queryable,
+  email: string,
+): Promise<{ id: string; passwordHash: string | null } | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT id, password_hash FROM users WHERE email = ${email}`,
+  );
+}
+
+export function updateUser(
+  database: Queryable,
+  userId: string,
+  { displayName, role }: { displayName?: string; role?: Role },
+): Promise<User> {
+  return queryRow(
+    database,
+    sql`UPDATE users
+        SET display_name = COALESCE(${displayName}, display_name), role = COALESCE(${role}, role)
+        WHERE id = ${userId}
+        RETURNING ${USER_COLUMNS}`,
+  );
+}
+
+export async function updatePasswordHash(
+  database: Queryable,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`,
+  );
+}
+
+export async function deleteUser(database: Queryable, userId: string): Promise<void> {
+  await executeStatement(database, sql`DELETE FROM users WHERE id = ${userId}`);
+}

@@ -1,0 +1,57 @@
+import type { ErrorRequestHandler } from 'express';
+import { error as validatorErrors } from 'express-openapi-validator';
+import type { Logger } from 'pino';
+import { isDatabaseError } from '../database/errorCodes';
+import { createFieldError, createNotFoundError, HttpError } from './HttpError';
+
+function convertValidationError({
+  errors,
+  message,
+}: InstanceType<typeof validatorErrors.BadRequest>): HttpError {
+  const [firstError] = errors;
+  // The path has the form /body/zones/0/lengthMm.
+  const field = firstError?.path.match(/^\/(?:body|query|params)\/(.+)/)?.[1]?.replaceAll('/', '.');
+  if (!field) return new HttpError(400, 'invalid_request', message);
+  return createFieldError(field, `${field} ${firstError?.message}`);
+}
+
+/** Converts the errors that libraries raise for a bad request. Returns undefined for a fault. */
+function convertToHttpError(error: Error & { status?: number }): HttpError | undefined {
+  if (error instanceof HttpError) return error;
+  if (error instanceof validatorErrors.BadRequest) return convertValidationError(error);
+  if (error instanceof SyntaxError && error.status === 400) {
+    return new HttpError(400, 'invalid_json', 'The request body is not valid JSON.');
+  }
+  // Foreign keys include owner_id, so a violation means a missing or foreign record.
+  if (error.status === 404 || isDatabaseError(error, 'foreignKeyViolation')) {
+    return createNotFoundError();
+  }
+  // The JSON Schema formats accept some values that PostgreSQL does not, such as the year 0.
+  if (
+    isDatabaseError(error, 'invalidDatetime', 'datetimeOverflow', 'timeZoneOverflow', 'invalidText')
+  ) {
+    return new HttpError(400, 'invalid_request', error.message);
+  }
+  if (error.status === 401) return new HttpError(401, 'unauthorized', 'Please sign in again.');
+  if (error.status === 413) {
+    return new HttpError(413, 'too_large', 'That is too large. Photos can be up to 25 MB.');
+  }
+  if (error.status && error.status < 500) {
+    return new HttpError(error.status, 'invalid_request', error.message);
+  }
+  return undefined;
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, _request, response, _next) => {
+    const httpError = convertToHttpError(error);
+    if (!httpError) logger.error({ err: error }, 'Request failed');
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    const { status, code, message, field } =
+      httpError ?? new HttpError(500, 'internal_error', 'Something went wrong. Please try again.');
+    response.status(status).type('json').json({ code, message, field });
+  };
+}

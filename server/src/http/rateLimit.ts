@@ -1,0 +1,52 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { hashToken } from '../security/tokens';
+import type { Dependencies } from '../types/dependencies';
+import { HttpError } from './HttpError';
+
+interface RateLimitRule {
+  name: string;
+  limit: number;
+  windowSeconds: number;
+  message?: string;
+}
+
+/** Counts one use for the key, and throws 429 past the limit. */
+export type RateLimiter = (key: string) => Promise<void>;
+
+export const SECONDS_PER_HOUR = 3600;
+
+/** The counters are in PostgreSQL, so all server processes share them. */
+export function createRateLimiter(
+  { pool, config }: Dependencies,
+  { name, limit, windowSeconds, message }: RateLimitRule,
+): RateLimiter {
+  const limiter = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: name,
+    points: Math.ceil(limit * config.rateLimitMultiplier),
+    duration: windowSeconds,
+  });
+
+  return async (key) => {
+    try {
+      // Keys are e-mail and IP addresses, which are not stored in clear text.
+      await limiter.consume(hashToken(key));
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      throw new HttpError(
+        429,
+        'rate_limited',
+        message ?? 'Too many tries. Please try again later.',
+      );
+    }
+  };
+}
+
+/** The rate-limit key of a request's sender. It honours TRUST_PROXY. */
+export function getClientAddress(request: { ip?: string }): string {
+  return request.ip ?? 'unknown';
+}

@@ -1,0 +1,4 @@
+export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
+export const MAX_UPLOAD_PIXELS = 64_000_000;
+export const MAX_STORED_EDGE_PIXELS = 1600;
+export const MAX_THUMBNAIL_EDGE_PIXELS = 720;

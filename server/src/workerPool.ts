@@ -1,0 +1,20 @@
+import path from 'node:path';
+import { Piscina } from 'piscina';
+import { resolveServerPath } from './serverPaths';
+
+/**
+ * Starts a thread pool for a worker module, given by its path in src/ without the extension.
+ * From source the threads load TypeScript through tsx; a build has one bundle per worker.
+ */
+export function createWorkerPool<Task, Result>(modulePath: string, threadCount: number) {
+  const moduleOptions = import.meta.url.endsWith('.ts')
+    ? { filename: resolveServerPath(`src/${modulePath}.ts`), execArgv: ['--import', 'tsx'] }
+    : { filename: resolveServerPath(`dist/${path.basename(modulePath)}.js`) };
+  return new Piscina<Task, Result>({
+    ...moduleOptions,
+    minThreads: threadCount,
+    maxThreads: threadCount,
+    // On Linux, request handling takes priority over the workers.
+    niceIncrement: 10,
+  });
+}
