@@ -89,7 +89,8 @@ paths:
   appleSignIn:
     post:
       operationId: signInWithApple
-      summary: Sign in with Apple; a first sign-in without role answers 422 role_required and can be
+      summary:
+        Sign in with Apple; a first sign-in without role and displayName answers 422 role_required and can be
         repeated
       security: []
       requestBody:

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { getOwnerId } from '../http/authentication';
 import type { Handler } from '../http/handler';
 import type { Dependencies } from '../types/dependencies';
+import { createAppleRouter } from './apple/routes';
 import { createPasswordRouter } from './passwordRoutes';
 import { selectUser, updateUser } from './userQueries';
 
@@ -21,6 +22,7 @@ export function createAccountRouter(dependencies: Dependencies): Router {
 
   return Router()
     .use(createPasswordRouter(dependencies))
+    .use(createAppleRouter(dependencies))
     .get('/account', getAccount)
     .patch('/account', updateAccount);
 }
