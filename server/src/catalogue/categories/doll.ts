@@ -1,0 +1,40 @@
+import { defineStyle } from '../defineStyle';
+
+export const DOLL_STYLES = [
+  defineStyle({
+    id: 'baby-doll',
+    name: 'Baby doll',
+    category: 'doll',
+    description: 'A light, rounded set with its length over the iris.',
+    texture: 'classic',
+    intensity: 'subtle',
+    lengthsMm: [8, 9, 11, 11, 11, 10, 9],
+    curls: ['CC'],
+    thicknessMm: 0.15,
+    suitableShapes: ['almond', 'hooded', 'monolid', 'downturned', 'deep-set', 'wide-set'],
+  }),
+  defineStyle({
+    id: 'doll',
+    name: 'Doll',
+    category: 'doll',
+    description: 'Long and curled across the whole middle, for a wide-awake look.',
+    texture: 'volume',
+    intensity: 'medium',
+    lengthsMm: [8, 10, 12, 12, 12, 11, 10],
+    curls: ['CC', 'CC', 'D', 'D', 'D', 'CC', 'CC'],
+    thicknessMm: 0.07,
+    suitableShapes: ['almond', 'hooded', 'monolid', 'downturned', 'wide-set'],
+  }),
+  defineStyle({
+    id: 'glamour-doll',
+    name: 'Glamour doll',
+    category: 'doll',
+    description: 'Full, high and tightly curled: the doll set for a big night.',
+    texture: 'volume',
+    intensity: 'bold',
+    lengthsMm: [9, 11, 13, 13, 13, 12, 10],
+    curls: ['D'],
+    thicknessMm: 0.05,
+    suitableShapes: ['almond', 'hooded', 'monolid', 'downturned', 'wide-set'],
+  }),
+];

@@ -1,0 +1,40 @@
+import { defineStyle } from '../defineStyle';
+
+export const NATURAL_STYLES = [
+  defineStyle({
+    id: 'natural',
+    name: 'Natural',
+    category: 'natural',
+    description: 'One fine lash on each natural lash, following the way they grow.',
+    texture: 'classic',
+    intensity: 'subtle',
+    lengthsMm: [7, 8, 9, 10, 10, 10, 9],
+    curls: ['C'],
+    thicknessMm: 0.12,
+    suitableShapes: ['almond', 'round', 'upturned', 'deep-set', 'close-set', 'wide-set'],
+  }),
+  defineStyle({
+    id: 'mascara',
+    name: 'Mascara look',
+    category: 'natural',
+    description: 'Even, dark and defined, like two careful coats of mascara.',
+    texture: 'classic',
+    intensity: 'medium',
+    lengthsMm: [8, 9, 10, 11, 11, 11, 10],
+    curls: ['CC'],
+    thicknessMm: 0.15,
+    suitableShapes: ['almond', 'round', 'upturned', 'deep-set', 'wide-set'],
+  }),
+  defineStyle({
+    id: 'velvet',
+    name: 'Velvet',
+    category: 'natural',
+    description: 'The natural outline, filled in with soft, dense fans.',
+    texture: 'volume',
+    intensity: 'bold',
+    lengthsMm: [8, 9, 10, 11, 11, 11, 10],
+    curls: ['C'],
+    thicknessMm: 0.05,
+    suitableShapes: ['almond', 'round', 'upturned'],
+  }),
+];
