@@ -2,7 +2,7 @@ paths:
   availability:
     get:
       operationId: getAvailability
-      summary: Read the availability
+      summary: Read the availability; 404 until it is first saved
       responses:
         '200':
           description: Success.
@@ -55,7 +55,7 @@ paths:
       parameters:
         - name: serviceId
           in: query
-          required: true
+          required: false
           schema: { type: string, format: uuid }
         - name: from
           in: query
@@ -65,8 +65,9 @@ paths:
           in: query
           required: true
           schema: { type: string, format: date }
-        - name: excludedAppointmentId
+        - name: appointmentId
           in: query
+          description: Lists the slots that this appointment can move to, instead of a service's.
           required: false
           schema: { type: string, format: uuid }
       responses:
@@ -110,19 +111,7 @@ paths:
         required: true
         content:
           application/json:
-            schema:
-              type: object
-              required: [clientId, serviceId, start]
-              properties:
-                id: { type: string, format: uuid }
-                clientId: { type: string, format: uuid }
-                serviceId: { type: string, format: uuid }
-                start: { type: string, format: date-time }
-                status: { type: string, enum: [requested, confirmed] }
-                consultationId: { type: [string, 'null'], format: uuid }
-                lookId: { type: [string, 'null'], format: uuid }
-                mapId: { type: [string, 'null'], format: uuid }
-                notes: { type: string, maxLength: 2000 }
+            schema: { $ref: '#/schemas/AppointmentInput' }
       responses:
         '201':
           description: Success.
@@ -158,15 +147,7 @@ paths:
         required: true
         content:
           application/json:
-            schema:
-              type: object
-              properties:
-                status: { $ref: '#/schemas/AppointmentStatus' }
-                start: { type: string, format: date-time }
-                lookId: { type: [string, 'null'], format: uuid }
-                mapId: { type: [string, 'null'], format: uuid }
-                notes: { type: string, maxLength: 2000 }
-                deviceEventId: { type: [string, 'null'], maxLength: 200 }
+            schema: { $ref: '#/schemas/AppointmentChanges' }
       responses:
         '200':
           description: Success.
@@ -336,6 +317,30 @@ schemas:
       emailLogs:
         type: array
         items: { $ref: '#/schemas/EmailLog' }
+  AppointmentInput:
+    type: object
+    required: [clientId, serviceId, start]
+    properties:
+      id: { type: string, format: uuid }
+      clientId: { type: string, format: uuid }
+      serviceId: { type: string, format: uuid }
+      start: { type: string, format: date-time }
+      status: { type: string, enum: [requested, confirmed] }
+      consultationId: { type: [string, 'null'], format: uuid }
+      lookId: { type: [string, 'null'], format: uuid }
+      mapId: { type: [string, 'null'], format: uuid }
+      notes: { type: string, maxLength: 2000 }
+      ignoreBuffer: { type: boolean, description: Allows a gap shorter than the buffer. }
+  AppointmentChanges:
+    type: object
+    properties:
+      status: { $ref: '#/schemas/AppointmentStatus' }
+      start: { type: string, format: date-time }
+      lookId: { type: [string, 'null'], format: uuid }
+      mapId: { type: [string, 'null'], format: uuid }
+      notes: { type: string, maxLength: 2000 }
+      deviceEventId: { type: [string, 'null'], maxLength: 200 }
+      ignoreBuffer: { type: boolean, description: Allows a gap shorter than the buffer. }
   Slot:
     type: object
     additionalProperties: false
