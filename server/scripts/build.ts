@@ -1,5 +1,6 @@
-import { readdir, readFile, rm } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
+import { bundleStudioScript } from './bundleStudioScript';
 
 // Each entry point is one bundle directly in dist/, so resolveServerPath finds server/ from all.
 // A worker thread's entry point is a file named *Worker.ts.
@@ -20,3 +21,4 @@ await build({
   external: Object.keys(dependencies).filter((name) => name !== '@lashline/lash-geometry'),
   logLevel: 'info',
 });
+await writeFile('dist/studio.js', await bundleStudioScript());

@@ -1,0 +1,41 @@
+import type { SendMailOptions } from 'nodemailer';
+import type { Config } from '../config';
+import { createBookingToken } from '../studio/bookingToken';
+import { getBookingUrl, getStudioUrl } from '../studio/links';
+import { createCalendarEvent, getClientEventSummary } from './calendarEvent';
+import { createArtistContent, createClientContent } from './mailContent';
+import { renderMail } from './mailLayout';
+import type { AppointmentEmail } from './types';
+
+/** MAIL_FROM is either an address or `Name <address>`. */
+function getSenderAddress({ mailFrom }: Config): string {
+  return mailFrom.match(/<(.+)>/)?.[1] ?? mailFrom;
+}
+
+export function composeAppointmentEmail(config: Config, email: AppointmentEmail): SendMailOptions {
+  const { appointment, kind, recipient } = email;
+  const isForClient = email.party === 'client';
+  const { publicUrl, secretKey } = config;
+  const bookingUrl = getBookingUrl(publicUrl, createBookingToken(appointment.id, secretKey));
+  const studioUrl = appointment.slug && getStudioUrl(publicUrl, appointment.slug);
+  const content = isForClient
+    ? createClientContent(appointment, kind, { bookingUrl, studioUrl })
+    : createArtistContent(appointment, kind);
+  const senderAddress = getSenderAddress(config);
+  const calendarEvent = createCalendarEvent(appointment, {
+    summary: isForClient
+      ? getClientEventSummary(appointment)
+      : `${appointment.clientName}: ${appointment.serviceName}`,
+    url: isForClient ? bookingUrl : undefined,
+    invitation: { organizerEmail: senderAddress, attendeeEmail: recipient },
+  });
+
+  return {
+    to: { name: '', address: recipient },
+    from: isForClient ? { name: appointment.studioName, address: senderAddress } : config.mailFrom,
+    replyTo: (isForClient ? appointment.artistEmail : appointment.clientEmail) ?? undefined,
+    subject: content.subject,
+    ...renderMail(content),
+    icalEvent: email.hasCalendarAttachment ? calendarEvent : undefined,
+  };
+}
