@@ -1,8 +1,14 @@
-import type { EyeAnalyzer } from '../../types/eyeAnalyzer';
+import type { EyeAnalysis, EyeAnalyzer } from '../../types/eyeAnalyzer';
+import { createWorkerPool } from '../../workerPool';
+import type { AnalysisTask } from './eyeAnalyzerWorker';
 
-export function createEyeAnalyzerPool(_workerCount: number): EyeAnalyzer {
+export function createEyeAnalyzerPool(workerCount: number): EyeAnalyzer {
+  const pool = createWorkerPool<AnalysisTask, EyeAnalysis | null>(
+    'analysis/vision/eyeAnalyzerWorker',
+    workerCount,
+  );
   return {
-    analyzePhoto: () => Promise.reject(new Error('The landmark pipeline is not built yet')),
-    close: async () => {},
+    analyzePhoto: (filePath, eyeSide) => pool.run({ filePath, eyeSide }),
+    close: () => pool.close(),
   };
 }

@@ -1,0 +1,14 @@
+import type { EyeSide } from '../../types/api.generated';
+import { analyzePhoto } from './analyzePhoto';
+import { loadNetworks } from './landmarks/networks';
+
+export interface AnalysisTask {
+  filePath: string;
+  eyeSide?: EyeSide;
+}
+
+const networks = await loadNetworks();
+
+export default function runAnalysisTask({ filePath, eyeSide }: AnalysisTask) {
+  return analyzePhoto(networks, filePath, eyeSide);
+}

@@ -1,0 +1,115 @@
+import type { EyeSide } from '../../../types/api.generated';
+import {
+  composeFrames,
+  createFrame,
+  type Frame,
+  getCentroid,
+  getDistance,
+  type Point,
+  subtractPoints,
+} from '../geometry';
+import { type Photo, sampleRegion } from '../photo';
+import { getMean } from '../statistics';
+import { decodeLandmarks, IRIS_INPUT_SIZE, type Networks } from './networks';
+
+export interface EyeCorners {
+  /** The wearer's side. */
+  side: EyeSide;
+  outerCorner: Point;
+  innerCorner: Point;
+}
+
+/** Photo pixels. Lines run from the outer to the inner corner, and the lids include both. */
+export interface EyeLandmarks extends EyeCorners {
+  upperLid: Point[];
+  lowerLid: Point[];
+  lowerBrow: Point[];
+  irisCenter: Point;
+  irisDiameter: number;
+  /** How far the crops' predictions are from their mean, in eye widths. */
+  contourSpread: number;
+  irisSpread: number;
+  points: Point[];
+}
+
+const OUTER_CORNER_INDEX = 0;
+const INNER_CORNER_INDEX = 8;
+const UPPER_LID_INDICES = [0, 9, 10, 11, 12, 13, 14, 15, 8];
+const LOWER_LID_INDICES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
+const LOWER_BROW_INDICES = [50, 51, 52, 53];
+const CONTOUR_INDICES = Array.from({ length: 16 }, (_, index) => index);
+const IRIS_CENTER_INDEX = 71;
+const IRIS_EDGE_INDICES = [72, 74] as const;
+
+/** Shifted, scaled and turned variants of the eye's region, in region sizes. */
+export const CROPS = [
+  createFrame({ x: 0, y: 0 }, 1, 0),
+  createFrame({ x: 0.04, y: 0.04 }, 0.92, 0.06),
+  createFrame({ x: -0.04, y: -0.04 }, 1.08, -0.06),
+  createFrame({ x: -0.04, y: 0.04 }, 1.08, 0.06),
+  createFrame({ x: 0.04, y: -0.04 }, 0.92, -0.06),
+];
+
+export function getEyeWidth({ outerCorner, innerCorner }: EyeCorners): number {
+  return getDistance(outerCorner, innerCorner);
+}
+
+/** In this frame the outer corner is (0, 0), the inner corner is (1, 0), and y points up. */
+export function getEyeFrame({ side, outerCorner, innerCorner }: EyeCorners): Frame {
+  const xAxis = subtractPoints(innerCorner, outerCorner);
+  const handedness = side === 'right' ? 1 : -1;
+  return {
+    origin: outerCorner,
+    xAxis,
+    yAxis: { x: handedness * xAxis.y, y: -handedness * xAxis.x },
+  };
+}
+
+/** The network knows only right eyes, so the region of a left eye is mirrored. */
+export function getEyeRegion(corners: EyeCorners, sizeInEyeWidths: number): Frame {
+  return composeFrames(getEyeFrame(corners), {
+    origin: { x: 0.5, y: 0 },
+    xAxis: { x: sizeInEyeWidths, y: 0 },
+    yAxis: { x: 0, y: -sizeInEyeWidths },
+  });
+}
+
+/** Returns the network's 76 points for each crop of `region`. */
+export async function predictCrops(
+  networks: Networks,
+  photo: Photo,
+  region: Frame,
+  crops: Frame[],
+): Promise<Point[][]> {
+  const predictions: Point[][] = [];
+  for (const crop of crops) {
+    const cropRegion = composeFrames(region, crop);
+    const { landmarks } = await networks.runIris(sampleRegion(photo, cropRegion, IRIS_INPUT_SIZE));
+    predictions.push(decodeLandmarks(landmarks, cropRegion, IRIS_INPUT_SIZE));
+  }
+  return predictions;
+}
+
+export function averagePredictions(side: EyeSide, predictions: Point[][]): EyeLandmarks {
+  const getPoint = (index: number) => getCentroid(predictions.map((points) => points[index]!));
+  const corners = {
+    side,
+    outerCorner: getPoint(OUTER_CORNER_INDEX),
+    innerCorner: getPoint(INNER_CORNER_INDEX),
+  };
+  const getSpread = (index: number) =>
+    getMean(predictions.map((points) => getDistance(points[index]!, getPoint(index)))) /
+    getEyeWidth(corners);
+
+  return {
+    ...corners,
+    upperLid: UPPER_LID_INDICES.map(getPoint),
+    lowerLid: LOWER_LID_INDICES.map(getPoint),
+    lowerBrow: LOWER_BROW_INDICES.map(getPoint),
+    irisCenter: getPoint(IRIS_CENTER_INDEX),
+    irisDiameter: getDistance(getPoint(IRIS_EDGE_INDICES[0]), getPoint(IRIS_EDGE_INDICES[1])),
+    contourSpread: getMean(CONTOUR_INDICES.map(getSpread)),
+    irisSpread: getSpread(IRIS_CENTER_INDEX),
+    points: predictions[0]!.map((_, index) => getPoint(index)),
+  };
+}
