@@ -79,6 +79,28 @@ export interface AppleCredential {
   displayName?: string;
 }
 
+/** Times are in epoch milliseconds. */
+export interface CalendarEventDetails {
+  title: string;
+  notes: string;
+  startTime: number;
+  endTime: number;
+}
+
+/** One occurrence of an event. An all-day event spans whole days in the device's time zone. */
+export interface DeviceCalendarEvent extends CalendarEventDetails {
+  id: string;
+  isBusy: boolean;
+}
+
+export interface DeviceCalendarService extends PermissionService {
+  /** Lists the events of all calendars that overlap the range. */
+  listEvents(startTime: number, endTime: number): Promise<DeviceCalendarEvent[]>;
+  /** Updates the event with eventId, or adds one to the default calendar. */
+  saveEvent(details: CalendarEventDetails, eventId?: string): Promise<void>;
+  deleteEvent(eventId: string): Promise<void>;
+}
+
 /** Everything that needs a native module. The entry point hands an implementation to App. */
 export interface DeviceServices {
   apiUrl: string;
@@ -99,6 +121,16 @@ export interface DeviceServices {
   notifications: NotificationService;
   /** null where Sign in with Apple is unavailable. Resolves to null when the user cancels. */
   signInWithApple: ((nonce: string) => Promise<AppleCredential | null>) | null;
+  calendar: DeviceCalendarService;
+  /**
+   * Opens url in the system browser. Resolves to the lashline:// URL that ends the flow, or to
+   * null when the user closes the browser.
+   */
+  openAuthSession(url: string): Promise<string | null>;
+  /** Runs task in the background when the system allows it. Returns the function that stops it. */
+  startBackgroundFetch(task: () => Promise<void>): () => void;
+  /** The device's IANA time zone. */
+  getTimeZone(): string;
   openSystemSettings(): Promise<void>;
   hideSplashScreen(): Promise<void>;
 }
