@@ -1,0 +1,55 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { colors, radii, spacing } from '../config/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { STATUS_TONES, type StatusTone } from './statusTones';
+
+interface ToastBannerProps {
+  message: string;
+  tone: StatusTone;
+}
+
+const VISIBILITY_MS = { success: 2500, info: 4000, warning: 6000, danger: 6000 };
+
+function ToastBanner({ message, tone }: ToastBannerProps) {
+  const { icon, foreground } = STATUS_TONES[tone];
+  return (
+    <View style={styles.banner}>
+      <Icon name={icon} color={foreground} />
+      <AppText variant="label" font="medium" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { banner: ({ props }) => <ToastBanner {...props} /> };
+
+export function showToast(message: string, tone: StatusTone = 'success'): void {
+  Toast.show({ type: 'banner', visibilityTime: VISIBILITY_MS[tone], props: { message, tone } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Rendered once, above the screens and the overlays. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    width: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.field,
+    backgroundColor: colors.surfaceRaised,
+  },
+  message: { flex: 1 },
+});
