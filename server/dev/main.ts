@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import cors from 'cors';
 import express from 'express';
+import { bundleStudioScript } from '../scripts/bundleStudioScript';
 import { createApp } from '../src/app';
 import { loadConfig } from '../src/config';
 import { migrateDatabase } from '../src/database/migrations';
@@ -37,7 +38,7 @@ const dependencies = createDependencies(
     apple: config.apple ?? appleStandIn.config,
     validateResponses: true,
   },
-  { logger: createLogger('warn') },
+  { logger: createLogger('warn'), studioScript: await bundleStudioScript() },
 );
 // The browser preview is on another origin; a phone needs no CORS.
 const app = express()

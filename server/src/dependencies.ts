@@ -7,13 +7,17 @@ import type { Dependencies } from './types/dependencies';
 
 const SMTP_TIMEOUT_MS = 15_000;
 
+type Overrides = Pick<Dependencies, 'studioScript'> &
+  Partial<Pick<Dependencies, 'logger' | 'eyeAnalyzer'>>;
+
 export function createDependencies(
   config: Config,
-  { logger = createLogger(config.logLevel), eyeAnalyzer }: Partial<Dependencies> = {},
+  { studioScript, logger = createLogger(config.logLevel), eyeAnalyzer }: Overrides,
 ): Dependencies {
   return {
     config,
     logger,
+    studioScript,
     pool: createPool(config.databaseUrl, logger),
     mailTransport: createTransport(
       {

@@ -1,13 +1,17 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createApp } from './app';
 import { loadConfig } from './config';
 import { requireReachableDatabase } from './database/reachability';
 import { createDependencies } from './dependencies';
 import { startServer } from './server';
+import { resolveServerPath } from './serverPaths';
 
 const config = loadConfig(process.env);
 await requireReachableDatabase(config.databaseUrl);
-const dependencies = createDependencies(config);
+const dependencies = createDependencies(config, {
+  studioScript: await readFile(resolveServerPath('dist/studio.js'), 'utf8'),
+});
 const stopServer = await startServer(dependencies, createApp(dependencies));
 dependencies.logger.info({ port: config.port }, 'Listening');
 

@@ -5,6 +5,7 @@ import path from 'node:path';
 import supertest from 'supertest';
 import { dropDatabase } from '../dev/databases';
 import { startSmtpCatcher } from '../dev/smtpCatcher';
+import { bundleStudioScript } from '../scripts/bundleStudioScript';
 import { createApp } from '../src/app';
 import { type Config, loadConfig } from '../src/config';
 import { createDependencies } from '../src/dependencies';
@@ -60,6 +61,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const dependencies = createDependencies(config, {
     eyeAnalyzer: options.eyeAnalyzer,
     logger: options.logger,
+    studioScript: await bundleStudioScript(),
   });
   const stopServer = await startServer(dependencies, createApp(dependencies));
 

@@ -40,7 +40,7 @@ export function createPasswordRouter(dependencies: Dependencies): Router {
   const logIn: Handler<'logIn'> = async (request, response) => {
     const email = parseEmailAddress(request.body.email);
     await limitLogInsByAddress(getClientAddress(request));
-    await limitLogInsByEmail(email);
+    const refundLogIn = await limitLogInsByEmail(email);
     const credentials = await selectCredentialsByEmail(pool, email);
     if (
       !credentials?.passwordHash ||
@@ -48,6 +48,7 @@ export function createPasswordRouter(dependencies: Dependencies): Router {
     ) {
       throw new HttpError(401, 'wrong_credentials', "That e-mail and password don't match.");
     }
+    await refundLogIn();
     response.json({
       token: await insertSession(pool, credentials.id),
       user: await selectUser(pool, credentials.id),

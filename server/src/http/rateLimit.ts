@@ -10,8 +10,8 @@ interface RateLimitRule {
   message?: string;
 }
 
-/** Counts one use for the key, and throws 429 past the limit. */
-export type RateLimiter = (key: string) => Promise<void>;
+/** Counts one use for the key and returns a function that refunds it. Throws 429 past the limit. */
+export type RateLimiter = (key: string) => Promise<() => Promise<void>>;
 
 export const SECONDS_PER_HOUR = 3600;
 
@@ -32,11 +32,17 @@ export function createRateLimiter(
   });
 
   return async (key) => {
+    // Keys are e-mail and IP addresses, which are not stored in clear text.
+    const hashedKey = hashToken(key);
+    const refundUse = async () => {
+      await limiter.reward(hashedKey);
+    };
     try {
-      // Keys are e-mail and IP addresses, which are not stored in clear text.
-      await limiter.consume(hashToken(key));
+      await limiter.consume(hashedKey);
+      return refundUse;
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      await refundUse();
       throw new HttpError(
         429,
         'rate_limited',

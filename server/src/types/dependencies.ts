@@ -11,4 +11,6 @@ export interface Dependencies {
   /** Sends from config.mailFrom by default. */
   mailTransport: Transporter;
   eyeAnalyzer: EyeAnalyzer;
+  /** The studio page's bundled script. */
+  studioScript: string;
 }

@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { setUpTestServer } from '../../test/setUpTestServer';
+import { TEST_PASSWORD } from '../../test/testServer';
+
+const server = await setUpTestServer({ config: { rateLimitMultiplier: 1 } });
+
+/** Sends the request up to maxCount times, and returns how many were answered before a 429. */
+async function countAcceptedRequests(
+  send: () => PromiseLike<{ status: number }>,
+  maxCount: number,
+) {
+  let count = 0;
+  while (count < maxCount && (await send()).status !== 429) count += 1;
+  return count;
+}
+
+test('an address gets 20 failed sign-ins an hour', async () => {
+  const send = () => server.api.post('/auth/login').send({ email: 'a@example.com', password: 'x' });
+
+  expect(await countAcceptedRequests(send, 25)).toBe(20);
+});
+
+test('successful sign-ins do not count against the address', async () => {
+  const { email } = await server.signUp();
+  const send = () => server.api.post('/auth/login').send({ email, password: TEST_PASSWORD });
+
+  expect(await countAcceptedRequests(send, 21)).toBe(21);
+});
+
+test('an address gets 3 reset mails an hour', async () => {
+  const send = () => server.api.post('/auth/password-reset').send({ email: 'b@example.com' });
+
+  expect(await countAcceptedRequests(send, 5)).toBe(3);
+});
+
+test('an account gets 600 uploads an hour', async () => {
+  const { api } = await server.signUp();
+  const send = () => api.post('/media').attach('file', Buffer.from('text'), 'photo.jpg');
+  await send();
+  await server.pool.query("UPDATE rate_limits SET points = 598 WHERE key LIKE 'upload-owner:%'");
+
+  expect(await countAcceptedRequests(send, 5)).toBe(2);
+});
