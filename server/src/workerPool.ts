@@ -8,7 +8,10 @@ import { resolveServerPath } from './serverPaths';
  */
 export function createWorkerPool<Task, Result>(modulePath: string, threadCount: number) {
   const moduleOptions = import.meta.url.endsWith('.ts')
-    ? { filename: resolveServerPath(`src/${modulePath}.ts`), execArgv: ['--import', 'tsx'] }
+    ? {
+        filename: resolveServerPath(`src/${modulePath}.ts`),
+        execArgv: ['--import', resolveServerPath('scripts/registerTsx.mjs')],
+      }
     : { filename: resolveServerPath(`dist/${path.basename(modulePath)}.js`) };
   return new Piscina<Task, Result>({
     ...moduleOptions,

@@ -13,7 +13,7 @@ export function getBearerToken(request: IncomingMessage): string {
 export async function authenticateRequest(pool: Pool, request: IncomingMessage): Promise<true> {
   const userId = await selectSessionUserId(pool, getBearerToken(request)).catch((cause) => {
     // The validator would report any other error as 401, which signs the user out.
-    throw Object.assign(new Error('Session lookup failed', { cause }), { status: 500 });
+    throw Object.assign(new Error('Session lookup failed', { cause }), { status: 503 });
   });
   if (!userId) throw new HttpError(401, 'unauthorized', 'Please sign in again.');
   ownerIdsByRequest.set(request, userId);

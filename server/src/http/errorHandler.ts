@@ -19,6 +19,13 @@ function convertValidationError({
 function convertToHttpError(error: Error & { status?: number }): HttpError | undefined {
   if (error instanceof HttpError) return error;
   if (error instanceof validatorErrors.BadRequest) return convertValidationError(error);
+  // The validator reports a malformed multipart body as a fault, with the request's path.
+  if (
+    error instanceof validatorErrors.InternalServerError &&
+    !error.errors[0]?.path.startsWith('/response')
+  ) {
+    return new HttpError(400, 'invalid_request', error.message);
+  }
   if (error instanceof SyntaxError && error.status === 400) {
     return new HttpError(400, 'invalid_json', 'The request body is not valid JSON.');
   }
