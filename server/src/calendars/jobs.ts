@@ -1,6 +1,54 @@
+import { randomInt } from 'node:crypto';
+import { enqueueJob } from '../jobs/enqueue';
 import type { JobDefinitions } from '../jobs/jobDefinitions';
 import type { Dependencies } from '../types/dependencies';
+import { type GoogleConnection, selectActiveGoogleOwners } from './connectionQueries';
+import { readGoogleBusyTimes } from './google/busyTimes';
+import { disconnectGoogle, exportGoogleEvents, writeGoogleEvent } from './google/eventSync';
 
-export function createCalendarJobs(_dependencies: Dependencies): JobDefinitions {
-  return { tasks: {} };
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      write_google_event: { ownerId: string; appointmentId: string };
+      export_google_events: { ownerId: string };
+      disconnect_google: GoogleConnection;
+      read_google_busy_times: { ownerId: string };
+      schedule_google_reads: object;
+    }
+  }
+}
+
+/** Spreads the periodic reads, because Google's quota is per minute. */
+const READ_JITTER_MS = 60_000;
+const READ_MAX_ATTEMPTS = 5;
+
+export function createCalendarJobs(dependencies: Dependencies): JobDefinitions {
+  const { pool } = dependencies;
+
+  async function scheduleGoogleReads() {
+    for (const { ownerId } of await selectActiveGoogleOwners(pool)) {
+      await enqueueJob(
+        pool,
+        'read_google_busy_times',
+        { ownerId },
+        {
+          jobKey: `read_google_busy_times:${ownerId}`,
+          runAt: new Date(Date.now() + randomInt(READ_JITTER_MS)),
+          maxAttempts: READ_MAX_ATTEMPTS,
+        },
+      );
+    }
+  }
+
+  return {
+    tasks: {
+      write_google_event: ({ ownerId, appointmentId }) =>
+        writeGoogleEvent(dependencies, ownerId, appointmentId),
+      export_google_events: ({ ownerId }) => exportGoogleEvents(dependencies, ownerId),
+      disconnect_google: (connection) => disconnectGoogle(dependencies, connection),
+      read_google_busy_times: ({ ownerId }) => readGoogleBusyTimes(dependencies, ownerId),
+      schedule_google_reads: scheduleGoogleReads,
+    },
+    cronItems: [{ task: 'schedule_google_reads', match: '*/15 * * * *' }],
+  };
 }

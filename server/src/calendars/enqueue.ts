@@ -1,0 +1,51 @@
+import type { Queryable } from '../database/query';
+import type { Transaction } from '../database/transaction';
+import { enqueueJob } from '../jobs/enqueue';
+import { deleteGoogleConnection, selectActiveGoogleConnection } from './connectionQueries';
+
+/** An owner's writes share one queue, so that they reach Google one at a time. */
+function getQueueName(ownerId: string): string {
+  return `google:${ownerId}`;
+}
+
+/**
+ * Brings the appointment's Google event up to date, if the owner is connected. Call it in the
+ * transaction that creates, changes, cancels or deletes the appointment.
+ */
+export async function enqueueCalendarWrite(
+  transaction: Queryable,
+  { id, ownerId }: { id: string; ownerId: string },
+): Promise<void> {
+  if (!(await selectActiveGoogleConnection(transaction, ownerId))) return;
+  await enqueueJob(
+    transaction,
+    'write_google_event',
+    { ownerId, appointmentId: id },
+    { jobKey: `write_google_event:${id}`, queueName: getQueueName(ownerId) },
+  );
+}
+
+export function enqueueGoogleExport(database: Queryable, ownerId: string): Promise<void> {
+  return enqueueJob(
+    database,
+    'export_google_events',
+    { ownerId },
+    { queueName: getQueueName(ownerId) },
+  );
+}
+
+/**
+ * Removes the owner's Google connection, then deletes our events and revokes the grant. The job
+ * carries the token, so the same transaction can go on to delete the account.
+ */
+export async function enqueueGoogleDisconnect(
+  transaction: Transaction,
+  ownerId: string,
+): Promise<void> {
+  const connection = await selectActiveGoogleConnection(transaction, ownerId);
+  await deleteGoogleConnection(transaction, ownerId);
+  if (!connection) return;
+  await enqueueJob(transaction, 'disconnect_google', connection, {
+    queueName: getQueueName(ownerId),
+  });
+}
