@@ -24,6 +24,7 @@ CREATE TABLE analyses (
 );
 CREATE INDEX ON analyses (owner_id, client_id);
 CREATE INDEX ON analyses (owner_id, photo_id);
+CREATE INDEX ON analyses (created_at) WHERE status = 'pending';
 CREATE TRIGGER record_change AFTER INSERT OR UPDATE OR DELETE ON analyses
 FOR EACH ROW EXECUTE FUNCTION record_sync_change('analyses', 'id');
 

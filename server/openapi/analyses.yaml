@@ -129,25 +129,39 @@ schemas:
   Recommendation:
     type: object
     additionalProperties: false
-    required: [styleId, score, reason, zones, warnings]
+    required: [styleId, score, reason, supportingReasons, zones, fitNotes, warnings]
     properties:
       styleId: { type: string }
       score: { type: number, minimum: 0, maximum: 1 }
       reason: { type: string }
+      supportingReasons:
+        type: array
+        items: { type: string }
       zones: { $ref: ./common.yaml#/schemas/Zones }
+      fitNotes:
+        type: array
+        items: { type: string }
+        description: How the zones differ from the catalogue's, and why.
       warnings:
         type: array
         items: { type: string }
   StyleFit:
     type: object
     additionalProperties: false
-    required: [styleId, score, isSuitable, reason, zones, warnings]
+    required: [styleId, score, isSuitable, reason, supportingReasons, zones, fitNotes, warnings]
     properties:
       styleId: { type: string }
       score: { type: number, minimum: 0, maximum: 1 }
       isSuitable: { type: boolean }
       reason: { type: string }
+      supportingReasons:
+        type: array
+        items: { type: string }
       zones: { $ref: ./common.yaml#/schemas/Zones }
+      fitNotes:
+        type: array
+        items: { type: string }
+        description: How the zones differ from the catalogue's, and why.
       warnings:
         type: array
         items: { type: string }
