@@ -1,4 +1,4 @@
-import { clamp, getBounds, getCenter, RADIANS_PER_DEGREE } from './math';
+import { clamp, expandToAspectRatio, getBounds, getCenter, RADIANS_PER_DEGREE } from './math';
 import type { Eye, EyeTransform, EyeTransforms, Point, Rect, Size } from './types';
 
 /** The adult iris varies by about 4%, so it gives the photo's scale. */
@@ -86,7 +86,7 @@ export function getLashBounds(eyes: readonly Eye[]): Rect {
  * lashes, moved inside the photo. It exceeds the photo only where the lids would not fit otherwise.
  */
 export function getEyeCrop(eyes: readonly Eye[], photoSize: Size, aspectRatio: number): Rect {
-  const getEnclosingWidth = (rect: Rect) => Math.max(rect.width, rect.height * aspectRatio);
+  const getEnclosingWidth = (rect: Rect) => expandToAspectRatio(rect, aspectRatio).width;
   const bounds = getLashBounds(eyes);
   const lidBounds = getBounds(
     eyes.flatMap((eye) => [...eye.upperLidPoints, ...eye.lowerLidPoints]),

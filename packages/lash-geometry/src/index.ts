@@ -12,11 +12,11 @@ export {
 export { buildEyeLashes, buildLashes, DEFAULT_SEED, getEyeZones } from './lashes/buildLashes';
 export type { LashOptions } from './lashes/buildLashes';
 export { buildCurlProfilePath } from './lashes/curls';
+export { expandToAspectRatio } from './math';
 export { buildCurvePath, formatViewBox } from './paths';
 export { renderEyeSvg, renderLashesSvg } from './svg';
 export type * from './types';
 export { createDefaultEyes, createVectorEye } from './vectorEye/anatomy';
 export { buildVectorEye } from './vectorEye/buildVectorEye';
-export { SKIN_GRADIENT } from './vectorEye/palette';
-export { buildZoneFan } from './vectorEye/zoneFan';
+export { buildZoneFan, findNearestSectorIndex } from './vectorEye/zoneFan';
 export type { ZoneSector } from './vectorEye/zoneFan';

@@ -47,3 +47,11 @@ export function getBounds(points: readonly Point[]): Rect {
 export function getCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
+
+/** Grows rect about its center until it has aspectRatio (width over height). */
+export function expandToAspectRatio(rect: Rect, aspectRatio: number): Rect {
+  const width = Math.max(rect.width, rect.height * aspectRatio);
+  const height = width / aspectRatio;
+  const center = getCenter(rect);
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}

@@ -1,5 +1,5 @@
 import { buildLashes, type LashOptions } from './lashes/buildLashes';
-import { getCenter } from './math';
+import { expandToAspectRatio } from './math';
 import { formatViewBox } from './paths';
 import type { Gradient, Rect, Shape, ShapeGroup, Size } from './types';
 import { buildVectorEye, type VectorEyeOptions } from './vectorEye/buildVectorEye';
@@ -60,14 +60,10 @@ function serializeDocument(groups: ShapeGroup[], viewBox: Rect, { width, height 
 /** Returns an SVG document of the vector eye, centred on its background. */
 export function renderEyeSvg(options: VectorEyeOptions & Size): string {
   const { groups, bounds } = buildVectorEye(options);
-  const mmPerPixel = Math.max(bounds.width / options.width, bounds.height / options.height);
-  const width = options.width * mmPerPixel;
-  const height = options.height * mmPerPixel;
-  const center = getCenter(bounds);
-  const x = center.x - width / 2;
-  const y = center.y - height / 2;
+  const viewBox = expandToAspectRatio(bounds, options.width / options.height);
+  const { x, y, width, height } = viewBox;
   const background = { d: `M${x} ${y}h${width}v${height}h${-width}z`, fill: SKIN_GRADIENT };
-  return serializeDocument([{ shapes: [background] }, ...groups], { x, y, width, height }, options);
+  return serializeDocument([{ shapes: [background] }, ...groups], viewBox, options);
 }
 
 /** Returns a transparent SVG document of the lashes within crop, to lay over that part of the photo. */

@@ -23,6 +23,7 @@ const DISTRIBUTION_EXPONENT = 0.82;
 const SINGLE_FIBRE_WIDTH_SCALE = 1.45;
 const FILLER = { maximumWidthMm: 0.12, dropDegrees: 7, minimumLength: 0.35, maximumLength: 0.65 };
 const BUNDLE_ROOT_OFFSET_MM = 0.4;
+const BUNDLE_SPREAD_DEGREES = 7;
 const SPIKE_RANGE = { start: 0.1, end: 0.97 };
 
 /** Returns one path per row, from back to front. */
@@ -86,7 +87,8 @@ function buildBundle(context: StrandContext, fibre: Fibre, bundle: Bundle): stri
     const root = lashLine.getPoint(position, BUNDLE_ROOT_OFFSET_MM);
     const edgeRatio = Math.abs(offset) * interpolate(0.5, 1, random());
     const lengthScale = interpolate(1, bundle.edgeLengthScale, edgeRatio);
-    const cubic = bendCubic(projectFibre(fibre, getJitter(random, 4), lengthScale), {
+    const spreadDegrees = getJitter(random, BUNDLE_SPREAD_DEGREES * (1 - bundle.convergence));
+    const cubic = bendCubic(projectFibre(fibre, spreadDegrees, lengthScale), {
       x: (fibre.root.x - root.x) * bundle.convergence,
       y: (fibre.root.y - root.y) * bundle.convergence,
     });
@@ -103,7 +105,7 @@ export function buildSpikes(context: StrandContext, spikes: SpikeProfile): strin
     const position = interpolate(SPIKE_RANGE.start, SPIKE_RANGE.end, ratio);
     const fibre = context.createFibre(position, BUNDLE_ROOT_OFFSET_MM, 0.35);
     fibre.lengthMm += extraLengthsMm[index % extraLengthsMm.length] ?? 0;
-    const bundle = { position, halfWidth, fibreCount, convergence: 0.9, edgeLengthScale: 0.86 };
+    const bundle = { position, halfWidth, fibreCount, convergence: 0.92, edgeLengthScale: 0.74 };
     path += buildBundle(context, fibre, bundle);
   }
   return path;

@@ -16,7 +16,7 @@ import { buildBrowHairs, buildIrisFibres, buildLowerLashes, LOWER_LASH_OFFSET_MM
 import { PALETTE } from './palette';
 
 const VIEW_WITH_BROW: Rect = { x: -22, y: -24.5, width: 50, height: 35 };
-const VIEW_WITHOUT_BROW: Rect = { x: -19, y: -16, width: 46, height: 26 };
+const VIEW_WITHOUT_BROW: Rect = { x: -19.5, y: -16.5, width: 48, height: 27 };
 /** Stacked translucent strokes stand in for a blurred shadow under the upper lid. */
 const LID_SHADOW_WIDTHS_MM = [5.2, 4.2, 3.2, 2.2, 1.3];
 

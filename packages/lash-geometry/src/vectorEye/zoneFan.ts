@@ -1,5 +1,5 @@
 import { createCurve } from '../curve';
-import { getBounds, interpolate, RADIANS_PER_DEGREE, tabulate } from '../math';
+import { clamp, getBounds, interpolate, RADIANS_PER_DEGREE, tabulate } from '../math';
 import { buildAreaPath } from '../paths';
 import type { EyeSide, Point, Rect, Zone } from '../types';
 import { getSideSign, UPPER_LID } from './anatomy';
@@ -19,6 +19,7 @@ const BOTTOM_MM = 10;
 export interface ZoneSector {
   zone: Zone;
   path: string;
+  rootCenter: Point;
   lengthLabelCenter: Point;
   curlLabelCenter: Point;
 }
@@ -47,6 +48,7 @@ export function buildZoneFan(
     return {
       zone,
       path: buildAreaPath(buildArc(index, 0), buildArc(index, heightMm)),
+      rootCenter: getRayPoint(index + 0.5, 0),
       lengthLabelCenter: getRayPoint(index + 0.5, heightMm - LENGTH_LABEL_INSET_MM),
       curlLabelCenter: getRayPoint(index + 0.5, heightMm + CURL_LABEL_OFFSET_MM),
     };
@@ -55,4 +57,17 @@ export function buildZoneFan(
     buildArc(index, getHeight(Math.max(zone.lengthMm, FRAMED_LENGTH_MM)) + MARGIN_MM),
   );
   return { sectors, bounds: getBounds([...outline, { x: 0, y: BOTTOM_MM }]) };
+}
+
+/** Returns the index of the sector whose center line passes closest to point. */
+export function findNearestSectorIndex(sectors: readonly ZoneSector[], point: Point): number {
+  const distances = sectors.map(({ rootCenter, curlLabelCenter }) => {
+    const axisX = curlLabelCenter.x - rootCenter.x;
+    const axisY = curlLabelCenter.y - rootCenter.y;
+    const offsetX = point.x - rootCenter.x;
+    const offsetY = point.y - rootCenter.y;
+    const ratio = clamp((offsetX * axisX + offsetY * axisY) / (axisX ** 2 + axisY ** 2), 0, 1);
+    return Math.hypot(offsetX - axisX * ratio, offsetY - axisY * ratio);
+  });
+  return distances.indexOf(Math.min(...distances));
 }
