@@ -1,0 +1,6 @@
+import type { Handlers } from './handlers';
+import type { InMemoryState } from './state';
+
+export function createStudioHandlers(_state: InMemoryState): Handlers {
+  return {};
+}

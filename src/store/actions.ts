@@ -1,0 +1,27 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { CollectionName, Session } from '../types/api.generated';
+import type { Edit, LostEdit, RecordReference, SyncedRecord } from '../types/records';
+
+export type RecordsByCollection = Partial<Record<CollectionName, SyncedRecord[]>>;
+
+/** What the phone stores for one user. */
+export interface UserData {
+  records: RecordsByCollection;
+  edits: Edit[];
+  lostEdits: LostEdit[];
+  /** null until the first pull has delivered a page. */
+  cursor: number | null;
+}
+
+export interface ServerChanges {
+  changes?: RecordsByCollection;
+  deletions?: RecordReference[];
+  cursor?: number;
+}
+
+export type SessionEndReason = 'signedOut' | 'expired';
+
+// Actions that several slices handle.
+export const openSession = createAction<Session & { userData: UserData }>('session/open');
+export const closeSession = createAction<SessionEndReason>('session/close');
+export const applyServerChanges = createAction<ServerChanges>('records/applyServerChanges');

@@ -1,0 +1,89 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Catalogue } from '../../services/api/records';
+import type { MediaCache } from '../../services/sync/mediaCache';
+import {
+  loadEntries,
+  type StorageEntries,
+  writeEntries,
+} from '../../services/sync/versionedStorage';
+import type { User } from '../../types/api.generated';
+import { createCoalescingRunner } from '../../utils/tasks';
+import type { RootState } from '../rootReducer';
+import { listReleasedMediaIds } from './releasedMedia';
+import { listEntryChanges, parseUserData } from './userEntries';
+
+interface PersistenceOptions {
+  openStorage(databaseName: string): AsyncStorage;
+  mediaCache: MediaCache;
+  getState(): RootState;
+}
+
+export type Persistence = ReturnType<typeof createPersistence>;
+
+/** Mirrors the store to one database for the app and one for each user, a key per record. */
+export function createPersistence({ openStorage, mediaCache, getState }: PersistenceOptions) {
+  const appStorage = openStorage('lashline');
+  const openUserStorage = (userId: string) => openStorage(`lashline-${userId}`);
+  const runCoalesced = createCoalescingRunner();
+  let savedAppEntries: StorageEntries = new Map();
+  let userMirror: { storage: AsyncStorage; savedState: RootState; state: RootState } | undefined;
+
+  async function saveAppChanges() {
+    const { session, catalogue } = getState();
+    if (session.status === 'restoring') return;
+    const entries = new Map(Object.entries({ user: session.user ?? undefined, catalogue }));
+    const changes = [...entries].filter(([key, value]) => savedAppEntries.get(key) !== value);
+    await writeEntries(appStorage, new Map(changes));
+    savedAppEntries = entries;
+  }
+
+  async function saveUserChanges() {
+    const mirror = userMirror;
+    if (!mirror) return;
+    const { storage, savedState, state } = mirror;
+    const changes = listEntryChanges(savedState, state);
+    const entries: StorageEntries = new Map(changes.map(({ key, value }) => [key, value]));
+    if (state.sync.cursor !== savedState.sync.cursor) entries.set('cursor', state.sync.cursor);
+    await writeEntries(storage, entries);
+    mirror.savedState = state;
+    await Promise.all(listReleasedMediaIds(changes, mirror.state).map(mediaCache.deleteImage));
+  }
+
+  return {
+    async loadAppData() {
+      savedAppEntries = await loadEntries(appStorage);
+      return Object.fromEntries(savedAppEntries) as { user?: User; catalogue?: Catalogue };
+    },
+
+    async loadUserData(userId: string) {
+      return parseUserData(await loadEntries(openUserStorage(userId)));
+    },
+
+    /** Treats the current state as what the storage of userId holds. */
+    attachUser(userId: string) {
+      userMirror = { storage: openUserStorage(userId), savedState: getState(), state: getState() };
+    },
+
+    /** Writes what changed since the last successful write. */
+    saveChanges(): Promise<void> {
+      const state = getState();
+      // After the session has ended, the mirror keeps that user's last state until it is written.
+      if (userMirror && userMirror.state.session.token === state.session.token) {
+        userMirror.state = state;
+      }
+      return runCoalesced(async () => {
+        await saveUserChanges();
+        await saveAppChanges();
+      });
+    },
+
+    detachUser() {
+      userMirror = undefined;
+    },
+
+    async deleteUserData(userId: string) {
+      await openUserStorage(userId).clear();
+      await mediaCache.deleteUserImages(userId);
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { COLLECTION_NAMES } from '../../services/sync/collections';
+import type { StorageEntries } from '../../services/sync/versionedStorage';
+import type { CollectionName } from '../../types/api.generated';
+import type { Edit, LostEdit, SyncedRecord } from '../../types/records';
+import type { UserData } from '../actions';
+import type { RootState } from '../rootReducer';
+
+// A user's storage has the keys <collection>/<id>, edits/<collection>/<id>,
+// lostEdits/<mutationId> and cursor.
+
+export interface EntryChange {
+  key: string;
+  previousValue: SyncedRecord | Edit | LostEdit | undefined;
+  value: SyncedRecord | Edit | LostEdit | undefined;
+}
+
+/** Returns the keys whose values differ by identity. */
+function listChangedKeys<Value>(
+  previous: Record<string, Value> = {},
+  current: Record<string, Value> = {},
+): string[] {
+  if (previous === current) return [];
+  return [
+    ...Object.keys(current).filter((key) => previous[key] !== current[key]),
+    ...Object.keys(previous).filter((key) => !(key in current)),
+  ];
+}
+
+function listEntityChanges(
+  keyPrefix: string,
+  previous: Record<string, EntryChange['value']> | undefined,
+  current: Record<string, EntryChange['value']> | undefined,
+): EntryChange[] {
+  return listChangedKeys(previous, current).map((id) => ({
+    key: `${keyPrefix}/${id}`,
+    previousValue: previous?.[id],
+    value: current?.[id],
+  }));
+}
+
+export function listEntryChanges(previous: RootState, current: RootState): EntryChange[] {
+  const recordChanges = COLLECTION_NAMES.flatMap((collection) => {
+    const previousShards = previous.records[collection];
+    const shards = current.records[collection];
+    return listChangedKeys(previousShards, shards).flatMap((shardKey) =>
+      listEntityChanges(
+        collection,
+        previousShards?.[shardKey]?.entities,
+        shards?.[shardKey]?.entities,
+      ),
+    );
+  });
+  return [
+    ...recordChanges,
+    ...listEntityChanges('edits', previous.edits.entities, current.edits.entities),
+    ...listEntityChanges('lostEdits', previous.lostEdits.entities, current.lostEdits.entities),
+  ];
+}
+
+export function parseUserData(entries: StorageEntries): UserData {
+  const userData: UserData = { records: {}, edits: [], lostEdits: [], cursor: null };
+  for (const [key, value] of entries) {
+    const [keyPrefix] = key.split('/');
+    if (keyPrefix === 'cursor') userData.cursor = Number(value);
+    else if (keyPrefix === 'edits') userData.edits.push(value as Edit);
+    else if (keyPrefix === 'lostEdits') userData.lostEdits.push(value as LostEdit);
+    else (userData.records[keyPrefix as CollectionName] ??= []).push(value as SyncedRecord);
+  }
+  return userData;
+}

@@ -1,0 +1,18 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { catalogueSlice } from './slices/catalogueSlice';
+import { editsSlice } from './slices/editsSlice';
+import { lostEditsSlice } from './slices/lostEditsSlice';
+import { recordsSlice } from './slices/recordsSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { syncSlice } from './slices/syncSlice';
+
+export const rootReducer = combineSlices(
+  sessionSlice,
+  catalogueSlice,
+  recordsSlice,
+  editsSlice,
+  lostEditsSlice,
+  syncSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,61 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { applyServerChanges, closeSession, openSession } from '../actions';
+import { setCatalogue } from './catalogueSlice';
+
+interface SyncState {
+  cursor: number | null;
+  isNetworkConnected: boolean;
+  isServerReachable: boolean;
+  /** Whether the catalogue and the user were fetched since the session was opened. */
+  isReferenceDataFresh: boolean;
+  syncError: string | null;
+  hasStorageError: boolean;
+}
+
+const initialState: SyncState = {
+  cursor: null,
+  isNetworkConnected: true,
+  isServerReachable: true,
+  isReferenceDataFresh: false,
+  syncError: null,
+  hasStorageError: false,
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    setNetworkConnected(state, { payload: isConnected }: PayloadAction<boolean>) {
+      if (isConnected && !state.isNetworkConnected) state.isServerReachable = true;
+      state.isNetworkConnected = isConnected;
+    },
+    setServerReachable(state, { payload: isReachable }: PayloadAction<boolean>) {
+      state.isServerReachable = isReachable;
+    },
+    setSyncError(state, { payload: message }: PayloadAction<string | null>) {
+      state.syncError = message;
+    },
+    setStorageError(state, { payload: hasError }: PayloadAction<boolean>) {
+      state.hasStorageError = hasError;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(applyServerChanges, (state, { payload }) => {
+        state.cursor = payload.cursor ?? state.cursor;
+      })
+      .addCase(setCatalogue, (state) => {
+        state.isReferenceDataFresh = true;
+      })
+      .addCase(openSession, (state, { payload }) => {
+        state.cursor = payload.userData.cursor;
+        state.isReferenceDataFresh = false;
+        state.syncError = null;
+      })
+      .addCase(closeSession, (state) => {
+        state.cursor = null;
+      }),
+});
+
+export const { setNetworkConnected, setServerReachable, setSyncError, setStorageError } =
+  syncSlice.actions;

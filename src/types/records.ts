@@ -1,0 +1,71 @@
+import type {
+  ClientInput,
+  CollectionName,
+  ConsultationInput,
+  InspirationInput,
+  LashMapInput,
+  LookInput,
+  PhotoInput,
+  SyncPage,
+} from './api.generated';
+
+export type RecordMap = {
+  [Collection in CollectionName]: NonNullable<SyncPage['changes'][Collection]>[number];
+};
+
+export type SyncedRecord = RecordMap[CollectionName];
+
+/** The collections that hold one record per owner, identified by ownerId. */
+export type SingletonCollection = 'availability' | 'studio';
+export type ListCollection = Exclude<CollectionName, SingletonCollection>;
+
+interface InputMap {
+  clients: ClientInput;
+  maps: LashMapInput;
+  photos: PhotoInput;
+  looks: LookInput;
+  inspirations: InspirationInput;
+  consultations: ConsultationInput;
+}
+
+/** The collections that can be changed offline. */
+export type QueuedCollection = keyof InputMap;
+export type QueuedRecord = RecordMap[QueuedCollection];
+
+export type RecordFields<Collection extends QueuedCollection> = Omit<
+  InputMap[Collection],
+  'updatedAt' | 'createdAt' | 'mutationId'
+>;
+
+export interface RecordReference {
+  collection: CollectionName;
+  id: string;
+}
+
+export interface PutEdit extends RecordReference {
+  operation: 'put';
+  collection: QueuedCollection;
+  mutationId: string;
+  record: QueuedRecord;
+  status: 'queued' | 'rejected';
+  rejectionReason?: string;
+}
+
+export interface DeleteEdit extends RecordReference {
+  operation: 'delete';
+  mutationId: string;
+  /** awaitingPull hides the record until a pull has delivered its tombstone. */
+  status: 'queued' | 'rejected' | 'awaitingPull';
+  rejectionReason?: string;
+}
+
+/** The latest local change of one record that the server has not confirmed. */
+export type Edit = PutEdit | DeleteEdit;
+
+/** A local change that lost to a newer edit or to a deletion. */
+export interface LostEdit {
+  mutationId: string;
+  collection: QueuedCollection;
+  record: QueuedRecord;
+  cause: 'newerEdit' | 'deletion';
+}
