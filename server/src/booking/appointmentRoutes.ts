@@ -1,0 +1,74 @@
+import { Router } from 'express';
+import { runOwnerTransaction, type Transaction } from '../database/transaction';
+import { resendFailedEmails } from '../email/appointmentEmails';
+import { getOwnerId } from '../http/authentication';
+import type { Handler } from '../http/handler';
+import { requireFound } from '../http/HttpError';
+import type { Appointment } from '../types/api.generated';
+import type { Dependencies } from '../types/dependencies';
+import { deleteAppointment } from './appointmentDeletion';
+import { selectAppointment, selectAppointments } from './appointmentQueries';
+import { bookAppointment, changeAppointment, requireAppointment } from './appointments';
+
+export function createAppointmentRouter({ pool }: Dependencies): Router {
+  function runWithAppointment<Result>(
+    ownerId: string,
+    appointmentId: string,
+    callback: (transaction: Transaction, appointment: Appointment) => Promise<Result>,
+  ): Promise<Result> {
+    return runOwnerTransaction(pool, ownerId, async (transaction) =>
+      callback(transaction, await requireAppointment(transaction, ownerId, appointmentId)),
+    );
+  }
+
+  const listAppointments: Handler<'listAppointments'> = async (request, response) => {
+    response.json({ items: await selectAppointments(pool, getOwnerId(request), request.query) });
+  };
+
+  const createAppointment: Handler<'createAppointment'> = async (request, response) => {
+    const ownerId = getOwnerId(request);
+    const appointment = await runOwnerTransaction(pool, ownerId, (transaction) =>
+      bookAppointment(transaction, ownerId, request.body),
+    );
+    response.status(201).json(appointment);
+  };
+
+  const getAppointment: Handler<'getAppointment'> = async (request, response) => {
+    const appointment = await selectAppointment(pool, getOwnerId(request), request.params.id);
+    response.json(requireFound(appointment));
+  };
+
+  const updateAppointment: Handler<'updateAppointment'> = async (request, response) => {
+    const updatedAppointment = await runWithAppointment(
+      getOwnerId(request),
+      request.params.id,
+      (transaction, appointment) => changeAppointment(transaction, appointment, request.body),
+    );
+    response.json(updatedAppointment);
+  };
+
+  const removeAppointment: Handler<'deleteAppointment'> = async (request, response) => {
+    await runWithAppointment(getOwnerId(request), request.params.id, deleteAppointment);
+    response.status(204).end();
+  };
+
+  const resendEmails: Handler<'resendAppointmentEmails'> = async (request, response) => {
+    const updatedAppointment = await runWithAppointment(
+      getOwnerId(request),
+      request.params.id,
+      async (transaction, { ownerId, id }) => {
+        await resendFailedEmails(transaction, id);
+        return requireAppointment(transaction, ownerId, id);
+      },
+    );
+    response.json(updatedAppointment);
+  };
+
+  return Router()
+    .get('/appointments', listAppointments)
+    .post('/appointments', createAppointment)
+    .get('/appointments/:id', getAppointment)
+    .patch('/appointments/:id', updateAppointment)
+    .delete('/appointments/:id', removeAppointment)
+    .post('/appointments/:id/emails', resendEmails);
+}
