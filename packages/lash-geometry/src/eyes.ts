@@ -17,7 +17,7 @@ export const IDENTITY_TRANSFORMS: EyeTransforms = {
 };
 
 /** Space around the lids that a crop keeps for the lashes. */
-const CROP_MARGINS_MM = { outer: 11, inner: 4, top: 11, bottom: 5 };
+const CROP_MARGINS_MM = { outer: 12, inner: 4, top: 11, bottom: 5 };
 
 export function getPixelsPerMm(eye: Eye): number {
   return eye.irisDiameterPixels / IRIS_DIAMETER_MM;

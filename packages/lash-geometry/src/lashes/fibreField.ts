@@ -8,7 +8,7 @@ import type { LashLine } from './lashLine';
 // Degrees at evenly spaced positions from the inner to the outer corner.
 const AZIMUTH_DEGREES = [-14, -11, -7, 0, 7, 15, 23, 32, 40, 49, 58];
 const ROLL_DEGREES = [-16, -13, -10, -5, -1, 3, 6, 9, 11, 13, 15];
-const ELEVATION_DEGREES = [-17, -18, -19, -20, -21, -21, -20, -18, -16, -13, -10];
+const ELEVATION_DEGREES = [-12, -12, -13, -13, -14, -14, -14, -14, -13, -11, -9];
 
 const JITTER = { azimuthDegrees: 13, rollDegrees: 6, elevationDegrees: 6, width: 0.2, zone: 0.03 };
 /** Low-frequency noise that makes neighbouring fibres lean together, so that tips form groups. */
