@@ -6,13 +6,13 @@ interface StyleDefinition extends Omit<Style, 'zones' | 'overlayAsset'> {
   /** One curl for every zone, or one per zone. */
   curls: [Curl, ...Curl[]];
   thicknessMm: number;
-  /** Defaults to the texture. */
+  /** A preset of lash-geometry. The default draws the texture alone. */
   overlayAsset?: string;
 }
 
 export function defineStyle({ lengthsMm, curls, thicknessMm, ...style }: StyleDefinition): Style {
   return {
-    overlayAsset: style.texture,
+    overlayAsset: 'standard',
     ...style,
     zones: lengthsMm.map((lengthMm, zoneIndex) => ({
       index: zoneIndex + 1,

@@ -22,7 +22,7 @@ export function rankStyles(
   const factorScores = scoreFactors(traits, answers);
   return styles
     .map((style) => {
-      const contributions = listContributions(style, factorScores);
+      const contributions = listContributions(style, factorScores, traits.eyeShape);
       const isSuitable = style.suitableShapes.includes(traits.eyeShape);
       return { style, isSuitable, score: computeScore(contributions), contributions };
     })

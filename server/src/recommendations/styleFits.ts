@@ -30,15 +30,18 @@ function pickReason(
     .sort((first, second) => countUses(first) - countUses(second))[0];
 }
 
-/** Picks one statement for each further factor, so that no point is made twice. */
+/** Picks further statements, each about another factor and another attribute. */
 function pickSupportingReasons(benefits: Benefit[], reason: Benefit | undefined): Benefit[] {
-  const statedFactors = new Set([reason?.contribution.factor]);
-  return benefits
-    .filter(({ contribution }) => {
-      const isNew = !statedFactors.has(contribution.factor);
-      statedFactors.add(contribution.factor);
-      return isNew;
-    })
+  const statedBenefits = reason ? [reason] : [];
+  for (const benefit of benefits) {
+    const { factor, attribute } = benefit.contribution;
+    const isRepetition = statedBenefits.some(
+      ({ contribution }) => contribution.factor === factor || contribution.attribute === attribute,
+    );
+    if (!isRepetition) statedBenefits.push(benefit);
+  }
+  return statedBenefits
+    .filter((benefit) => benefit !== reason)
     .slice(0, MAX_SUPPORTING_REASON_COUNT);
 }
 

@@ -72,12 +72,13 @@ export function deriveTraits(
   }
 
   const { apertureRatio, browGapMm, canthalTiltDegrees, lidType, spacingRatio } = measurements;
-  const isRound = shapeScores.round >= PRESENT_SCORE;
+  const isRound = shapeScores.round >= PRESENT_SCORE && eyeShape !== 'almond';
   return {
     eyeShape,
     browGapMm,
     scores: {
       ...shapeScores,
+      almond: isRound ? 0 : shapeScores.almond,
       visibleCrease: scoreAbsence(['hooded', 'monolid', 'deep-set'], lidType === 'crease'),
       levelCorners: scoreAbsence(['upturned', 'downturned'], canthalTiltDegrees !== null),
       evenSpacing: scoreAbsence(['close-set', 'wide-set'], spacingRatio !== null),

@@ -1,26 +1,29 @@
 import type { Factor } from './factors';
 import type { Attribute } from './styleProfile';
 
+/** An eye has several traits; an artist styles for the most prominent one first. */
+export const PRIMARY_SHAPE_EMPHASIS = 1.6;
+
 /**
  * Every weight of the ranking. A row is a factor, and each entry says how much that factor
  * rewards (+) or penalises (-) one attribute of a style's map.
  */
 export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   // Outline
-  almond: { outerWeight: 0.3, centrePeak: 0.4, evenness: 0.25 },
-  round: { outerWeight: 1.2, centrePeak: -0.7, spikes: 0.45, lift: -0.2, archPeak: 0.35 },
+  almond: { outerWeight: 0.3, centrePeak: 0.42, evenness: 0.25, archPeak: 0.15 },
+  round: { outerWeight: 1.1, centrePeak: -0.6, spikes: 0.25, lift: -0.3, archPeak: 0.35 },
   narrow: { centrePeak: 0.6, lift: 0.15, density: -0.3 },
 
   // Lid
-  visibleCrease: { spikes: 0.2, density: 0.1 },
-  hooded: { centrePeak: 0.85, archPeak: 0.8, lift: 0.45, spikes: 0.35, density: -0.2 },
+  visibleCrease: { spikes: 0.15, density: 0.2 },
+  hooded: { centrePeak: 0.75, archPeak: 0.8, lift: 0.4, spikes: 0.2, density: -0.15 },
   monolid: { lift: 0.7, length: 0.3, outerWeight: 0.45, centrePeak: 0.55, archPeak: 0.3 },
-  'deep-set': { centrePeak: 0.8, spikes: 0.45, length: 0.25, density: -0.45 },
+  'deep-set': { centrePeak: 0.8, spikes: 0.3, length: 0.15, density: -0.35 },
 
   // Tilt
   levelCorners: { outerWeight: 0.1 },
-  upturned: { outerWeight: 0.75, evenness: 1, spikes: 0.15, lift: -0.15 },
-  downturned: { archPeak: 1.2, centrePeak: 0.45, outerWeight: -0.6, lift: 0.3 },
+  upturned: { outerWeight: 0.8, evenness: 0.9, spikes: 0.05, lift: -0.15 },
+  downturned: { archPeak: 1.2, centrePeak: 0.4, outerWeight: -0.45, lift: 0.3 },
 
   // Spacing
   evenSpacing: { evenness: 0.15 },
@@ -32,12 +35,12 @@ export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   highBrow: { length: 0.4, lift: 0.15 },
 
   // Answers
-  noIntensityPreference: { medium: 0.2, bold: -0.3 },
-  prefersSubtle: { subtle: 1.1, bold: -1.3 },
-  prefersMedium: { medium: 0.9, bold: -0.3 },
-  prefersBold: { bold: 1.3, subtle: -1.2 },
-  prefersLift: { archPeak: 0.45, lift: 0.3, outerWeight: 0.25, evenness: -0.4 },
-  prefersBalance: { evenness: 0.8, centrePeak: 0.25, outerWeight: -0.25 },
+  noIntensityPreference: { medium: 0.2, bold: -0.45 },
+  prefersSubtle: { subtle: 1.4, bold: -1.6 },
+  prefersMedium: { medium: 1.1, bold: -0.4 },
+  prefersBold: { bold: 1.5, subtle: -1.4 },
+  prefersLift: { archPeak: 0.55, lift: 0.35, outerWeight: 0.3, evenness: -0.5 },
+  prefersBalance: { evenness: 0.9, centrePeak: 0.3, outerWeight: -0.3 },
   glasses: { length: -0.4, lift: 0.3 },
   shortLashes: { length: -0.45 },
   longLashes: { length: 0.3 },

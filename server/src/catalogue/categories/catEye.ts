@@ -27,6 +27,7 @@ export const CAT_EYE_STYLES = [
   }),
   defineStyle({
     id: 'fox',
+    overlayAsset: 'fox',
     name: 'Fox',
     category: 'cat-eye',
     description: 'Short through the middle, then a sharp sweep out to the temple.',
@@ -39,6 +40,7 @@ export const CAT_EYE_STYLES = [
   }),
   defineStyle({
     id: 'eyeliner',
+    overlayAsset: 'eyeliner',
     name: 'Eyeliner',
     category: 'cat-eye',
     description: 'A short, very dense base that reads as winged liner.',

@@ -27,6 +27,7 @@ export const DOLL_STYLES = [
   }),
   defineStyle({
     id: 'glamour-doll',
+    overlayAsset: 'mega-volume',
     name: 'Glamour doll',
     category: 'doll',
     description: 'Full, high and tightly curled: the doll set for a big night.',

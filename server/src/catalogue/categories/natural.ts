@@ -27,6 +27,7 @@ export const NATURAL_STYLES = [
   }),
   defineStyle({
     id: 'velvet',
+    overlayAsset: 'mega-volume',
     name: 'Velvet',
     category: 'natural',
     description: 'The natural outline, filled in with soft, dense fans.',

@@ -20,7 +20,7 @@ export const WISPY_STYLES = [
     description: 'Feathery spikes over a shorter, fluttery base.',
     texture: 'wispy',
     intensity: 'medium',
-    lengthsMm: [7, 8, 9, 10, 11, 12, 10],
+    lengthsMm: [7, 8, 10, 11, 11, 12, 10],
     curls: ['CC'],
     thicknessMm: 0.07,
     suitableShapes: [
@@ -69,6 +69,7 @@ export const WISPY_STYLES = [
   }),
   defineStyle({
     id: 'strip-lash',
+    overlayAsset: 'kim-k',
     name: 'Strip-lash look',
     category: 'wispy',
     description: 'Long, layered spikes that fan outwards like a strip lash.',

@@ -10,9 +10,9 @@ const NATURAL_LENGTHS_MM = { short: 8, medium: 10, long: 12 };
 const MAX_EXTENSION_MM = { weak: 2, normal: 3, strong: 3 };
 const GLASSES_MAX_LENGTH_MM = 11;
 /** A lash curves towards the camera, so it can be this much longer than the brow gap. */
-const BROW_ALLOWANCE_MM = 3;
-/** A lower limit would leave the set shorter than most natural lashes. */
-const MIN_BROW_LIMIT_MM = 10;
+const BROW_ALLOWANCE_MM = 2.5;
+/** A lower limit would leave the set no longer than most natural lashes. */
+const MIN_BROW_LIMIT_MM = 11;
 
 /** Returns the strictest of the limits from the natural lashes, glasses and the brow. */
 export function getLengthLimit({ traits, answers }: Wearer): LengthLimit {

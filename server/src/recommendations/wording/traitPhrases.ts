@@ -16,6 +16,7 @@ export const TRAIT_PHRASES: PhraseTable = {
         'Frames the iris and leaves the almond corners clean.',
       ],
     },
+    archPeak: { benefits: ['A peak under the brow arch gives almond eyes a soft lift.'] },
     evenness: {
       benefits: [
         'The almond outline needs no correcting, so this simply traces it.',
