@@ -45,8 +45,19 @@ export class GraphConverter {
     return this.builder.addConstant(weight.shape, Float32Array.from(weight.dataSync()));
   }
 
+  private addChannelScale(input: string, factors: tf.Tensor): string {
+    return this.builder.addNode('Mul', [input, this.addWeight(tf.reshape(factors, [1, -1, 1, 1]))]);
+  }
+
+  /**
+   * PReLU(x) = slope * x + (1 - slope) * ReLU(x). ONNX Runtime keeps this form in its blocked
+   * memory layout, whereas its PRelu operator needs a reorder before and after.
+   */
   private addPrelu(input: string, slopes: tf.Tensor): string {
-    return this.builder.addNode('PRelu', [input, this.addWeight(tf.reshape(slopes, [-1, 1, 1]))]);
+    return this.builder.addNode('Add', [
+      this.addChannelScale(input, slopes),
+      this.addChannelScale(this.builder.addNode('Relu', [input]), tf.sub(1, slopes)),
+    ]);
   }
 
   private addFusedConvolution(node: TensorFlowNode, input: string): string {
