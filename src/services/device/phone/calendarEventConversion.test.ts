@@ -1,0 +1,57 @@
+import { convertCalendarEvent } from './calendarEventConversion';
+
+const ANDROID = { platform: 'android', timeZone: 'America/Los_Angeles' };
+const IOS = { ...ANDROID, platform: 'ios' };
+const EVENT = {
+  id: '1',
+  title: 'Dentist',
+  startDate: '2027-03-05T18:00:00.000Z',
+  endDate: '2027-03-05T19:00:00.000Z',
+};
+/** 14 March 2027, on which daylight saving time starts in Los Angeles. */
+const TRANSITION_DAY = {
+  startTime: Date.parse('2027-03-14T08:00:00Z'),
+  endTime: Date.parse('2027-03-15T07:00:00Z'),
+};
+
+describe('convertCalendarEvent', () => {
+  it("moves Android's all-day event from UTC to the local day", () => {
+    const dates = { startDate: '2027-03-14T00:00:00.000Z', endDate: '2027-03-15T00:00:00.000Z' };
+    const event = convertCalendarEvent({ ...EVENT, ...dates, allDay: true }, ANDROID);
+    expect(event).toMatchObject(TRANSITION_DAY);
+  });
+
+  it("extends iOS's all-day event to midnight", () => {
+    const dates = { startDate: '2027-03-14T08:00:00.000Z', endDate: '2027-03-15T06:59:59.000Z' };
+    const event = convertCalendarEvent({ ...EVENT, ...dates, allDay: true }, IOS);
+    expect(event).toMatchObject(TRANSITION_DAY);
+  });
+
+  it.each([
+    ['busy', true],
+    ['tentative', true],
+    ['free', false],
+  ])('converts the availability %s to isBusy %s', (availability, isBusy) => {
+    expect(convertCalendarEvent({ ...EVENT, availability }, IOS).isBusy).toBe(isBusy);
+  });
+
+  it('treats a day in a read-only holiday calendar as free', () => {
+    const calendar = {
+      id: '2',
+      title: 'Holidays',
+      type: '',
+      source: '',
+      color: '',
+      isPrimary: false,
+      allowsModifications: false,
+      allowedAvailabilities: [],
+    };
+    expect(convertCalendarEvent({ ...EVENT, allDay: true, calendar }, IOS).isBusy).toBe(false);
+  });
+
+  it("reads the notes from Android's description", () => {
+    expect(convertCalendarEvent({ ...EVENT, description: 'Bring X-ray' }, ANDROID).notes).toBe(
+      'Bring X-ray',
+    );
+  });
+});
