@@ -4,6 +4,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { Icon, type IconName } from '../components/Icon';
+import { useIsArtist } from '../hooks/useStore';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -38,7 +39,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function MainTabs() {
-  const isArtist = true;
+  const isArtist = useIsArtist();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} options={TAB_OPTIONS.Home} />

@@ -1,0 +1,20 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/packages', '<rootDir>/dev', '<rootDir>/tests'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  // The first test of a file also transforms the app's modules when the cache is cold.
+  testTimeout: 120_000,
+};
