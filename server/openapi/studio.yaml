@@ -127,18 +127,7 @@ paths:
         required: true
         content:
           application/json:
-            schema:
-              type: object
-              required: [serviceId, start, name, email]
-              properties:
-                id: { type: string, format: uuid }
-                serviceId: { type: string, format: uuid }
-                start: { type: string, format: date-time }
-                name: { type: string, minLength: 1, maxLength: 80, pattern: \S }
-                email: { type: string, minLength: 3, maxLength: 254 }
-                styleId: { type: string, maxLength: 60 }
-                analysisToken: { type: string, maxLength: 100 }
-                answers: { $ref: ./analyses.yaml#/schemas/ConsultationAnswers }
+            schema: { $ref: '#/schemas/PublicBookingInput' }
       responses:
         '201':
           description: Success.
@@ -189,6 +178,18 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/schemas/PublicAnalysis' }
+        default: { $ref: ./common.yaml#/responses/Error }
+    delete:
+      operationId: deletePublicAnalysis
+      summary: Delete a visitor's own photo and analysis
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema: { type: string, maxLength: 100 }
+      responses:
+        '204': { description: Success. }
         default: { $ref: ./common.yaml#/responses/Error }
   publicAnalysisImage:
     get:
@@ -358,6 +359,18 @@ schemas:
             name: { type: string }
             durationMin: { type: integer }
             priceText: { type: string }
+  PublicBookingInput:
+    type: object
+    required: [serviceId, start, name, email]
+    properties:
+      id: { type: string, format: uuid }
+      serviceId: { type: string, format: uuid }
+      start: { type: string, format: date-time }
+      name: { type: string, minLength: 1, maxLength: 80, pattern: \S }
+      email: { type: string, minLength: 3, maxLength: 254 }
+      styleId: { type: string, maxLength: 60 }
+      analysisToken: { type: string, maxLength: 100 }
+      answers: { $ref: ./analyses.yaml#/schemas/ConsultationAnswers }
   PublicBooking:
     type: object
     additionalProperties: false

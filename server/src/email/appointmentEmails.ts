@@ -1,4 +1,5 @@
 import { DAY_MS } from '../booking/timeZone';
+import { checkCalendarConnected } from '../calendars/connectionQueries';
 import type { Transaction } from '../database/transaction';
 import { requireFound } from '../http/HttpError';
 import { enqueueJob } from '../jobs/enqueue';
@@ -21,7 +22,9 @@ async function enqueueEmail(
     kind,
     party,
     recipient,
-    hasCalendarAttachment: true,
+    // A connected calendar already receives the event; an attachment would duplicate it.
+    hasCalendarAttachment:
+      party === 'client' || !(await checkCalendarConnected(transaction, appointment.ownerId)),
     appointment,
   });
 }

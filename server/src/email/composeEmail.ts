@@ -1,6 +1,6 @@
 import type { SendMailOptions } from 'nodemailer';
 import type { Config } from '../config';
-import { createBookingToken } from '../studio/bookingToken';
+import { createBookingToken } from '../studio/booking/token';
 import { getBookingUrl, getStudioUrl } from '../studio/links';
 import { createCalendarEvent, getClientEventSummary } from './calendarEvent';
 import { createArtistContent, createClientContent } from './mailContent';

@@ -1,4 +1,4 @@
-import { formatEventTime } from '../studio/formatting';
+import { formatEventTime, formatService, listDetails } from '../studio/formatting';
 import type { MailContent } from './mailLayout';
 import type { AppointmentDetails, EmailKind } from './types';
 
@@ -25,23 +25,12 @@ function createSharedContent(appointment: AppointmentDetails, kind: EmailKind, t
   };
 }
 
-/** Converts values by label to rows, and omits those without a value. */
-function listDetails(valuesByLabel: Record<string, string | null | false>) {
-  return Object.entries(valuesByLabel).flatMap(([label, value]) =>
-    value ? [{ label, value }] : [],
-  );
-}
-
-function formatService({ serviceName, priceText }: AppointmentDetails): string {
-  return [serviceName, priceText].filter(Boolean).join(' · ');
-}
-
 export function createClientContent(
   appointment: AppointmentDetails,
   kind: EmailKind,
   { bookingUrl, studioUrl }: ClientLinks,
 ): SubjectAndContent {
-  const { clientName, studioName, serviceName, location, bookingPolicy } = appointment;
+  const { clientName, studioName, serviceName, priceText, location, bookingPolicy } = appointment;
   const { heading, news } = {
     confirm: { heading: 'You’re booked in', news: 'is confirmed' },
     reschedule: { heading: 'Your appointment has moved', news: 'has a new time' },
@@ -54,7 +43,7 @@ export function createClientContent(
     heading,
     introduction: `Hello ${clientName}, your appointment with ${studioName} ${news}.`,
     details: listDetails({
-      Service: formatService(appointment),
+      Service: formatService(serviceName, priceText),
       Where: !isCancelled && location,
       'Booking policy': !isCancelled && bookingPolicy,
     }),
@@ -73,7 +62,7 @@ export function createArtistContent(
   appointment: AppointmentDetails,
   kind: EmailKind,
 ): SubjectAndContent {
-  const { clientEmail, serviceName, source } = appointment;
+  const { clientEmail, serviceName, priceText, source } = appointment;
   const clientName = appointment.clientName ?? 'A client';
   const bookingNews = source === 'studio' ? 'booked through your studio page' : 'is booked in';
   const { heading, introduction } = {
@@ -88,7 +77,7 @@ export function createArtistContent(
     details: listDetails({
       Client: clientName,
       'E-mail': clientEmail ?? 'No address, so we haven’t e-mailed them.',
-      Service: formatService(appointment),
+      Service: formatService(serviceName, priceText),
     }),
     footnote: 'Open Lashline on your phone to see your calendar.',
   };

@@ -21,7 +21,7 @@ export function selectAppointmentDetails(
                COALESCE(availability.timezone, 'UTC') AS timezone,
                users.email AS artist_email,
                COALESCE(visitor_name, clients.name) AS client_name,
-               clients.email AS client_email,
+               clients.email AS client_email, visitor_email,
                COALESCE(studios.display_name, users.display_name) AS studio_name,
                studios.slug,
                COALESCE(studios.location, '') AS location,

@@ -19,6 +19,7 @@ export interface AppointmentDetails {
   /** The name that a studio visitor typed, otherwise the client's. */
   clientName: string | null;
   clientEmail: string | null;
+  visitorEmail: string | null;
   studioName: string;
   slug: string | null;
   location: string;

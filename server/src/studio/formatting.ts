@@ -31,3 +31,14 @@ export function formatEventTime({ start, end, timezone }: ZonedInterval) {
     summary: formatStart('ddd D MMM [at] HH:mm'),
   };
 }
+
+export function formatService(serviceName: string, priceText: string): string {
+  return [serviceName, priceText].filter(Boolean).join(' · ');
+}
+
+/** Converts values by label to rows, and omits those without a value. */
+export function listDetails(valuesByLabel: Record<string, string | null | false>) {
+  return Object.entries(valuesByLabel).flatMap(([label, value]) =>
+    value ? [{ label, value }] : [],
+  );
+}

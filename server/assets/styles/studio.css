@@ -28,7 +28,7 @@
 }
 .showcase li {
   position: relative;
-  width: min(300px, 82%);
+  width: min(400px, 88%);
 }
 .showcase li:only-child {
   width: 100%;
@@ -36,7 +36,7 @@
 .showcase img {
   width: 100%;
   height: auto;
-  aspect-ratio: 2.1;
+  aspect-ratio: 2.6;
   border-radius: 20px;
   background: var(--surface);
 }
@@ -198,7 +198,7 @@
 .recommendation img {
   width: 100%;
   height: auto;
-  aspect-ratio: 5/2;
+  aspect-ratio: 2.6;
 }
 .recommendation .row {
   padding: 10px 12px 12px;
