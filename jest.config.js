@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'react-error-boundary',
   'react-redux',
+  'recyclerlistview',
 ];
 
 module.exports = {

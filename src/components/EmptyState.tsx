@@ -4,6 +4,7 @@ import { colors, radii, spacing } from '../config/theme';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { EyeIllustration } from './lashes/EyeIllustration';
 
 interface EmptyStateProps {
   title: string;
@@ -18,9 +19,13 @@ interface EmptyStateProps {
 export function EmptyState({ title, message, icon, action, children }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon ?? 'eye-outline'} size={30} color="accent" />
-      </View>
+      {icon ? (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={30} color="accent" />
+        </View>
+      ) : (
+        <EyeIllustration style={styles.illustration} />
+      )}
       <View style={styles.texts}>
         <AppText variant="heading" role="heading" align="center">
           {title}
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
+  illustration: { width: 184, height: 124, borderRadius: radii.hero },
   iconCircle: {
     padding: spacing.lg,
     borderRadius: radii.pill,

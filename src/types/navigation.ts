@@ -30,7 +30,12 @@ export type RootStackParamList = {
   /** source is the set to try on once the photo is analysed. */
   Capture: { clientId?: string; source?: DesignSource } | undefined;
   /** Shows the photo's latest analysis, or starts one. */
-  Analysis: { photoId: string; analysisId?: string; eyeSide?: 'left' | 'right' };
+  Analysis: {
+    photoId: string;
+    analysisId?: string;
+    eyeSide?: 'left' | 'right';
+    source?: DesignSource;
+  };
   AllStyles: { analysisId: string };
   /** lookId reopens a look. Without a photo the styles are shown on the vector eye. */
   TryOn:
@@ -59,7 +64,7 @@ export type RootStackParamList = {
   Consultation: { consultationId?: string; clientId?: string } | undefined;
 
   Appointment: { appointmentId: string };
-  /** appointmentId reschedules. date is the first day shown, as YYYY-MM-DD. */
+  /** appointmentId reschedules. date (YYYY-MM-DD) and time (HH:mm) are preselected. */
   Booking:
     | {
         appointmentId?: string;
@@ -68,6 +73,7 @@ export type RootStackParamList = {
         lookId?: string;
         mapId?: string;
         date?: string;
+        time?: string;
       }
     | undefined;
   Availability: undefined;
