@@ -1,0 +1,33 @@
+import { type InferType, object, string } from 'yup';
+import { isPhoneNumber } from './clientMatching';
+
+export const MAX_NAME_LENGTH = 80;
+
+/** The rule of the server's parseEmailAddress, so that an edit made offline is not refused later. */
+const EMAIL_ADDRESS_PATTERN =
+  /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.]+(\.[^\s@,;:<>()[\]"\\.]+)+$/;
+
+function createTextSchema(maxLength: number) {
+  return string()
+    .defined()
+    .trim()
+    .max(maxLength, `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.`);
+}
+
+export const clientSchema = object({
+  name: createTextSchema(MAX_NAME_LENGTH).required('Enter a name.'),
+  phone: createTextSchema(40).test(
+    'phone',
+    'Enter a phone number with at least 5 digits.',
+    (phone) => phone === '' || isPhoneNumber(phone),
+  ),
+  email: createTextSchema(254).lowercase().matches(EMAIL_ADDRESS_PATTERN, {
+    message: 'Enter an e-mail address like name@example.com.',
+    excludeEmptyString: true,
+  }),
+  allergies: createTextSchema(500),
+  patchTestDate: string().defined(),
+  notes: createTextSchema(2000),
+});
+
+export type ClientFormValues = InferType<typeof clientSchema>;
