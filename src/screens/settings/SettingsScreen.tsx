@@ -1,10 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActivityIndicator } from 'react-native';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SectionHeader } from '../../components/SectionHeader';
 import { TabHeader } from '../../components/TabHeader';
+import { colors } from '../../config/theme';
+import { useIsArtist, useStudio, useUser } from '../../hooks/useStore';
+import { ProfileSummary } from './ProfileSummary';
+import { type AccountAction, useAccountActions } from './useAccountActions';
+
+function StudioSection() {
+  const { navigate } = useNavigation();
+  const studio = useStudio();
+  return (
+    <>
+      <SectionHeader title="Your studio" />
+      <ListCard>
+        <ListRow
+          icon="storefront-outline"
+          title="Studio page and services"
+          subtitle={studio ? `/book/${studio.slug}` : 'Set up your booking link'}
+          onPress={() => navigate('Studio')}
+        />
+        <ListRow
+          icon="clock-outline"
+          title="Availability"
+          onPress={() => navigate('Availability')}
+        />
+        <ListRow
+          icon="calendar-sync-outline"
+          title="Calendar connections"
+          onPress={() => navigate('CalendarConnections')}
+        />
+        <ListRow
+          icon="bell-outline"
+          title="Notifications"
+          onPress={() => navigate('Notifications')}
+        />
+      </ListCard>
+    </>
+  );
+}
 
 export function SettingsScreen() {
+  const { navigate } = useNavigation();
+  const user = useUser();
+  const isArtist = useIsArtist();
+  const { runningAction, exportData, signOut, confirmDeletion } = useAccountActions();
+
+  const getActionProps = (action: AccountAction) => ({
+    isDisabled: runningAction !== null,
+    trailing: runningAction === action ? <ActivityIndicator color={colors.accent} /> : null,
+  });
+
   return (
     <Screen>
       <TabHeader title="Settings" />
+      <ScreenScrollView>
+        {user && <ProfileSummary user={user} onPress={() => navigate('Profile')} />}
+        {isArtist && <StudioSection />}
+        <SectionHeader title="Your data" />
+        <ListCard>
+          <ListRow
+            icon="tray-arrow-down"
+            title="Export everything"
+            subtitle="Every record and photo, as a ZIP file"
+            onPress={exportData}
+            {...getActionProps('export')}
+          />
+          <ListRow icon="shield-lock-outline" title="Privacy" onPress={() => navigate('Privacy')} />
+          <ListRow
+            icon="script-text-outline"
+            title="Licences"
+            onPress={() => navigate('Licences')}
+          />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            icon="logout"
+            title="Sign out"
+            onPress={signOut}
+            {...getActionProps('signOut')}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            title="Delete account"
+            isDestructive
+            onPress={confirmDeletion}
+            {...getActionProps('delete')}
+          />
+        </ListCard>
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
+import { ScalePressable } from '../../components/ScalePressable';
+import { colors, radii, spacing } from '../../config/theme';
+import type { Role, User } from '../../types/api.generated';
+
+interface ProfileSummaryProps {
+  user: User;
+  onPress(): void;
+}
+
+const ROLE_LABELS: Record<Role, string> = { artist: 'Lash artist', diy: 'My own lashes' };
+
+export function ProfileSummary({ user, onPress }: ProfileSummaryProps) {
+  const roleLabel = ROLE_LABELS[user.role];
+  return (
+    <ScalePressable
+      accessibilityLabel={`Change name or role: ${user.displayName}, ${roleLabel}`}
+      pressedScale={0.98}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Avatar name={user.displayName} size={64} />
+      <View style={styles.texts}>
+        <AppText variant="heading" numberOfLines={2}>
+          {user.displayName}
+        </AppText>
+        {!!user.email && (
+          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+            {user.email}
+          </AppText>
+        )}
+        <AppText variant="small" font="semiBold" color="accent">
+          {roleLabel}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="textTertiary" />
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1, gap: 2 },
+});
