@@ -26,11 +26,11 @@ export function parseTimeRange(start: string, durationMs: number) {
   };
 }
 
-function isActive({ status }: Appointment): boolean {
+function isActive({ status }: Pick<Appointment, 'status'>): boolean {
   return status === 'requested' || status === 'confirmed';
 }
 
-export function isUpcoming(appointment: Appointment): boolean {
+export function isUpcoming(appointment: Pick<Appointment, 'status' | 'start'>): boolean {
   return isActive(appointment) && Date.parse(appointment.start) > Date.now();
 }
 
