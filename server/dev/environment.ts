@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { homedir } from 'node:os';
+import path from 'node:path';
 import { resolveServerPath } from '../src/serverPaths';
 
 /** Fills unset environment variables from server/.env, then from server/.env.example. */
@@ -7,4 +9,6 @@ export function loadDevEnvironment(): void {
     .map(resolveServerPath)
     .filter(existsSync)
     .forEach((filePath) => process.loadEnvFile(filePath));
+  // Outside the project, because Metro serves the files inside it.
+  process.env.MEDIA_DIRECTORY ??= path.join(homedir(), '.lashline', 'media');
 }

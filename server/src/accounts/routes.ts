@@ -1,8 +1,11 @@
+import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { getOwnerId } from '../http/authentication';
 import type { Handler } from '../http/handler';
 import type { Dependencies } from '../types/dependencies';
 import { createAppleRouter } from './apple/routes';
+import { deleteAccountData } from './deletion';
+import { createExportArchive } from './exportArchive';
 import { createPasswordRouter } from './passwordRoutes';
 import { selectUser, updateUser } from './userQueries';
 
@@ -20,9 +23,22 @@ export function createAccountRouter(dependencies: Dependencies): Router {
     );
   };
 
+  const deleteAccount: Handler<'deleteAccount'> = async (request, response) => {
+    await deleteAccountData(pool, getOwnerId(request));
+    response.status(204).end();
+  };
+
+  const exportAccount: Handler<'exportAccount'> = async (request, response) => {
+    const archive = await createExportArchive(dependencies, getOwnerId(request));
+    response.attachment('lashline-export.zip').set('Cache-Control', 'no-store');
+    await Promise.all([pipeline(archive, response), archive.finalize()]);
+  };
+
   return Router()
     .use(createPasswordRouter(dependencies))
     .use(createAppleRouter(dependencies))
     .get('/account', getAccount)
-    .patch('/account', updateAccount);
+    .patch('/account', updateAccount)
+    .delete('/account', deleteAccount)
+    .get('/account/export', exportAccount);
 }

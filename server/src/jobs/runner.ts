@@ -10,6 +10,8 @@ import type { Dependencies } from '../types/dependencies';
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockStaleWorkers } from './heartbeat';
 import type { JobDefinitions } from './jobDefinitions';
 
+type JobFactory = (dependencies: Dependencies) => JobDefinitions;
+
 const GENERAL_CONCURRENCY = 4;
 
 /** Starts the job runners, and returns the function that stops them after their current jobs. */
@@ -19,7 +21,8 @@ export async function startJobRunners(dependencies: Dependencies): Promise<() =>
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
 
-  function startRunner(definitions: JobDefinitions[], concurrency: number) {
+  function startRunner(factories: JobFactory[], concurrency: number) {
+    const definitions = factories.map((createJobs) => createJobs(dependencies));
     return run({
       connectionString: config.databaseUrl,
       taskList: Object.assign({}, ...definitions.map(({ tasks }) => tasks)),
@@ -35,15 +38,9 @@ export async function startJobRunners(dependencies: Dependencies): Promise<() =>
 
   // Analyses have their own runner, so that a long analysis queue delays no mail.
   const runners = await Promise.all([
-    startRunner([createAnalysisJobs(dependencies)], config.analysisWorkerCount),
+    startRunner([createAnalysisJobs, createStudioJobs], config.analysisWorkerCount),
     startRunner(
-      [
-        createAccountJobs,
-        createCalendarJobs,
-        createEmailJobs,
-        createMediaJobs,
-        createStudioJobs,
-      ].map((createJobs) => createJobs(dependencies)),
+      [createAccountJobs, createCalendarJobs, createEmailJobs, createMediaJobs],
       GENERAL_CONCURRENCY,
     ),
   ]);

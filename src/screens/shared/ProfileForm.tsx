@@ -18,7 +18,7 @@ interface ProfileFormProps {
 
 /** The role and name, for a first Apple sign-in and for Settings. */
 export function ProfileForm({ defaultValues, submitLabel, onSubmit }: ProfileFormProps) {
-  const form = useForm({ resolver: yupResolver(profileSchema), defaultValues });
+  const form = useForm<Profile>({ resolver: yupResolver(profileSchema), defaultValues });
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
   const isLeavingArtistRole = defaultValues.role === 'artist' && form.watch('role') === 'diy';
 

@@ -1,0 +1,70 @@
+import { expect, test } from 'vitest';
+import { createWallImage, uploadImage } from '../test/images';
+import { setUpTestServer } from '../test/setUpTestServer';
+import { startTestServer, TEST_PASSWORD } from '../test/testServer';
+import { createLogger } from './logger';
+
+const logLines: string[] = [];
+const server = await setUpTestServer({
+  logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+});
+
+test('responses carry security headers', async () => {
+  const { headers } = await server.api.get('/health');
+
+  expect(headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'x-content-type-options': 'nosniff',
+    'referrer-policy': 'no-referrer',
+  });
+});
+
+test('the log has no token, password, address or photo', async () => {
+  const account = await server.signUp();
+  await uploadImage(account, await createWallImage());
+  await server.api.get(`/reset-password/${account.token}`);
+  await server.api.post('/auth/login').type('json').send(`{"password":"${TEST_PASSWORD}"`);
+
+  const log = logLines.join('');
+
+  expect(log).toContain('/reset-password/:token');
+  expect(log).not.toMatch(
+    new RegExp([account.token, account.email, TEST_PASSWORD, 'Buffer'].join('|')),
+  );
+});
+
+test('requests and jobs recover after PostgreSQL drops every connection', async () => {
+  const { email } = await server.signUp();
+
+  await server.pool.query(
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+     WHERE datname = current_database() AND pid <> pg_backend_pid()`,
+  );
+
+  const requestReset = async () =>
+    (await server.api.post('/auth/password-reset').send({ email })).status;
+  await expect.poll(requestReset).toBe(204);
+  await expect.poll(() => server.smtpCatcher.mails, { timeout: 15_000 }).toHaveLength(1);
+});
+
+test('stopping the server lets a running request finish', async () => {
+  const stoppingServer = await startTestServer();
+  const { api } = await stoppingServer.signUp();
+  const lockHolder = await stoppingServer.pool.connect();
+  await lockHolder.query('BEGIN; LOCK TABLE users');
+  const responsePromise = api.get('/account').then(({ status }) => status);
+  const countWaitingQueries = async () =>
+    (
+      await lockHolder.query(
+        "SELECT FROM pg_locks WHERE relation = 'users'::regclass AND NOT granted",
+      )
+    ).rowCount;
+  await expect.poll(countWaitingQueries).toBe(1);
+
+  const stopPromise = stoppingServer.stop();
+  await lockHolder.query('COMMIT');
+  lockHolder.release();
+  await stopPromise;
+
+  expect(await responsePromise).toBe(200);
+});
