@@ -300,7 +300,18 @@ schemas:
     type: object
     additionalProperties: false
     required:
-      [ownerId, slug, url, displayName, bio, location, bookingPolicy, showcaseLookIds, updatedAt]
+      [
+        ownerId,
+        slug,
+        url,
+        displayName,
+        bio,
+        location,
+        bookingPolicy,
+        showcaseLookIds,
+        showcaseMediaIds,
+        updatedAt,
+      ]
     properties:
       ownerId: { type: string, format: uuid }
       slug: { type: string, pattern: '^[a-z0-9-]{3,30}$' }
@@ -312,6 +323,10 @@ schemas:
       showcaseLookIds:
         type: array
         items: { type: string, format: uuid }
+      showcaseMediaIds:
+        type: array
+        items: { type: string, format: uuid }
+        description: The published image of each look, in the order of showcaseLookIds.
       updatedAt: { type: string, format: date-time }
   StudioInput:
     type: object

@@ -20,7 +20,9 @@ export async function selectStudio(
     database,
     sql`SELECT owner_id, slug, display_name, bio, location, booking_policy, updated_at,
                ARRAY(SELECT look_id FROM showcase_looks WHERE owner_id = ${ownerId}
-                     ORDER BY sort_index) AS showcase_look_ids
+                     ORDER BY sort_index) AS showcase_look_ids,
+               ARRAY(SELECT media_id FROM showcase_looks WHERE owner_id = ${ownerId}
+                     ORDER BY sort_index) AS showcase_media_ids
         FROM studios WHERE owner_id = ${ownerId}`,
   );
   return studio && { ...studio, url: getStudioUrl(publicUrl, studio.slug) };

@@ -1,10 +1,161 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { number, object, string } from 'yup';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ChipRow } from '../../components/ChipRow';
+import { ChoiceChip } from '../../components/ChoiceChip';
+import { useConfirm } from '../../components/ConfirmationAlert';
+import { FormTextField } from '../../components/FormTextField';
+import { IconButton } from '../../components/IconButton';
+import { InlineMessage } from '../../components/InlineMessage';
+import { NumberStepper } from '../../components/NumberStepper';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { showToast } from '../../components/ToastBanner';
+import { useAppDispatch, useRecord } from '../../hooks/useStore';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { getErrorMessage } from '../../services/api/errors';
+import { putService } from '../../services/api/studio';
+import { createUpdatedAt } from '../../services/sync/collections';
+import { deleteOnline, writeOnline } from '../../store';
+import type { ScreenProps } from '../../types/navigation';
+import { createId } from '../../utils/createId';
+import { formatDuration } from '../../utils/dateTime';
+import { OfflineNotice } from './OfflineNotice';
 
-export function ServiceFormScreen() {
+const DURATION_LIMITS = { min: 5, max: 600, step: 15 };
+const DEFAULT_DURATION_MIN = 90;
+
+const COMMON_SERVICES = [
+  { name: 'Classic full set', durationMin: 90 },
+  { name: 'Hybrid full set', durationMin: 105 },
+  { name: 'Volume full set', durationMin: 120 },
+  { name: 'Infill', durationMin: 60 },
+  { name: 'Removal', durationMin: 30 },
+  { name: 'Patch test', durationMin: 15 },
+];
+
+const serviceSchema = object({
+  name: string().trim().required('Enter a name.').max(80, 'Use at most 80 characters.'),
+  durationMin: number().required(),
+  priceText: string().trim().defined().max(40, 'Use at most 40 characters.'),
+});
+
+export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceForm'>) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const isNew = !route.params?.serviceId;
+  // The id is fixed, so saving again after a timeout cannot add a second service.
+  const [serviceId] = useState(() => route.params?.serviceId ?? createId());
+  const service = useRecord('services', serviceId);
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
+    resolver: yupResolver(serviceSchema),
+    defaultValues: {
+      name: service?.name ?? '',
+      durationMin: service?.durationMin ?? DEFAULT_DURATION_MIN,
+      priceText: service?.priceText ?? '',
+    },
+  });
+  const { field: durationField } = useController({ control, name: 'durationMin' });
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+
+  async function writeAndLeave(write: () => Promise<unknown>, successMessage: string) {
+    try {
+      await write();
+      showToast(successMessage);
+      allowLeaving();
+      navigation.goBack();
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  const submitService = handleSubmit((fields) => {
+    const input = { ...fields, updatedAt: createUpdatedAt(service?.updatedAt) };
+    return writeAndLeave(
+      () => dispatch(writeOnline('services', (api) => putService(api, serviceId, input))),
+      'Service saved',
+    );
+  });
+
+  async function deleteService() {
+    const isConfirmed = await confirm({
+      title: 'Delete this service?',
+      message: 'Clients can no longer book it. Appointments already booked are kept.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await writeAndLeave(() => dispatch(deleteOnline('services', serviceId)), 'Service deleted');
+  }
+
+  function applyCommonService({ name, durationMin }: (typeof COMMON_SERVICES)[number]) {
+    setValue('name', name, { shouldDirty: true, shouldValidate: true });
+    durationField.onChange(durationMin);
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Service" />
+      <ScreenHeader
+        title={isNew ? 'New service' : 'Edit service'}
+        actions={
+          !isNew && (
+            <IconButton
+              icon="trash-can-outline"
+              accessibilityLabel="Delete service"
+              onPress={deleteService}
+            />
+          )
+        }
+      />
+      <ScreenScrollView>
+        <OfflineNotice />
+        <FormTextField control={control} name="name" label="Name" placeholder="What clients book" />
+        {isNew && (
+          <ChipRow>
+            {COMMON_SERVICES.map((commonService) => (
+              <ChoiceChip
+                key={commonService.name}
+                label={commonService.name}
+                onPress={() => applyCommonService(commonService)}
+              />
+            ))}
+          </ChipRow>
+        )}
+        <FormTextField
+          control={control}
+          name="priceText"
+          label="Price"
+          hint="Shown as you write it, such as “£65” or “From £40”."
+        />
+        <Card>
+          <NumberStepper
+            label="Duration"
+            unit="min"
+            {...DURATION_LIMITS}
+            value={durationField.value}
+            onChange={durationField.onChange}
+          />
+          <AppText variant="small" color="textSecondary">
+            Each booking takes {formatDuration(durationField.value)} in your calendar.
+          </AppText>
+        </Card>
+      </ScreenScrollView>
+      <ScreenFooter>
+        {!!formState.errors.root?.message && (
+          <InlineMessage message={formState.errors.root.message} />
+        )}
+        <ActionButton
+          label="Save service"
+          isLoading={formState.isSubmitting}
+          onPress={submitService}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { showToast } from '../components/ToastBanner';
+import { getErrorMessage } from '../services/api/errors';
+import { useDeviceServices } from './useServices';
+import { useStudio } from './useStore';
+import { useStudioSetup } from './useStudioSetup';
+
+/** Returns a function that shares the studio link, or opens Studio while its setup is unfinished. */
+export function useShareStudio(): () => Promise<void> {
+  const navigation = useNavigation();
+  const { sharing } = useDeviceServices();
+  const studio = useStudio();
+  const { isComplete } = useStudioSetup();
+
+  return async () => {
+    if (!studio || !isComplete) {
+      navigation.navigate('Studio');
+      return;
+    }
+    try {
+      await sharing.shareLink(studio.url, `Book your lashes with ${studio.displayName}`);
+    } catch (error) {
+      showToast(getErrorMessage(error), 'danger');
+    }
+  };
+}

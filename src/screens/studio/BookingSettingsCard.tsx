@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import { showToast } from '../../components/ToastBanner';
+import { useAvailabilityInput, useSaveAvailability } from '../../hooks/useSaveAvailability';
+import { getErrorMessage } from '../../services/api/errors';
+import { formatTimeZoneCity } from '../../utils/dateTime';
+import { formatCount } from '../../utils/formatCount';
+
+export function BookingSettingsCard() {
+  const navigation = useNavigation();
+  const { acceptingBookings, weekly, timezone } = useAvailabilityInput();
+  const saveAvailability = useSaveAvailability();
+  const [pendingValue, setPendingValue] = useState<boolean>();
+  const isAccepting = pendingValue ?? acceptingBookings;
+  const dayCount = new Set(weekly.map(({ weekday }) => weekday)).size;
+
+  async function changeAccepting(value: boolean) {
+    setPendingValue(value);
+    try {
+      await saveAvailability({ acceptingBookings: value });
+    } catch (error) {
+      showToast(getErrorMessage(error), 'danger');
+    } finally {
+      setPendingValue(undefined);
+    }
+  }
+
+  return (
+    <ListCard>
+      <SwitchRow
+        icon="calendar-check-outline"
+        title="Accepting bookings"
+        subtitle={
+          isAccepting ? 'Clients can book your free times' : 'Your page says you’re not taking any'
+        }
+        value={isAccepting}
+        isDisabled={pendingValue !== undefined}
+        onValueChange={changeAccepting}
+      />
+      <ListRow
+        icon="clock-outline"
+        title="Hours"
+        subtitle={
+          dayCount > 0
+            ? `${formatCount(dayCount, 'day')} a week · ${formatTimeZoneCity(timezone)} time`
+            : 'Not set'
+        }
+        onPress={() => navigation.navigate('Availability')}
+      />
+      <ListRow
+        icon="storefront-outline"
+        title="Studio details"
+        subtitle="Name, link, location, bio and policy"
+        onPress={() => navigation.navigate('StudioDetails')}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { EyeIllustration } from '../../components/lashes/EyeIllustration';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { radii, spacing } from '../../config/theme';
+import { useStudioSetup } from '../../hooks/useStudioSetup';
+import { OfflineNotice } from './OfflineNotice';
+
+const STEPS = [
+  {
+    requirement: 'hasHours',
+    title: 'Set your hours',
+    subtitle: 'When clients can book you',
+    icon: 'numeric-1-circle-outline',
+    routeName: 'Availability',
+  },
+  {
+    requirement: 'hasService',
+    title: 'Add a service',
+    subtitle: 'What they book, and its price',
+    icon: 'numeric-2-circle-outline',
+    routeName: 'ServiceForm',
+  },
+  {
+    requirement: 'hasLink',
+    title: 'Choose your link',
+    subtitle: 'The address that you share',
+    icon: 'numeric-3-circle-outline',
+    routeName: 'StudioDetails',
+  },
+] as const;
+
+/** Leads an artist without a studio page to one. The button always opens the next open step. */
+export function SetupChecklist() {
+  const navigation = useNavigation();
+  const setup = useStudioSetup();
+  const nextStep = STEPS.find(({ requirement }) => !setup[requirement]) ?? STEPS[2];
+
+  return (
+    <>
+      <ScreenScrollView>
+        <OfflineNotice />
+        <EyeIllustration hasBrow={false} style={styles.illustration} />
+        <View style={styles.introduction}>
+          <AppText variant="title" role="heading">
+            Let new clients{' '}
+            <AppText variant="title" font="displayItalic" color="accent">
+              find you
+            </AppText>
+          </AppText>
+          <AppText color="textSecondary">
+            One link where they browse styles, try lashes on their own eyes and book.
+          </AppText>
+        </View>
+        <ListCard>
+          {STEPS.map(({ requirement, title, subtitle, icon, routeName }) => (
+            <ListRow
+              key={requirement}
+              title={title}
+              subtitle={setup[requirement] ? 'Done' : subtitle}
+              leading={
+                setup[requirement] ? (
+                  <Icon name="check-circle" size={28} color="success" />
+                ) : (
+                  <Icon name={icon} size={28} color="accent" />
+                )
+              }
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        </ListCard>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <ActionButton
+          label={`Next: ${nextStep.title.toLowerCase()}`}
+          onPress={() => navigation.navigate(nextStep.routeName)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { width: '100%', aspectRatio: 2.4, borderRadius: radii.hero, overflow: 'hidden' },
+  introduction: { gap: spacing.xs },
+});

@@ -1,0 +1,117 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useForm } from 'react-hook-form';
+import { object, string } from 'yup';
+import { ActionButton } from '../../components/ActionButton';
+import { FormTextField } from '../../components/FormTextField';
+import { InlineMessage } from '../../components/InlineMessage';
+import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { showToast } from '../../components/ToastBanner';
+import { useStudio, useUser } from '../../hooks/useStore';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { getApiError, getErrorMessage } from '../../services/api/errors';
+import { OfflineNotice } from './OfflineNotice';
+import { slugSchema, suggestSlug } from './slug';
+import { SlugField } from './SlugField';
+import { useSaveStudio } from './useSaveStudio';
+
+const createTextSchema = (maxLength: number) =>
+  string().trim().defined().max(maxLength, `Use at most ${maxLength} characters.`);
+
+const detailsSchema = object({
+  displayName: createTextSchema(80).required('Enter your studio’s name.'),
+  slug: slugSchema,
+  bio: createTextSchema(1000),
+  location: createTextSchema(200),
+  bookingPolicy: createTextSchema(2000),
+});
+
+export function StudioDetailsScreen() {
+  const navigation = useNavigation();
+  const studio = useStudio();
+  const userName = useUser()?.displayName ?? '';
+  const saveStudio = useSaveStudio();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: yupResolver(detailsSchema),
+    mode: 'onChange',
+    defaultValues: {
+      displayName: studio?.displayName ?? userName,
+      slug: studio?.slug ?? suggestSlug(userName),
+      bio: studio?.bio ?? '',
+      location: studio?.location ?? '',
+      bookingPolicy: studio?.bookingPolicy ?? '',
+    },
+  });
+  const { field: slugField } = useController({ control, name: 'slug' });
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+
+  const submitDetails = handleSubmit(async (details) => {
+    try {
+      await saveStudio(details);
+      showToast(studio ? 'Studio saved' : 'Your link is ready');
+      allowLeaving();
+      navigation.goBack();
+    } catch (error) {
+      const fieldName = getApiError(error)?.field === 'slug' ? 'slug' : 'root';
+      setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
+    }
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title="Studio details" />
+      <ScreenScrollView>
+        <OfflineNotice />
+        <FormTextField
+          control={control}
+          name="displayName"
+          label="Studio name"
+          autoCapitalize="words"
+        />
+        <SlugField
+          ref={slugField.ref}
+          value={slugField.value}
+          onChangeText={slugField.onChange}
+          savedSlug={studio?.slug}
+          error={formState.errors.slug?.message}
+        />
+        <FormTextField
+          control={control}
+          name="location"
+          label="Location"
+          placeholder="Area or address"
+          hint="Anyone with your link can see this."
+          autoCapitalize="words"
+        />
+        <FormTextField
+          control={control}
+          name="bio"
+          label="Bio"
+          placeholder="What makes your sets yours?"
+          multiline
+        />
+        <FormTextField
+          control={control}
+          name="bookingPolicy"
+          label="Booking policy"
+          placeholder="Patch tests, deposits, cancellations…"
+          hint="Shown before clients book, and in their confirmation."
+          multiline
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        {!!formState.errors.root?.message && (
+          <InlineMessage message={formState.errors.root.message} />
+        )}
+        <ActionButton
+          label={studio ? 'Save details' : 'Publish my page'}
+          isLoading={formState.isSubmitting}
+          onPress={submitDetails}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
