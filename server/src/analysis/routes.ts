@@ -6,6 +6,7 @@ import type { Handler } from '../http/handler';
 import { createNotFoundError, HttpError, requireFound } from '../http/HttpError';
 import { createRateLimiter, SECONDS_PER_HOUR } from '../http/rateLimit';
 import { enqueueJob } from '../jobs/enqueue';
+import { movePhotoToClient } from '../library/photoQueries';
 import { listStyleFits } from '../recommendations/styleFits';
 import { deriveTraits } from '../recommendations/traits';
 import type { Analysis, ConsultationAnswers, EyeShape } from '../types/api.generated';
@@ -90,6 +91,7 @@ export function createAnalysisRouter(dependencies: Dependencies): Router {
       }
       if (clientId !== undefined) {
         analysis = { ...analysis, clientId };
+        await movePhotoToClient(transaction, analysis);
       }
       return queries.updateAnalysis(transaction, analysis);
     });

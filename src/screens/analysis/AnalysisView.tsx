@@ -1,0 +1,76 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import { useRecord } from '../../hooks/useStore';
+import type { Analysis } from '../../types/api.generated';
+import type { DesignSource } from '../../types/navigation';
+import { DeletedAnalysisNotice } from './DeletedAnalysisNotice';
+import { AnalysisProgress } from './progress/AnalysisProgress';
+import { type AnalysisTarget, useAnalysisRun } from './progress/useAnalysisRun';
+import { AnalysisResult } from './result/AnalysisResult';
+
+interface AnalysisViewProps extends AnalysisTarget {
+  primaryLabel?: string;
+  /** Returns further footer buttons for the selected style. */
+  renderSecondaryActions?(source: DesignSource, analysis: Analysis): ReactNode;
+  /** Called once when the result is there. */
+  onAnalyzed?(analysis: Analysis): void;
+  onShowAllStyles?(analysis: Analysis): void;
+  onDone(source: DesignSource, analysis: Analysis): void;
+  onRetake(): void;
+  /** Continues without an analysis, after a failure. */
+  onSkip(): void;
+}
+
+/** Analyses a photo, or reopens its analysis, and shows the result. */
+export function AnalysisView(props: AnalysisViewProps) {
+  return <PhotoAnalysis key={props.photoId} {...props} />;
+}
+
+function PhotoAnalysis({
+  primaryLabel = 'Try on',
+  renderSecondaryActions,
+  onAnalyzed,
+  onShowAllStyles,
+  onDone,
+  onRetake,
+  onSkip,
+  ...target
+}: AnalysisViewProps) {
+  const photo = useRecord('photos', target.photoId);
+  const { uri } = useMediaUri(photo?.mediaId);
+  const { analysis, errorMessage, retry } = useAnalysisRun(target);
+
+  const reportAnalysis = useEffectEvent(() => analysis && onAnalyzed?.(analysis));
+  useEffect(() => {
+    reportAnalysis();
+  }, [analysis?.id]);
+
+  if (!photo) return <DeletedAnalysisNotice onRetake={onRetake} />;
+  if (!analysis) {
+    return (
+      <AnalysisProgress
+        photoUri={uri}
+        errorMessage={errorMessage}
+        onRetry={retry}
+        onRetake={onRetake}
+        onSkip={onSkip}
+      />
+    );
+  }
+  return (
+    <AnalysisResult
+      analysis={analysis}
+      photo={photo}
+      photoUri={uri ?? null}
+      renderActions={(source) => (
+        <>
+          {renderSecondaryActions?.(source, analysis)}
+          <ActionButton label={primaryLabel} isExpanded onPress={() => onDone(source, analysis)} />
+        </>
+      )}
+      onRetake={onRetake}
+      onShowAllStyles={onShowAllStyles && (() => onShowAllStyles(analysis))}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { useApi } from '../../../hooks/useServices';
+import { useAppStore, useIsOnline, useRecord } from '../../../hooks/useStore';
+import { createAnalysis, fetchAnalysis } from '../../../services/api/analyses';
+import { getErrorMessage } from '../../../services/api/errors';
+import {
+  receiveRecord,
+  type RootState,
+  selectRecord,
+  selectRecords,
+  selectUser,
+  waitUntilUploaded,
+} from '../../../store';
+import type { Analysis, ConsultationAnswers, EyeSide } from '../../../types/api.generated';
+import { createId } from '../../../utils/createId';
+import { pollAnalysis } from './pollAnalysis';
+
+export interface AnalysisTarget {
+  photoId: string;
+  analysisId?: string | null;
+  eyeSide?: EyeSide;
+  /** For a new analysis. Defaults to the answers that the same person gave last time. */
+  answers?: ConsultationAnswers;
+}
+
+interface AnalysisRun {
+  /** Present once it is done. */
+  analysis?: Analysis;
+  errorMessage?: string;
+  retry(): void;
+}
+
+function findPhotoAnalysis(state: RootState, photoId: string): Analysis | undefined {
+  return selectRecords(state, 'analyses').find((analysis) => analysis.photoId === photoId);
+}
+
+/** An artist's photo without a client can be of anyone, so it inherits no answers. */
+function findPreviousAnswers(state: RootState, photoId: string): ConsultationAnswers | undefined {
+  const clientId = selectRecord(state, 'photos', photoId)?.clientId ?? null;
+  if (!clientId && selectUser(state)?.role === 'artist') return undefined;
+  return selectRecords(state, 'analyses').find((analysis) => analysis.clientId === clientId)
+    ?.answers;
+}
+
+/** Reopens the photo's analysis or starts one. It starts again when the connection returns. */
+export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
+  const { photoId, analysisId, eyeSide } = target;
+  const api = useApi();
+  const store = useAppStore();
+  const isOnline = useIsOnline();
+  const [attempt, setAttempt] = useState(() => ({
+    id: analysisId ?? findPhotoAnalysis(store.getState(), photoId)?.id ?? createId(),
+    answers: target.answers ?? findPreviousAnswers(store.getState(), photoId),
+  }));
+  const [requestError, setRequestError] = useState<string>();
+  const hasPhoto = useRecord('photos', photoId) !== undefined;
+  const analysis = useRecord('analyses', attempt.id);
+  const isRunning = hasPhoto && (analysis?.status ?? 'pending') === 'pending';
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const controller = new AbortController();
+    const { id, answers } = attempt;
+
+    async function runAnalysis() {
+      await store.dispatch(waitUntilUploaded('photos', photoId));
+      if (controller.signal.aborted) return;
+      const created = await createAnalysis(api, { id, photoId, eyeSide, answers });
+      const ended = await pollAnalysis(created, () => fetchAnalysis(api, id), controller.signal);
+      store.dispatch(receiveRecord('analyses', ended));
+    }
+
+    if (isOnline) setRequestError(undefined);
+    runAnalysis().catch((error) => {
+      if (!controller.signal.aborted) setRequestError(getErrorMessage(error));
+    });
+    return () => controller.abort();
+  }, [api, attempt, eyeSide, isOnline, isRunning, photoId, store]);
+
+  function retry() {
+    setRequestError(undefined);
+    // Keeping the id of an unfinished analysis resumes it instead of queueing a second one.
+    setAttempt({ ...attempt, id: analysis?.status === 'failed' ? createId() : attempt.id });
+  }
+
+  if (analysis?.status === 'done') return { analysis, retry };
+  return { errorMessage: analysis?.error ?? requestError, retry };
+}

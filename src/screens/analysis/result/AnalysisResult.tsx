@@ -1,0 +1,144 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SkeletonBlock } from '../../../components/SkeletonBlock';
+import { spacing } from '../../../config/theme';
+import { useIsArtist, useRecord, useStyles } from '../../../hooks/useStore';
+import type { Analysis, Client, Photo } from '../../../types/api.generated';
+import type { DesignSource } from '../../../types/navigation';
+import { summarizeAnswers } from '../refine/questions';
+import { QuestionsSheet } from '../refine/QuestionsSheet';
+import { ShapeSheet } from '../refine/ShapeSheet';
+import { useReranking } from '../refine/useReranking';
+import { RecommendationCard } from '../styles/RecommendationCard';
+import { StyleDetails } from '../styles/StyleDetails';
+import { createStyleOptions } from '../styles/styleOption';
+import { MeasuredPhoto } from './MeasuredPhoto';
+import { MeasurementList } from './MeasurementList';
+import { PhotoQualityNotice } from './PhotoQualityNotice';
+import { ShapeSummary } from './ShapeSummary';
+
+interface AnalysisResultProps {
+  analysis: Analysis;
+  photo: Photo;
+  photoUri: string | null;
+  /** Returns the footer's buttons for the selected style. */
+  renderActions(source: DesignSource): ReactNode;
+  onRetake(): void;
+  onShowAllStyles?(): void;
+}
+
+function formatSubject(client: Client | undefined, isArtist: boolean): string {
+  if (client) return `${client.name.trim().split(/\s+/)[0]} has`;
+  return isArtist ? 'These are' : 'You have';
+}
+
+export function AnalysisResult({
+  analysis,
+  photo,
+  photoUri,
+  renderActions,
+  onRetake,
+  onShowAllStyles,
+}: AnalysisResultProps) {
+  const { eyeShape, features, measurements, recommendations } = analysis;
+  const catalogue = useStyles();
+  const isArtist = useIsArtist();
+  const client = useRecord('clients', analysis.clientId);
+  const { answers, rerank } = useReranking(analysis);
+  const [openSheet, setOpenSheet] = useState<'shape' | 'questions'>();
+  const [selectedStyleId, setSelectedStyleId] = useState<string>();
+
+  const { method } = analysis.answers;
+  const options = useMemo(() => {
+    const styleIds = recommendations.map(({ styleId }) => styleId);
+    return createStyleOptions(styleIds, catalogue, recommendations, method);
+  }, [catalogue, method, recommendations]);
+  const selectedOption = options.find(({ style }) => style.id === selectedStyleId) ?? options[0];
+  const analyzedPhoto = { photo, uri: photoUri, eyes: analysis.eyes };
+  const closeSheet = () => setOpenSheet(undefined);
+
+  return (
+    <>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <MeasuredPhoto analysis={analysis} photo={photo} uri={photoUri} />
+        {eyeShape && (
+          <ShapeSummary
+            subject={formatSubject(client, isArtist)}
+            eyeShape={eyeShape}
+            features={features}
+            onCorrect={() => setOpenSheet('shape')}
+          />
+        )}
+        <PhotoQualityNotice warnings={analysis.photoQualityWarnings} onRetake={onRetake} />
+        <View>
+          <SectionHeader
+            title={client || isArtist ? 'Best matches' : 'Best for you'}
+            action={onShowAllStyles && { label: 'All styles', onPress: onShowAllStyles }}
+          />
+          <View role="radiogroup" accessibilityLabel="Recommended styles" style={styles.cards}>
+            {options.length === 0 && <SkeletonBlock height={300} />}
+            {options.map((option, index) => (
+              <RecommendationCard
+                key={option.style.id}
+                option={option}
+                analyzedPhoto={analyzedPhoto}
+                rank={index + 1}
+                isSelected={option === selectedOption}
+                onPress={() => setSelectedStyleId(option.style.id)}
+              />
+            ))}
+          </View>
+        </View>
+        <ListCard>
+          <ListRow
+            icon="tune-variant"
+            title="Fine-tune"
+            subtitle={summarizeAnswers(answers) || 'Subtle or bold, glasses, natural lashes'}
+            onPress={() => setOpenSheet('questions')}
+          />
+        </ListCard>
+        {selectedOption && (
+          <View style={styles.section}>
+            <SectionHeader title={`${selectedOption.style.name}, fitted`} />
+            <StyleDetails option={selectedOption} />
+          </View>
+        )}
+        {measurements && (
+          <View style={styles.section}>
+            <MeasurementList measurements={measurements} />
+          </View>
+        )}
+      </ScreenScrollView>
+      {selectedOption && <ScreenFooter isRow>{renderActions(selectedOption.source)}</ScreenFooter>}
+
+      <ShapeSheet
+        isVisible={openSheet === 'shape'}
+        analysis={analysis}
+        onSelect={(shape) => {
+          closeSheet();
+          void rerank({ eyeShape: shape });
+        }}
+        onClose={closeSheet}
+      />
+      <QuestionsSheet
+        isVisible={openSheet === 'questions'}
+        answers={answers}
+        topOptions={options}
+        analyzedPhoto={analyzedPhoto}
+        onChange={(newAnswers) => rerank({ answers: newAnswers })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  cards: { gap: spacing.sm },
+  section: { marginTop: spacing.sm },
+});
