@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { catalogueSlice } from './slices/catalogueSlice';
+import { connectionsSlice } from './slices/connectionsSlice';
 import { editsSlice } from './slices/editsSlice';
 import { lostEditsSlice } from './slices/lostEditsSlice';
 import { recordsSlice } from './slices/recordsSlice';
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   editsSlice,
   lostEditsSlice,
   syncSlice,
+  connectionsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
