@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { executeStatement, type Queryable, queryOptionalRow, queryRow } from '../database/query';
 import type { Role, User } from '../types/api.generated';
 
@@ -64,6 +64,22 @@ export async function updatePasswordHash(
   );
 }
 
+/**
+ * The foreign keys to media do not cascade, and PostgreSQL checks them in the middle of a
+ * cascade, so the tables that refer to media go first. Appointments go before all others: a row
+ * that this transaction has updated is checked again each time one of its links is set to NULL.
+ */
+const TABLES_DELETED_FIRST = [
+  'appointments',
+  'consultations',
+  'studios',
+  'visitor_analyses',
+  'photos',
+];
+
 export async function deleteUser(database: Queryable, userId: string): Promise<void> {
+  for (const table of TABLES_DELETED_FIRST) {
+    await executeStatement(database, sql`DELETE FROM ${raw(table)} WHERE owner_id = ${userId}`);
+  }
   await executeStatement(database, sql`DELETE FROM users WHERE id = ${userId}`);
 }

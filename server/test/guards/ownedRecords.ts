@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { uploadImage } from '../images';
+import { vi } from 'vitest';
+import { createPortraitImage, uploadImage } from '../images';
 import type { TestAccount } from '../testServer';
 import { createSampleFields, type RecordIds } from './sampleRequests';
+
+const portrait = await createPortraitImage();
 
 /** Gives the account one record of every kind, through the API. */
 export async function createOwnedRecords(account: TestAccount): Promise<RecordIds> {
   const ids: RecordIds = {
-    mediaId: (await uploadImage(account)).mediaId,
+    mediaId: (await uploadImage(account, portrait)).mediaId,
     clientId: randomUUID(),
     photoId: randomUUID(),
     mapId: randomUUID(),
@@ -38,5 +41,9 @@ export async function createOwnedRecords(account: TestAccount): Promise<RecordId
   await put('/studio', 'putStudio');
   await put(`/calendars/devices/${ids.deviceId}`, 'putDeviceBusyBlocks');
   await post('/appointments', 'createAppointment', ids.appointmentId);
+  await vi.waitUntil(
+    async () => (await account.api.get(`/analyses/${ids.analysisId}`)).body.status === 'done',
+    { timeout: 30_000 },
+  );
   return ids;
 }

@@ -4,9 +4,7 @@ import { loadContractOperations } from './contractOperations';
 import { createOwnedRecords } from './ownedRecords';
 import { getIdForField, sendSampleRequest } from './sendSampleRequest';
 
-const server = await setUpTestServer({
-  eyeAnalyzer: { analyzePhoto: async () => null, close: async () => {} },
-});
+const server = await setUpTestServer();
 const operations = await loadContractOperations();
 const account = await server.signUp();
 const ownIds = await createOwnedRecords(account);
