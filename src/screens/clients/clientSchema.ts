@@ -1,4 +1,5 @@
 import { type InferType, object, string } from 'yup';
+import type { Client } from '../../types/api.generated';
 import { isPhoneNumber } from './clientMatching';
 
 export const MAX_NAME_LENGTH = 80;
@@ -31,3 +32,23 @@ export const clientSchema = object({
 });
 
 export type ClientFormValues = InferType<typeof clientSchema>;
+
+export function convertToFormValues(client: Client | undefined): ClientFormValues {
+  return {
+    name: client?.name ?? '',
+    phone: client?.phone ?? '',
+    email: client?.email ?? '',
+    allergies: client?.allergies ?? '',
+    patchTestDate: client?.patchTestDate ?? '',
+    notes: client?.notes ?? '',
+  };
+}
+
+export function convertToClientFields({ phone, email, patchTestDate, ...texts }: ClientFormValues) {
+  return {
+    ...texts,
+    phone: phone || null,
+    email: email || null,
+    patchTestDate: patchTestDate || null,
+  };
+}

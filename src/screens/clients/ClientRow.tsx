@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { useAppSelector } from '../../hooks/useStore';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import type { Appointment, Client } from '../../types/api.generated';
+import { formatDayAndTime, formatRelativeDay } from '../../utils/dateTime';
+import { ClientAvatar } from './ClientAvatar';
+import { findLastVisit, isUpcoming, selectClientAppointments } from './clientVisits';
+
+interface ClientRowProps {
+  client: Client;
+  onPress(): void;
+}
+
+function describeClient(client: Client, appointments: Appointment[], timeZone: string): string {
+  const nextAppointment = appointments.find(isUpcoming);
+  if (nextAppointment) return `Next: ${formatDayAndTime(nextAppointment.start, timeZone)}`;
+  const lastVisit = findLastVisit(appointments);
+  if (lastVisit) return `Last visit: ${formatRelativeDay(lastVisit.start, timeZone)}`;
+  return client.phone ?? client.email ?? 'No visits yet';
+}
+
+export function ClientRow({ client, onPress }: ClientRowProps) {
+  const appointments = useAppSelector((state) => selectClientAppointments(state, client.id));
+  const subtitle = describeClient(client, appointments, useTimeZone());
+  const hasAllergies = client.allergies !== '';
+  return (
+    <View style={styles.card}>
+      <ListRow
+        title={client.name}
+        subtitle={subtitle}
+        accessibilityLabel={`${client.name}, ${subtitle}${hasAllergies ? ', has allergies' : ''}`}
+        leading={<ClientAvatar client={client} />}
+        trailing={
+          <>
+            {hasAllergies && <Icon name="alert-outline" size={18} color="warning" />}
+            <Icon name="chevron-right" color="textTertiary" />
+          </>
+        }
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: sizes.screenMargin,
+    marginBottom: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});
