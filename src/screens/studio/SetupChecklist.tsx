@@ -12,35 +12,34 @@ import { radii, spacing } from '../../config/theme';
 import { useStudioSetup } from '../../hooks/useStudioSetup';
 import { OfflineNotice } from './OfflineNotice';
 
-const STEPS = [
-  {
-    requirement: 'hasHours',
-    title: 'Set your hours',
-    subtitle: 'When clients can book you',
-    icon: 'numeric-1-circle-outline',
-    routeName: 'Availability',
-  },
-  {
-    requirement: 'hasService',
-    title: 'Add a service',
-    subtitle: 'What they book, and its price',
-    icon: 'numeric-2-circle-outline',
-    routeName: 'ServiceForm',
-  },
-  {
-    requirement: 'hasLink',
-    title: 'Choose your link',
-    subtitle: 'The address that you share',
-    icon: 'numeric-3-circle-outline',
-    routeName: 'StudioDetails',
-  },
-] as const;
-
-/** Leads an artist without a studio page to one. The button always opens the next open step. */
+/** Leads an artist without a studio page to one. The button always opens the first unfinished step. */
 export function SetupChecklist() {
   const navigation = useNavigation();
-  const setup = useStudioSetup();
-  const nextStep = STEPS.find(({ requirement }) => !setup[requirement]) ?? STEPS[2];
+  const { hasHours, hasService, hasLink } = useStudioSetup();
+  const steps = [
+    {
+      isDone: hasHours,
+      title: 'Set your hours',
+      subtitle: 'When clients can book you',
+      icon: 'numeric-1-circle-outline',
+      onPress: () => navigation.navigate('Availability'),
+    },
+    {
+      isDone: hasService,
+      title: 'Add a service',
+      subtitle: 'What they book, and its price',
+      icon: 'numeric-2-circle-outline',
+      onPress: () => navigation.navigate('ServiceForm'),
+    },
+    {
+      isDone: hasLink,
+      title: 'Choose your link',
+      subtitle: 'The address that you share',
+      icon: 'numeric-3-circle-outline',
+      onPress: () => navigation.navigate('StudioDetails'),
+    },
+  ] as const;
+  const nextStep = steps.find(({ isDone }) => !isDone) ?? steps[2];
 
   return (
     <>
@@ -59,28 +58,25 @@ export function SetupChecklist() {
           </AppText>
         </View>
         <ListCard>
-          {STEPS.map(({ requirement, title, subtitle, icon, routeName }) => (
+          {steps.map(({ isDone, title, subtitle, icon, onPress }) => (
             <ListRow
-              key={requirement}
+              key={title}
               title={title}
-              subtitle={setup[requirement] ? 'Done' : subtitle}
+              subtitle={isDone ? 'Done' : subtitle}
               leading={
-                setup[requirement] ? (
+                isDone ? (
                   <Icon name="check-circle" size={28} color="success" />
                 ) : (
                   <Icon name={icon} size={28} color="accent" />
                 )
               }
-              onPress={() => navigation.navigate(routeName)}
+              onPress={onPress}
             />
           ))}
         </ListCard>
       </ScreenScrollView>
       <ScreenFooter>
-        <ActionButton
-          label={`Next: ${nextStep.title.toLowerCase()}`}
-          onPress={() => navigation.navigate(nextStep.routeName)}
-        />
+        <ActionButton label={`Next: ${nextStep.title.toLowerCase()}`} onPress={nextStep.onPress} />
       </ScreenFooter>
     </>
   );
