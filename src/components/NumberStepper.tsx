@@ -34,6 +34,8 @@ export function NumberStepper({
 }: NumberStepperProps) {
   const [edit, setEdit] = useState<{ text: string; previousValue: number } | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const range = `${formatValue(min)} to ${formatValue(max)} ${unit}`.trim();
+  const rangeError = `${label} must be ${range}.`;
 
   function applyValue(nextValue: number) {
     const clampedValue = Math.min(max, Math.max(min, Number(nextValue.toFixed(decimalPlaces))));
@@ -49,17 +51,18 @@ export function NumberStepper({
   // Applied on each keystroke, because pressing Save does not blur the input on a phone.
   function handleChangeText(text: string) {
     const previousValue = edit?.previousValue ?? value;
+    const nextValue = parseDecimal(text, unit) ?? previousValue;
     setEdit({ text, previousValue });
-    setError(null);
-    applyValue(parseDecimal(text, unit) ?? previousValue);
+    // A value below min may be the first digit of a valid one, so it is reported on blur.
+    setError(nextValue > max ? rangeError : null);
+    applyValue(nextValue);
   }
 
   function finishEditing() {
     if (!edit) return;
     const typedValue = parseDecimal(edit.text, unit);
-    const range = `${formatValue(min)} to ${formatValue(max)} ${unit}`.trim();
     if (typedValue === null) setError(`Enter a number from ${range}.`);
-    else if (typedValue < min || typedValue > max) setError(`${label} must be ${range}.`);
+    else if (typedValue < min || typedValue > max) setError(rangeError);
     setEdit(null);
   }
 

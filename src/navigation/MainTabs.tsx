@@ -10,6 +10,7 @@ import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SyncIndicator } from '../screens/shared/SyncIndicator';
 import type { MainTabParamList } from '../types/navigation';
 import { MainTabBar } from './MainTabBar';
 
@@ -35,7 +36,7 @@ const TAB_OPTIONS = {
 };
 
 function renderTabBar(props: BottomTabBarProps) {
-  return <MainTabBar {...props} />;
+  return <MainTabBar {...props} accessory={<SyncIndicator />} />;
 }
 
 export function MainTabs() {

@@ -3,9 +3,11 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LashDesign, EyeShape } from './api.generated';
 
+export type LibrarySection = 'looks' | 'maps' | 'favourites' | 'analyses' | 'inspiration';
+
 export type MainTabParamList = {
   Home: undefined;
-  Library: { section?: 'looks' | 'maps' | 'favourites' | 'analyses' | 'inspiration' } | undefined;
+  Library: { section?: LibrarySection } | undefined;
   Clients: undefined;
   Calendar: undefined;
   Settings: undefined;

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ScalePressable } from '../../components/ScalePressable';
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { useIsArtist, useRecord } from '../../hooks/useStore';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { formatRelativeDay } from '../../utils/dateTime';
+
+/** The props that every kind of card accepts. */
+export interface CardOptions {
+  /** Pass false on a screen that already names the client. */
+  hasClientName?: boolean;
+  /** Defaults to opening the record. */
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+interface LibraryCardProps extends CardOptions {
+  record: { clientId: string | null; createdAt: string };
+  title: string;
+  detail?: string;
+  picture: ReactNode;
+  /** Puts the picture beside the text instead of above it. */
+  isHorizontal?: boolean;
+  /** A 44 pt control in the bottom trailing corner. */
+  accessory?: ReactNode;
+}
+
+export function LibraryCard({
+  record,
+  title,
+  detail,
+  picture,
+  isHorizontal = false,
+  accessory,
+  hasClientName = true,
+  onPress,
+  onLongPress,
+}: LibraryCardProps) {
+  const isArtist = useIsArtist();
+  const client = useRecord('clients', record.clientId);
+  const day = formatRelativeDay(record.createdAt, useTimeZone());
+  const ownerName = client?.name ?? (isArtist ? 'Mine' : undefined);
+  const byline = hasClientName && ownerName ? `${ownerName} · ${day}` : day;
+
+  // The accessory is a sibling, because screen readers cannot reach a control inside another.
+  return (
+    <View>
+      <ScalePressable
+        accessibilityLabel={[title, detail, byline].filter(Boolean).join(', ')}
+        pressedScale={0.98}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={[styles.card, isHorizontal && styles.horizontal]}
+      >
+        {picture}
+        <View
+          style={[
+            styles.caption,
+            isHorizontal && styles.sideCaption,
+            !!accessory && styles.captionWithAccessory,
+          ]}
+        >
+          <AppText font="semiBold" numberOfLines={2}>
+            {title}
+          </AppText>
+          {!!detail && (
+            <AppText variant="small" color="textSecondary" numberOfLines={2}>
+              {detail}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {byline}
+          </AppText>
+        </View>
+      </ScalePressable>
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  horizontal: { flexDirection: 'row' },
+  caption: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  sideCaption: { flex: 1, justifyContent: 'center' },
+  captionWithAccessory: { paddingRight: sizes.touchTarget + spacing.xs },
+  accessory: { position: 'absolute', right: spacing.xs, bottom: 6 },
+});

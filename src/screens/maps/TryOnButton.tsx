@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { ActionMenu } from '../../components/ActionMenu';
+import { useRecords } from '../../hooks/useStore';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import type { Analysis } from '../../types/api.generated';
+import type { DesignSource } from '../../types/navigation';
+import { formatRelativeDay } from '../../utils/dateTime';
+
+interface TryOnButtonProps {
+  source: DesignSource;
+  clientId: string | undefined;
+  /** The analysis that the map was made from. Its photo is used without asking. */
+  analysisId: string | undefined;
+}
+
+/** Tries the map on the wearer's latest analysed photo, or on a new one. */
+export function TryOnButton({ source, clientId, analysisId }: TryOnButtonProps) {
+  const navigation = useNavigation();
+  const timeZone = useTimeZone();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const analyses = useRecords('analyses').filter(({ status }) => status === 'done');
+  const sourceAnalysis = analyses.find(({ id }) => id === analysisId);
+  const latestAnalysis = analyses.find((analysis) => analysis.clientId === (clientId ?? null));
+
+  const openCapture = () => navigation.navigate('Capture', { clientId, source });
+  const openTryOn = ({ id, photoId }: Analysis) =>
+    navigation.navigate('TryOn', { analysisId: id, photoId, clientId, source });
+
+  function handlePress() {
+    if (sourceAnalysis) openTryOn(sourceAnalysis);
+    else if (latestAnalysis) setIsMenuVisible(true);
+    else openCapture();
+  }
+
+  return (
+    <>
+      <ActionButton label="Try on" icon="eye-outline" variant="secondary" onPress={handlePress} />
+      <ActionMenu
+        isVisible={isMenuVisible}
+        title="Try this map on"
+        onClose={() => setIsMenuVisible(false)}
+        actions={[
+          latestAnalysis !== undefined && {
+            label: 'The latest photo',
+            subtitle: formatRelativeDay(latestAnalysis.createdAt, timeZone),
+            icon: 'image-outline',
+            onPress: () => openTryOn(latestAnalysis),
+          },
+          { label: 'A new photo', icon: 'camera-outline', onPress: openCapture },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { LashDesign, Zone } from '../../types/api.generated';
+
+/** The lengths in which cluster trays are sold. */
+export const CLUSTER_SIZES_MM = [8, 10, 12, 14, 16];
+
+export interface ClusterCount {
+  lengthMm: number;
+  pieceCount: number;
+}
+
+/** Rounds to the nearest tray size. A length halfway between two takes the longer one. */
+export function roundToClusterSize(zone: Zone): Zone {
+  const getDistanceMm = (sizeMm: number) => Math.abs(sizeMm - zone.lengthMm);
+  const lengthMm = CLUSTER_SIZES_MM.reduce((nearestMm, sizeMm) =>
+    getDistanceMm(sizeMm) <= getDistanceMm(nearestMm) ? sizeMm : nearestMm,
+  );
+  return { ...zone, lengthMm };
+}
+
+/** Counts the pieces of each length that both eyes need together, shortest first. */
+export function countClusterPieces({ zones, rightEyeZones }: LashDesign): ClusterCount[] {
+  const lengths = [...zones, ...(rightEyeZones ?? zones)].map(({ lengthMm }) => lengthMm);
+  return [...new Set(lengths)]
+    .sort((first, second) => first - second)
+    .map((lengthMm) => ({
+      lengthMm,
+      pieceCount: lengths.filter((length) => length === lengthMm).length,
+    }));
+}

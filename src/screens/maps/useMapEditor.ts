@@ -1,0 +1,50 @@
+import { useReducer, useState } from 'react';
+import { useAppDispatch, useRecord } from '../../hooks/useStore';
+import { saveRecord } from '../../store';
+import type { LashMap } from '../../types/api.generated';
+import type { RootStackParamList } from '../../types/navigation';
+import { createMapSource } from '../../utils/lashDesign';
+import { createMapDraft, reduceMapDraft, type MapDraft } from './mapDraft';
+
+export type MapEditorParams = NonNullable<RootStackParamList['MapEditor']>;
+
+export interface MapDetails {
+  name: string;
+  clientId: string | null;
+}
+
+function serializeContent({ eyeShape, design }: MapDraft): string {
+  return JSON.stringify([eyeShape, design]);
+}
+
+/** Holds the draft of the map params.mapId, or of a new map. params are read once, on mount. */
+export function useMapEditor(params: MapEditorParams) {
+  const dispatch = useAppDispatch();
+  // Each becomes undefined when its record is deleted on another device; a save then makes a new map.
+  const savedMap = useRecord('maps', params.mapId);
+  const analysis = useRecord('analyses', params.analysisId);
+  const client = useRecord('clients', params.clientId ?? (savedMap ?? analysis)?.clientId);
+
+  const [initialDraft] = useState(() =>
+    savedMap
+      ? createMapDraft(savedMap.eyeShape, createMapSource(savedMap))
+      : createMapDraft(params.eyeShape ?? analysis?.eyeShape ?? 'almond', params.source),
+  );
+  const [draft, updateDraft] = useReducer(reduceMapDraft, initialDraft);
+  const details: MapDetails = { name: savedMap?.name ?? draft.name, clientId: client?.id ?? null };
+
+  function storeDraft(id: string | undefined, mapDetails: MapDetails): LashMap {
+    const { eyeShape, design } = draft;
+    return dispatch(saveRecord('maps', { id, ...mapDetails, eyeShape, ...design }));
+  }
+
+  return {
+    draft,
+    updateDraft,
+    details,
+    savedMap,
+    hasUnsavedChanges: serializeContent(draft) !== serializeContent(initialDraft),
+    saveMap: (mapDetails = details) => storeDraft(savedMap?.id, mapDetails),
+    saveCopy: (mapDetails: MapDetails) => storeDraft(undefined, mapDetails),
+  };
+}
