@@ -1,0 +1,105 @@
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { showToast } from '../../components/ToastBanner';
+import { useDeviceServices } from '../../hooks/useServices';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  useIsArtist,
+  useIsOnline,
+  useUser,
+} from '../../hooks/useStore';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { removeAppointmentEvents } from '../../services/calendar/deviceCalendar';
+import { selectSessionStatus, synchronize } from '../../store';
+import { selectNamedAppointments, selectPreferences } from '../../store/connectionSelectors';
+import { exportAppointments, syncCalendars } from '../../store/thunks/calendarSync';
+import { loadPreferences } from '../../store/thunks/preferences';
+import { scheduleReminders } from '../../store/thunks/reminders';
+import { MINUTE_MS } from '../../utils/dateTime';
+
+const CALENDAR_SYNC_INTERVAL_MS = 15 * MINUTE_MS;
+
+function useLoadedPreferences() {
+  const dispatch = useAppDispatch();
+  const userId = useUser()?.id;
+  useEffect(() => {
+    if (userId) void dispatch(loadPreferences(userId));
+  }, [dispatch, userId]);
+  return useAppSelector(selectPreferences);
+}
+
+/** Clients' names leave the phone's calendar with the user. An expired session keeps them. */
+function useEventRemovalOnSignOut() {
+  const { calendar } = useDeviceServices();
+  const store = useAppStore();
+  const user = useUser();
+  const isConnected = !!useAppSelector(selectPreferences)?.calendarConnectionId;
+  const userId = isConnected ? user?.id : undefined;
+  useEffect(
+    () => () => {
+      if (!userId || selectSessionStatus(store.getState()) !== 'signedOut') return;
+      removeAppointmentEvents(calendar, userId).catch(() =>
+        showToast("We couldn't remove your appointments from this phone's calendar.", 'danger'),
+      );
+    },
+    [calendar, store, userId],
+  );
+}
+
+/**
+ * Keeps reminders and calendars current. It stays mounted while signed out, because that is when
+ * it cancels the reminders.
+ */
+export function BackgroundTasks() {
+  const { calendar, notifications, startBackgroundFetch } = useDeviceServices();
+  const dispatch = useAppDispatch();
+  const preferences = useLoadedPreferences();
+  const appointments = useAppSelector(selectNamedAppointments);
+  const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
+  const isArtist = useIsArtist();
+  const isSyncActive = isArtist && preferences !== null;
+  useEventRemovalOnSignOut();
+
+  const updateReminders = useCallback(
+    () =>
+      dispatch(scheduleReminders(notifications, timeZone)).catch(() =>
+        showToast("We couldn't update your reminders.", 'danger'),
+      ),
+    [dispatch, notifications, timeZone],
+  );
+
+  useEffect(() => {
+    void updateReminders();
+  }, [updateReminders, appointments, preferences, isArtist]);
+
+  useEffect(() => {
+    if (isSyncActive) void dispatch(exportAppointments(calendar));
+  }, [dispatch, calendar, appointments, isSyncActive]);
+
+  useEffect(() => {
+    if (isSyncActive && isOnline) void dispatch(syncCalendars(calendar));
+  }, [dispatch, calendar, isSyncActive, isOnline]);
+
+  useEffect(() => {
+    if (!isSyncActive) return;
+    async function syncEverything() {
+      await dispatch(synchronize());
+      await Promise.all([dispatch(syncCalendars(calendar)), updateReminders()]);
+    }
+    const timer = setInterval(syncEverything, CALENDAR_SYNC_INTERVAL_MS);
+    const stopBackgroundFetch = startBackgroundFetch(syncEverything);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void syncEverything();
+    });
+    return () => {
+      clearInterval(timer);
+      stopBackgroundFetch();
+      subscription.remove();
+    };
+  }, [dispatch, calendar, startBackgroundFetch, updateReminders, isSyncActive]);
+
+  return null;
+}

@@ -1,0 +1,54 @@
+import { ActionButton } from '../../components/ActionButton';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useDeviceServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector, useIsOnline } from '../../hooks/useStore';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { selectConnections } from '../../store/connectionSelectors';
+import { disconnectDevice } from '../../store/thunks/calendarConnections';
+import { formatDayAndTime } from '../../utils/dateTime';
+import { useConnectionAction } from './useConnectionAction';
+
+/** A replaced phone's last busy times would otherwise block bookings for good. */
+export function OtherPhones() {
+  const { calendar } = useDeviceServices();
+  const dispatch = useAppDispatch();
+  const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
+  const { isRunning, runAction } = useConnectionAction();
+  const { calendars, preferences } = useAppSelector(selectConnections);
+  const phones = calendars?.devices.filter(
+    ({ deviceId }) => deviceId !== preferences?.calendarConnectionId,
+  );
+  if (!phones?.length) return null;
+
+  return (
+    <>
+      <SectionHeader title="Other phones" />
+      <ListCard>
+        {phones.map(({ deviceId, lastSyncedAt }) => {
+          const subtitle = `Last synced: ${formatDayAndTime(lastSyncedAt, timeZone)}`;
+          return (
+            <ListRow
+              key={deviceId}
+              icon="cellphone"
+              title="Still blocks its busy times"
+              subtitle={subtitle}
+              trailing={
+                <ActionButton
+                  label="Remove"
+                  accessibilityLabel={`Remove phone. ${subtitle}`}
+                  variant="link"
+                  isCompact
+                  isDisabled={!isOnline || isRunning}
+                  onPress={() => runAction(() => dispatch(disconnectDevice(calendar, deviceId)))}
+                />
+              }
+            />
+          );
+        })}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Appointment } from './api.generated';
+
+/** What a calendar event or a reminder shows of an appointment. */
+export interface NamedAppointment extends Pick<
+  Appointment,
+  'id' | 'ownerId' | 'serviceName' | 'start' | 'end' | 'status'
+> {
+  /** Absent after the client is deleted. */
+  clientName?: string;
+}
