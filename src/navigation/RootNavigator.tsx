@@ -21,6 +21,7 @@ import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { ServiceFormScreen } from '../screens/studio/ServiceFormScreen';
+import { StudioDetailsScreen } from '../screens/studio/StudioDetailsScreen';
 import { StudioScreen } from '../screens/studio/StudioScreen';
 import { TryOnScreen } from '../screens/tryOn/TryOnScreen';
 import type { RootStackParamList } from '../types/navigation';
@@ -52,6 +53,7 @@ export function RootNavigator({ isSignedIn }: RootNavigatorProps) {
           <Stack.Screen name="Booking" component={BookingScreen} />
           <Stack.Screen name="Availability" component={AvailabilityScreen} />
           <Stack.Screen name="Studio" component={StudioScreen} />
+          <Stack.Screen name="StudioDetails" component={StudioDetailsScreen} />
           <Stack.Screen name="ServiceForm" component={ServiceFormScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="CalendarConnections" component={CalendarConnectionsScreen} />

@@ -80,6 +80,7 @@ export type RootStackParamList = {
     | undefined;
   Availability: undefined;
   Studio: undefined;
+  StudioDetails: undefined;
   ServiceForm: { serviceId?: string } | undefined;
 
   Profile: undefined;

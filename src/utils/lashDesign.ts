@@ -1,4 +1,4 @@
-import type { LashDesign, LashMap, Style, Zone } from '../types/api.generated';
+import type { LashDesign, LashMap, Zone } from '../types/api.generated';
 import type { DesignSource } from '../types/navigation';
 import { METHOD_LABELS, TEXTURE_LABELS } from './lashLabels';
 
@@ -26,14 +26,6 @@ export function pickMapDesign({ zones, rightEyeZones, texture, method }: LashDes
 
 export function createMapSource(map: LashMap): DesignSource {
   return { name: map.name, mapId: map.id, design: pickMapDesign(map) };
-}
-
-export function createStyleSource({ id, name, zones, texture, overlayAsset }: Style): DesignSource {
-  return {
-    name,
-    styleId: id,
-    design: { zones, rightEyeZones: null, texture, method: 'extensions', overlayAsset },
-  };
 }
 
 /** Returns "Volume extensions" or "Wispy clusters". */
