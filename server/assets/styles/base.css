@@ -12,8 +12,8 @@
   --accent: #ff6b9d;
   --accent-gradient: linear-gradient(90deg, #ff6b9d, #ff6b35);
   --on-accent: #1a0b10;
-  --success: #7bdca8;
   --warning: #ffc466;
+  --warning-muted: #332a1a;
   --danger: #ff8f8f;
   --illustration: linear-gradient(135deg, #fbd5d6, #f9c0a2);
   --glow:
@@ -59,6 +59,7 @@ body {
     0.9375rem/1.47 'Plus Jakarta Sans',
     system-ui,
     sans-serif;
+  word-spacing: 0.06em;
   overflow-wrap: anywhere;
   -webkit-tap-highlight-color: transparent;
 }

@@ -49,8 +49,10 @@
 .day:hover {
   background: var(--surface-raised);
 }
-:is(.day, .time):has(:checked),
 .day:has(:checked) span {
+  color: inherit;
+}
+:is(.day, .time):has(:checked) {
   background: var(--text);
   color: var(--background);
 }

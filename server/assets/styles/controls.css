@@ -92,10 +92,10 @@
 
 .notice {
   padding: 12px 16px;
-  border-left: 3px solid var(--warning);
   border-radius: 16px;
-  background: var(--surface-raised);
-  font-weight: 500;
+  background: var(--warning-muted);
+  color: var(--warning);
+  font-weight: 600;
 }
 
 .field-error:empty,

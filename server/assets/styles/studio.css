@@ -74,6 +74,9 @@
   min-height: 52px;
   padding: 12px 16px;
 }
+.service .grow strong {
+  margin-right: 4px;
+}
 .service .small {
   white-space: nowrap;
 }
@@ -106,7 +109,7 @@
 }
 
 .style {
-  width: 168px;
+  width: 148px;
   overflow: hidden;
 }
 .style img {
@@ -145,8 +148,16 @@
 .consultation-summary img {
   flex: none;
   width: 72px;
-  height: 52px;
+  height: 56px;
   border-radius: 14px;
+  /* Shows one eye of a picture of both. */
+  object-position: 5%;
+}
+
+.consultation-summary p {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .photo-card h3 {

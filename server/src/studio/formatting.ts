@@ -26,7 +26,7 @@ export function formatEventTime({ start, end, timezone }: ZonedInterval) {
   return {
     month: formatStart('MMM'),
     day: formatStart('D'),
-    date: formatStart('dddd D MMMM YYYY'),
+    date: formatStart('ddd D MMMM YYYY'),
     time: `${formatStart('HH:mm')}–${endTime}, ${formatTimeZoneName(timezone)}`,
     summary: formatStart('ddd D MMM [at] HH:mm'),
   };

@@ -37,8 +37,9 @@ export function validateConsultation() {
 
 function showSummary() {
   const style = findCheckedInput('styleId')?.dataset;
-  const details = [getValue('email'), getElement('#eye-shape').textContent, style?.name];
+  const details = [getElement('#eye-shape').textContent, style?.name];
   getElement('#consultation-name').textContent = getValue('name');
+  getElement('#consultation-email').textContent = getValue('email');
   getElement('#consultation-details').textContent = details.filter(Boolean).join(' · ');
   getElement<HTMLImageElement>('#consultation-image').src = style?.imageUrl ?? '/assets/eye.jpg';
   setCollapsed(true);
