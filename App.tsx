@@ -8,6 +8,7 @@ import { HapticsContext } from './src/components/HapticsContext';
 import { ToastHost } from './src/components/ToastBanner';
 import { colors } from './src/config/theme';
 import { AppNavigation } from './src/navigation/AppNavigation';
+import { BackgroundTasks } from './src/screens/connections/BackgroundTasks';
 import { CrashScreen } from './src/screens/crash/CrashScreen';
 import type { DeviceServices } from './src/services/device/DeviceServices';
 import { StoreProvider } from './src/store/StoreProvider';
@@ -27,6 +28,7 @@ export function App({ services, apiAdapter }: AppProps) {
           <HapticsContext value={services.playHaptic}>
             <ErrorBoundary FallbackComponent={CrashScreen} onError={services.hideSplashScreen}>
               <StoreProvider services={services} apiAdapter={apiAdapter}>
+                <BackgroundTasks />
                 <AppNavigation />
               </StoreProvider>
             </ErrorBoundary>
