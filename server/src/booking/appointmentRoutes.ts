@@ -70,5 +70,5 @@ export function createAppointmentRouter({ pool }: Dependencies): Router {
     .get('/appointments/:id', getAppointment)
     .patch('/appointments/:id', updateAppointment)
     .delete('/appointments/:id', removeAppointment)
-    .post('/appointments/:id/emails', resendEmails);
+    .post('/appointments/:id/resend-emails', resendEmails);
 }

@@ -12,8 +12,9 @@ export interface ScheduleQuery extends Pick<SlotQuery, 'from' | 'to'> {
 interface ScheduleRow {
   /** null until the owner has saved their hours. */
   rules: BookingRules | null;
-  /** null when the owner has neither the service nor the appointment. */
-  durationMinutes: number | null;
+  /** Each duration is null unless the owner has that record. */
+  serviceMinutes: number | null;
+  appointmentMinutes: number | null;
   isAcceptingBookings: boolean;
   appointments: Interval[];
   busyBlocks: Interval[];
@@ -40,11 +41,10 @@ export function selectSchedule(
                     'minimumNoticeHours', minimum_notice_hours,
                     'bookingWindowDays', booking_window_days)
            FROM availability WHERE owner_id = ${ownerId}) AS rules,
-          coalesce(
-            (SELECT date_part('epoch', ends_at - starts_at) / 60 FROM appointments
-             WHERE owner_id = ${ownerId} AND id = ${appointmentId}),
-            (SELECT duration_min FROM services WHERE owner_id = ${ownerId} AND id = ${serviceId})
-          ) AS duration_minutes,
+          (SELECT duration_min FROM services
+           WHERE owner_id = ${ownerId} AND id = ${serviceId}) AS service_minutes,
+          (SELECT date_part('epoch', ends_at - starts_at) / 60 FROM appointments
+           WHERE owner_id = ${ownerId} AND id = ${appointmentId}) AS appointment_minutes,
           EXISTS (SELECT FROM availability JOIN users ON users.id = owner_id
                   WHERE owner_id = ${ownerId} AND accepting_bookings AND role = 'artist'
           ) AS is_accepting_bookings,

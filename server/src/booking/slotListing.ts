@@ -22,7 +22,10 @@ async function findSlots(
     ownerId,
     query,
   );
-  const durationMinutes = requireFound(schedule.durationMinutes);
+  if (query.serviceId) requireFound(schedule.serviceMinutes);
+  const durationMinutes = requireFound(
+    query.appointmentId ? schedule.appointmentMinutes : schedule.serviceMinutes,
+  );
   const isClosed = booker === 'visitor' && !isAcceptingBookings;
   if (!rules || isClosed) return { timezone: rules?.timezone ?? 'UTC', slots: [], isClosed };
 

@@ -37,5 +37,5 @@ export async function updateAppointment(
 }
 
 export async function resendAppointmentEmails(api: AxiosInstance, id: string) {
-  return (await api.post<Appointment>(`/appointments/${id}/emails`)).data;
+  return (await api.post<Appointment>(`/appointments/${id}/resend-emails`)).data;
 }
