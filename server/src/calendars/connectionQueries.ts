@@ -31,13 +31,22 @@ export function selectConnectionStatuses(
   );
 }
 
-/** Whether appointments reach one of the owner's calendars without a mail attachment. */
+/**
+ * Whether appointments reach one of the owner's calendars without a mail attachment. A phone that
+ * has not synced for a week may be signed out or replaced, so it does not count.
+ */
 export async function checkCalendarConnected(
   database: Queryable,
   ownerId: string,
 ): Promise<boolean> {
-  const connections = await selectConnectionStatuses(database, ownerId);
-  return connections.some(({ status }) => status === 'connected');
+  const { exists } = await queryRow<{ exists: boolean }>(
+    database,
+    sql`SELECT EXISTS (
+          SELECT FROM calendar_connections
+          WHERE owner_id = ${ownerId} AND status = 'connected'
+            AND (provider = 'google' OR last_synced_at > now() - interval '7 days'))`,
+  );
+  return exists;
 }
 
 export function selectActiveGoogleConnection(

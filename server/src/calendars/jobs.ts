@@ -4,6 +4,7 @@ import type { JobDefinitions } from '../jobs/jobDefinitions';
 import type { Dependencies } from '../types/dependencies';
 import { type GoogleConnection, selectActiveGoogleOwners } from './connectionQueries';
 import { readGoogleBusyTimes } from './google/busyTimes';
+import { hasErrorStatus } from './google/errors';
 import { disconnectGoogle, exportGoogleEvents, writeGoogleEvent } from './google/eventSync';
 
 declare global {
@@ -23,7 +24,7 @@ const READ_JITTER_MS = 60_000;
 const READ_MAX_ATTEMPTS = 5;
 
 export function createCalendarJobs(dependencies: Dependencies): JobDefinitions {
-  const { pool } = dependencies;
+  const { logger, pool } = dependencies;
 
   async function scheduleGoogleReads() {
     for (const { ownerId } of await selectActiveGoogleOwners(pool)) {
@@ -43,7 +44,10 @@ export function createCalendarJobs(dependencies: Dependencies): JobDefinitions {
   return {
     tasks: {
       write_google_event: ({ ownerId, appointmentId }) =>
-        writeGoogleEvent(dependencies, ownerId, appointmentId),
+        writeGoogleEvent(dependencies, ownerId, appointmentId).catch((error) => {
+          if (!hasErrorStatus(error, 400)) throw error;
+          logger.error({ err: error }, 'Google rejected an event, so the write is not retried');
+        }),
       export_google_events: ({ ownerId }) => exportGoogleEvents(dependencies, ownerId),
       disconnect_google: (connection) => disconnectGoogle(dependencies, connection),
       read_google_busy_times: ({ ownerId }) => readGoogleBusyTimes(dependencies, ownerId),

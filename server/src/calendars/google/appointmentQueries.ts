@@ -38,7 +38,7 @@ export async function selectFutureAppointmentIds(
   const rows = await queryRows<{ id: string }>(
     database,
     sql`SELECT id FROM appointments
-        WHERE owner_id = ${ownerId} AND ends_at > now() AND status <> 'cancelled'
+        WHERE owner_id = ${ownerId} AND ends_at > ${new Date()} AND status <> 'cancelled'
         ORDER BY starts_at`,
   );
   return rows.map(({ id }) => id);

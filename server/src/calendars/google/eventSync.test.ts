@@ -1,0 +1,187 @@
+import { describe, expect, test } from 'vitest';
+import { connectGoogleAccount } from '../../../dev/google/testAccount';
+import { createBookableStudio } from '../../../test/bookableStudio';
+import { setUpCurrentTime } from '../../../test/currentTime';
+import {
+  createGoogleEvent,
+  getConnections,
+  listBusyBlocks,
+  setUpServerWithGoogle,
+} from '../../../test/googleCalendar';
+
+const START = '2027-03-01T15:00:00.000Z';
+const LATER_START = '2027-03-01T18:00:00.000Z';
+const PERSONAL_EVENT = createGoogleEvent('2027-03-02T15:00:00Z', '2027-03-02T16:00:00Z');
+
+const server = await setUpServerWithGoogle();
+setUpCurrentTime('2027-02-22T14:00:00Z');
+
+async function createExportedAppointment() {
+  const connection = await server.createConnectedStudio();
+  const appointment = await connection.studio.bookAsArtist(START);
+  await server.waitForWrites(connection.studio);
+  return { ...connection, appointment };
+}
+
+describe('writing events', () => {
+  test('a booking appears with its client, service and times', async () => {
+    const { google } = await createExportedAppointment();
+
+    expect(await google.listEvents()).toMatchObject([
+      {
+        summary: 'Priya Nair: Classic full set',
+        start: { dateTime: START },
+        end: { dateTime: '2027-03-01T16:00:00.000Z' },
+      },
+    ]);
+  });
+
+  test("the appointment records its event's id", async () => {
+    const { studio, google } = await createExportedAppointment();
+
+    const [event] = await google.listEvents();
+    expect(await studio.listAppointments()).toMatchObject([
+      { externalEventIds: { google: event?.id } },
+    ]);
+  });
+
+  test('a reschedule moves the same event', async () => {
+    const { studio, google, appointment } = await createExportedAppointment();
+
+    await studio.patchAppointment(appointment.id, { start: LATER_START }).expect(200);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toMatchObject([{ start: { dateTime: LATER_START } }]);
+  });
+
+  test('a cancellation deletes the event', async () => {
+    const { studio, google, appointment } = await createExportedAppointment();
+
+    await studio.patchAppointment(appointment.id, { status: 'cancelled' }).expect(200);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toEqual([]);
+  });
+
+  test('deleting the client deletes the event', async () => {
+    const { studio, google } = await createExportedAppointment();
+
+    await studio.api.delete(`/clients/${studio.clientId}`).expect(204);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toEqual([]);
+  });
+
+  test('a rate-limited write is retried', async () => {
+    const { studio, google } = await server.createConnectedStudio();
+    await google.setState({ fault: { method: 'POST', status: 429, reason: 'rateLimitExceeded' } });
+    await studio.bookAsArtist(START);
+    await server.waitForWrites(studio);
+    expect(await google.listEvents()).toEqual([]);
+
+    await google.setState({ fault: null });
+    await server.retryWrites(studio);
+
+    expect(await google.listEvents()).toHaveLength(1);
+  });
+
+  test('a write that Google rejects as invalid is not retried', async () => {
+    const { studio, google } = await server.createConnectedStudio();
+    await google.setState({ fault: { method: 'POST', status: 400, reason: 'timeRangeEmpty' } });
+
+    await studio.bookAsArtist(START);
+    await server.waitForWrites(studio);
+
+    expect(await server.listJobs(studio)).toEqual([]);
+  });
+
+  test('a failed write does not add an appointment that was cancelled meanwhile', async () => {
+    const { studio, google } = await server.createConnectedStudio();
+    await google.setState({ fault: { method: 'POST', status: 500, reason: 'backendError' } });
+    const appointment = await studio.bookAsArtist(START);
+    await server.waitForWrites(studio);
+
+    await studio.patchAppointment(appointment.id, { status: 'cancelled' }).expect(200);
+    await google.setState({ fault: null });
+    await server.retryWrites(studio);
+
+    expect(await google.listEvents()).toEqual([]);
+  });
+});
+
+describe('connecting', () => {
+  test('existing future appointments are written', async () => {
+    const studio = await createBookableStudio(server.url);
+    await studio.bookAsArtist('2027-02-01T15:00:00Z');
+    await studio.bookAsArtist(START);
+
+    const google = await connectGoogleAccount(server.url, studio.token);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toMatchObject([{ start: { dateTime: START } }]);
+  });
+
+  test('reconnecting deletes what was cancelled while the grant was revoked', async () => {
+    const { studio, google, appointment } = await createExportedAppointment();
+    await google.setState({ tokens: [] });
+    await studio.patchAppointment(appointment.id, { status: 'cancelled' }).expect(200);
+    await server.waitForWrites(studio);
+    expect((await getConnections(studio)).google.status).toBe('revoked');
+
+    await connectGoogleAccount(server.url, studio.token, google.name);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toEqual([]);
+  });
+
+  test('connecting the same account again keeps the new grant and the events', async () => {
+    const { studio, google, syncGoogle } = await createExportedAppointment();
+
+    await connectGoogleAccount(server.url, studio.token, google.name);
+    await server.waitForWrites(studio);
+
+    expect((await syncGoogle()).body.google.status).toBe('connected');
+    expect(await google.listEvents()).toHaveLength(1);
+  });
+});
+
+describe('disconnecting', () => {
+  test('our events are deleted and personal ones stay', async () => {
+    const { studio, google } = await createExportedAppointment();
+    await google.setState({ events: [...(await google.listEvents()), PERSONAL_EVENT] });
+
+    await studio.api.delete('/calendars/google').expect(204);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toEqual([PERSONAL_EVENT]);
+  });
+
+  test('the grant is revoked', async () => {
+    const { studio, google } = await server.createConnectedStudio();
+
+    await studio.api.delete('/calendars/google').expect(204);
+    await server.waitForWrites(studio);
+
+    expect((await google.getState()).tokens).toEqual([]);
+  });
+
+  test('the busy times are removed', async () => {
+    const { studio, google, syncGoogle } = await server.createConnectedStudio();
+    await google.setState({ events: [PERSONAL_EVENT] });
+    await syncGoogle().expect(200);
+
+    await studio.api.delete('/calendars/google').expect(204);
+
+    expect(await listBusyBlocks(studio)).toEqual([]);
+  });
+
+  test('deleting the account deletes its events, then revokes the grant', async () => {
+    const { studio, google } = await createExportedAppointment();
+
+    await studio.api.delete('/account').expect(204);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toEqual([]);
+    expect((await google.getState()).tokens).toEqual([]);
+  });
+});
