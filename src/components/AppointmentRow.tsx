@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Appointment } from '../types/api.generated';
-import { hasFailedEmail, STATUS_LABELS } from '../utils/appointments';
+import { describeAppointment, FAILED_EMAIL_LABEL, hasFailedEmail } from '../utils/appointments';
 import {
-  formatDayAndTime,
   formatDuration,
   formatRelativeDay,
   formatTime,
@@ -36,23 +35,15 @@ export function AppointmentRow({
 }: AppointmentRowProps) {
   const { start, serviceName, status } = appointment;
   const title = clientName ?? serviceName;
-  const emailNotice = hasFailedEmail(appointment) && 'E-mail not sent';
   const subtitle = hasDate
     ? `${formatRelativeDay(start, timeZone)}, ${formatTimeRange(appointment, timeZone)}`
     : `${serviceName} · ${formatDuration(getDurationMinutes(appointment))}`;
-  const labelParts = [
-    clientName,
-    serviceName,
-    formatDayAndTime(start, timeZone),
-    STATUS_LABELS[status],
-    emailNotice,
-  ];
 
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      accessibilityLabel={describeAppointment(appointment, clientName, timeZone)}
       leading={
         hasDate ? <DateBadge date={getLocalDate(start, timeZone)} /> : <Avatar name={title} />
       }
@@ -60,9 +51,9 @@ export function AppointmentRow({
         <View style={styles.trailing}>
           {!hasDate && <AppText font="semiBold">{formatTime(start, timeZone)}</AppText>}
           <StatusLabel status={status} />
-          {emailNotice && (
+          {hasFailedEmail(appointment) && (
             <AppText variant="caption" color="danger" maxFontSizeMultiplier={1.4}>
-              {emailNotice}
+              {FAILED_EMAIL_LABEL}
             </AppText>
           )}
         </View>

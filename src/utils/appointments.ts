@@ -1,4 +1,9 @@
 import type { Appointment, AppointmentStatus, Client } from '../types/api.generated';
+import { formatDayAndTime } from './dateTime';
+
+export const MAX_NOTES_LENGTH = 2000;
+
+export const FAILED_EMAIL_LABEL = 'E-mail not sent';
 
 export const STATUS_LABELS: Record<AppointmentStatus, string> = {
   requested: 'Requested',
@@ -19,6 +24,22 @@ export function isActive({ status }: Appointment): boolean {
 
 export function hasFailedEmail({ emailLogs }: Appointment): boolean {
   return emailLogs.some(({ state }) => state === 'failed');
+}
+
+/** Returns the label that a screen reader speaks for an appointment. */
+export function describeAppointment(
+  appointment: Appointment,
+  clientName: string | undefined,
+  timeZone: string,
+): string {
+  const parts = [
+    clientName,
+    appointment.serviceName,
+    formatDayAndTime(appointment.start, timeZone),
+    STATUS_LABELS[appointment.status],
+    hasFailedEmail(appointment) && FAILED_EMAIL_LABEL,
+  ];
+  return parts.filter(Boolean).join(', ');
 }
 
 export function sortByStart(appointments: readonly Appointment[]): Appointment[] {

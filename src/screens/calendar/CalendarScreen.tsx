@@ -1,10 +1,123 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { TabHeader } from '../../components/TabHeader';
+import { useBottomClearance } from '../../components/useBottomClearance';
+import { WeekNavigator } from '../../components/WeekNavigator';
+import { sizes, spacing } from '../../config/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useAvailability, useIsFirstSyncPending } from '../../hooks/useStore';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import type { TabScreenProps } from '../../types/navigation';
+import { convertTimeToMinutes, formatDate, formatTime, getLocalDate } from '../../utils/dateTime';
+import { CalendarNotice } from './week/CalendarNotice';
+import { DaySheet } from './week/DaySheet';
+import { SyncStatus } from './week/SyncStatus';
+import { useWeekLayout } from './week/useWeekLayout';
+import { WeekGrid } from './week/WeekGrid';
+import { WeekStrip } from './week/WeekStrip';
 
-export function CalendarScreen() {
+export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
+  const timeZone = useTimeZone();
+  const currentTime = useCurrentTime();
+  const isLoading = useIsFirstSyncPending();
+  const hasHours = !!useAvailability()?.weekly.length;
+  const paddingBottom = useBottomClearance() - spacing.sm;
+  const today = getLocalDate(currentTime, timeZone);
+  const [chosenDate, setChosenDate] = useState<string>();
+  const [daySheet, setDaySheet] = useState({ date: today, isVisible: false });
+  const date = chosenDate ?? today;
+  const days = useWeekLayout(date, timeZone);
+  const isCurrentWeek = days.some((day) => day.date === today);
+  const isCurrentYear = formatDate(date, 'YYYY') === formatDate(today, 'YYYY');
+
+  function openBooking() {
+    navigation.navigate('Booking', {
+      date: isCurrentWeek || date < today ? undefined : days[0]?.date,
+    });
+  }
+
   return (
     <Screen>
-      <TabHeader title="Calendar" />
+      <TabHeader
+        title={formatDate(date, isCurrentYear ? 'MMMM' : 'MMM YYYY')}
+        actions={
+          <>
+            <ActionButton
+              label="Availability"
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate('Availability')}
+            />
+            <IconButton
+              icon="plus"
+              variant="primary"
+              accessibilityLabel="New booking"
+              onPress={openBooking}
+            />
+          </>
+        }
+      />
+      <View style={styles.toolbar}>
+        <SyncStatus />
+        {!isCurrentWeek && (
+          <ActionButton
+            label="Today"
+            variant="link"
+            isCompact
+            onPress={() => setChosenDate(undefined)}
+            style={styles.todayButton}
+          />
+        )}
+        <WeekNavigator date={date} onChangeDate={setChosenDate} />
+      </View>
+      <WeekStrip
+        date={date}
+        today={today}
+        onChangeDate={setChosenDate}
+        onPressDay={(pressedDate) => setDaySheet({ date: pressedDate, isVisible: true })}
+      />
+      {isLoading ? (
+        <SkeletonBlock style={styles.skeleton} />
+      ) : (
+        <WeekGrid
+          days={days}
+          timeZone={timeZone}
+          hasHours={hasHours}
+          now={{ date: today, minute: convertTimeToMinutes(formatTime(currentTime, timeZone)) }}
+          onPressTime={(pressedDate, time) =>
+            navigation.navigate('Booking', { date: pressedDate, time })
+          }
+          onPressAppointment={(appointmentId) =>
+            navigation.navigate('Appointment', { appointmentId })
+          }
+        />
+      )}
+      <View style={[styles.notice, { paddingBottom }]}>
+        {!isLoading && (
+          <CalendarNotice
+            hasHours={hasHours}
+            isWeekEmpty={date >= today && days.every((day) => day.appointmentBlocks.length === 0)}
+            now={new Date(currentTime).toISOString()}
+          />
+        )}
+      </View>
+      <DaySheet {...daySheet} onClose={() => setDaySheet({ ...daySheet, isVisible: false })} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+    paddingHorizontal: sizes.screenMargin,
+  },
+  todayButton: { paddingHorizontal: spacing.xs },
+  skeleton: { flex: 1, margin: sizes.screenMargin },
+  notice: { paddingTop: spacing.xs, paddingHorizontal: sizes.screenMargin },
+});

@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { SearchField } from '../../components/SearchField';
+import { formatTimeZoneCity } from '../../utils/dateTime';
+import { createSearchMatcher } from '../../utils/searchText';
+import { describeTimeZone, listTimeZoneOptions } from './timeZoneOptions';
+
+interface TimeZoneListProps {
+  selectedTimeZone: string;
+  onSelect(timeZone: string): void;
+}
+
+export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps) {
+  const [query, setQuery] = useState('');
+  const [options] = useState(() => listTimeZoneOptions(selectedTimeZone));
+  const isMatch = createSearchMatcher(query);
+
+  return (
+    <>
+      <SearchField placeholder="Search for a city" value={query} onChangeText={setQuery} />
+      <FlashList
+        data={options.filter(({ searchText }) => isMatch(searchText))}
+        keyExtractor={({ name }) => name}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: { name } }) => (
+          <ListRow
+            title={formatTimeZoneCity(name)}
+            subtitle={describeTimeZone(name)}
+            trailing={name === selectedTimeZone ? <Icon name="check" color="accent" /> : null}
+            onPress={() => onSelect(name)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="earth"
+            title="No city by that name"
+            message="Try the capital, or a large city with the same time as yours."
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { ScalePressable } from '../../../components/ScalePressable';
+import { sizes, spacing } from '../../../config/theme';
+import { useCalendarConnections } from '../../../hooks/useCalendars';
+import { useTimeZone } from '../../../hooks/useTimeZone';
+import type { CalendarConnections } from '../../../types/api.generated';
+import { formatRelativeDay, formatTime, getLocalDate, getToday } from '../../../utils/dateTime';
+
+function describeConnections(connections: CalendarConnections | null, timeZone: string): string {
+  if (!connections) return 'Calendars';
+  const { google, devices } = connections;
+  if (google.status === 'revoked') return 'Reconnect Google Calendar';
+  const [name, syncedAt] =
+    google.status === 'connected'
+      ? ['Google Calendar', google.lastSyncedAt]
+      : ['Phone calendar', devices[0]?.lastSyncedAt];
+  if (!syncedAt) return google.status === 'connected' ? `${name} connected` : 'Connect a calendar';
+  const isToday = getLocalDate(syncedAt, timeZone) === getToday(timeZone);
+  return `${name} synced ${(isToday ? formatTime : formatRelativeDay)(syncedAt, timeZone)}`;
+}
+
+export function SyncStatus() {
+  const navigation = useNavigation();
+  const connections = useCalendarConnections();
+  const label = describeConnections(connections, useTimeZone());
+  const isRevoked = connections?.google.status === 'revoked';
+  const color = isRevoked ? 'warning' : 'textSecondary';
+
+  return (
+    <ScalePressable
+      accessibilityLabel={label}
+      pressedScale={0.98}
+      onPress={() => navigation.navigate('CalendarConnections')}
+      style={styles.row}
+    >
+      <Icon name={isRevoked ? 'alert-outline' : 'sync'} size={14} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+});

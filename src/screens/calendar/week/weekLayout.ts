@@ -1,0 +1,113 @@
+import type { Appointment, BusyBlock, Slot } from '../../../types/api.generated';
+import { sortByStart } from '../../../utils/appointments';
+import { convertTimeToMinutes, convertToTimestamp, formatTime } from '../../../utils/dateTime';
+import { getOpenRanges, isTimeOff, type OpeningHours } from '../../../utils/openingHours';
+
+/** Wall-clock minutes after midnight. */
+export interface MinuteRange {
+  startMinute: number;
+  endMinute: number;
+}
+
+export interface AppointmentBlockLayout extends MinuteRange {
+  appointment: Appointment;
+}
+
+export interface DayLayout {
+  date: string;
+  isTimeOff: boolean;
+  openRanges: MinuteRange[];
+  busyRanges: MinuteRange[];
+  appointmentBlocks: AppointmentBlockLayout[];
+}
+
+export interface WeekContent {
+  hours: OpeningHours | undefined;
+  appointments: readonly Appointment[];
+  busyBlocks: BusyBlock[];
+  timeZone: string;
+}
+
+const MINUTES_PER_DAY = 24 * 60;
+const LATEST_FIRST_HOUR = 9;
+const MIN_HOUR_COUNT = 10;
+
+export function getDayRange(date: string, timeZone: string): Slot {
+  return {
+    start: convertToTimestamp(date, '00:00', timeZone),
+    end: convertToTimestamp(date, '24:00', timeZone),
+  };
+}
+
+export function filterOverlapping<Range extends Slot>(ranges: readonly Range[], bounds: Slot) {
+  return ranges.filter(({ start, end }) => start < bounds.end && bounds.start < end);
+}
+
+export function createDayLayout(date: string, content: WeekContent): DayLayout {
+  const { hours, appointments, busyBlocks, timeZone } = content;
+  const day = getDayRange(date, timeZone);
+  const getMinute = (instant: string) => convertTimeToMinutes(formatTime(instant, timeZone));
+  const clipToDay = ({ start, end }: Slot): MinuteRange => ({
+    startMinute: start <= day.start ? 0 : getMinute(start),
+    endMinute: end >= day.end ? MINUTES_PER_DAY : getMinute(end),
+  });
+
+  return {
+    date,
+    isTimeOff: !!hours && isTimeOff(hours, date),
+    openRanges: (hours ? getOpenRanges(hours, date) : []).map(({ start, end }) => ({
+      startMinute: convertTimeToMinutes(start),
+      endMinute: convertTimeToMinutes(end),
+    })),
+    busyRanges: filterOverlapping(busyBlocks, day).map(clipToDay),
+    appointmentBlocks: sortByStart(filterOverlapping(appointments, day))
+      .filter(({ status }) => status !== 'cancelled')
+      .map((appointment) => ({ ...clipToDay(appointment), appointment })),
+  };
+}
+
+/** Returns whole hours that cover the opening hours and every appointment of the days. */
+export function getVisibleRange(days: DayLayout[]): MinuteRange {
+  const ranges = days.flatMap((day) => [...day.openRanges, ...day.appointmentBlocks]);
+  const firstHour = Math.min(
+    LATEST_FIRST_HOUR,
+    ...ranges.map(({ startMinute }) => Math.floor(startMinute / 60)),
+  );
+  const lastHour = Math.max(
+    firstHour + MIN_HOUR_COUNT,
+    ...ranges.map(({ endMinute }) => Math.ceil(endMinute / 60)),
+  );
+  return { startMinute: firstHour * 60, endMinute: lastHour * 60 };
+}
+
+export function clipRanges(ranges: MinuteRange[], bounds: MinuteRange): MinuteRange[] {
+  return ranges
+    .map(({ startMinute, endMinute }) => ({
+      startMinute: Math.max(startMinute, bounds.startMinute),
+      endMinute: Math.min(endMinute, bounds.endMinute),
+    }))
+    .filter(({ startMinute, endMinute }) => startMinute < endMinute);
+}
+
+/** Returns the parts of bounds that none of the ranges, in ascending order, covers. */
+export function invertRanges(ranges: MinuteRange[], bounds: MinuteRange): MinuteRange[] {
+  const gaps = [...ranges, { startMinute: bounds.endMinute }].map(({ startMinute }, index) => ({
+    startMinute: ranges[index - 1]?.endMinute ?? bounds.startMinute,
+    endMinute: startMinute,
+  }));
+  return clipRanges(gaps, bounds);
+}
+
+/** Splits bounds, which start on the hour, into hours. */
+export function splitIntoHours({ startMinute, endMinute }: MinuteRange): MinuteRange[] {
+  return Array.from({ length: (endMinute - startMinute) / 60 }, (_, index) => ({
+    startMinute: startMinute + index * 60,
+    endMinute: startMinute + (index + 1) * 60,
+  }));
+}
+
+/** Returns the time between the day's appointments, in parts that end on the hour at the latest. */
+export function getFreeRanges(day: DayLayout, bounds: MinuteRange): MinuteRange[] {
+  const gaps = invertRanges(day.appointmentBlocks, bounds);
+  return splitIntoHours(bounds).flatMap((hour) => clipRanges(gaps, hour));
+}
