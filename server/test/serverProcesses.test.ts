@@ -68,7 +68,9 @@ describe('after SIGKILL and a restart', () => {
     const smtpPort = await findFreePort();
     const unresponsiveSmtpServer = createServer((socket) => socket.on('error', () => {}));
     await once(unresponsiveSmtpServer.listen(smtpPort, '127.0.0.1'), 'listening');
-    onTestFinished(() => void unresponsiveSmtpServer.close());
+    onTestFinished(() => {
+      unresponsiveSmtpServer.close();
+    });
     const server = await deployment.startServer({ SMTP_URL: `smtp://127.0.0.1:${smtpPort}` });
     const studio = await createBookableStudio(server.url, HOURS);
     await Promise.all([studio.bookAsArtist(START), once(unresponsiveSmtpServer, 'connection')]);
