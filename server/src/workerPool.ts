@@ -5,8 +5,13 @@ import { resolveServerPath } from './serverPaths';
 /**
  * Starts a thread pool for a worker module, given by its path in src/ without the extension.
  * From source the threads load TypeScript through tsx; a build has one bundle per worker.
+ * Threads beyond idleThreadCount start on demand and end when they have no task.
  */
-export function createWorkerPool<Task, Result>(modulePath: string, threadCount: number) {
+export function createWorkerPool<Task, Result>(
+  modulePath: string,
+  threadCount: number,
+  idleThreadCount = threadCount,
+) {
   const moduleOptions = import.meta.url.endsWith('.ts')
     ? {
         filename: resolveServerPath(`src/${modulePath}.ts`),
@@ -15,7 +20,7 @@ export function createWorkerPool<Task, Result>(modulePath: string, threadCount: 
     : { filename: resolveServerPath(`dist/${path.basename(modulePath)}.js`) };
   return new Piscina<Task, Result>({
     ...moduleOptions,
-    minThreads: threadCount,
+    minThreads: idleThreadCount,
     maxThreads: threadCount,
     // On Linux, request handling takes priority over the workers.
     niceIncrement: 10,

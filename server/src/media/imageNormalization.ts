@@ -1,6 +1,7 @@
-import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import { HttpError } from '../http/HttpError';
+import { createWorkerPool } from '../workerPool';
+import type { DecodedImage } from './heicWorker';
 import { MAX_STORED_EDGE_PIXELS, MAX_THUMBNAIL_EDGE_PIXELS, MAX_UPLOAD_PIXELS } from './limits';
 
 export interface NormalizedImage {
@@ -12,6 +13,12 @@ export interface NormalizedImage {
 
 /** Vector and document formats that sharp can also read are not photos. */
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
+
+/**
+ * sharp's prebuilt binaries have no HEVC decoder. The WebAssembly one blocks its thread and never
+ * frees memory, so it gets a single thread that ends when idle.
+ */
+const heicDecoderPool = createWorkerPool<Uint8Array, DecodedImage>('media/heicWorker', 1, 0);
 
 function createUnreadableImageError(): HttpError {
   const message = "That file isn't a photo we can read. Use a JPEG, PNG, WebP or HEIC image.";
@@ -29,9 +36,8 @@ async function openImage(file: Buffer): Promise<Sharp> {
   }
   if (compression !== 'hevc') return sharp(file, { failOn: 'truncated' }).autoOrient();
 
-  // sharp's prebuilt binaries have no HEVC decoder.
-  const heic = await decodeHeic({ buffer: file });
-  return sharp(heic.data, { raw: { width: heic.width, height: heic.height, channels: 4 } });
+  const { pixels, ...size } = await heicDecoderPool.run(file);
+  return sharp(pixels, { raw: { ...size, channels: 4 } });
 }
 
 function fitInside(image: Sharp, edgePixels: number): Sharp {

@@ -7,13 +7,21 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TabHeader } from '../../components/TabHeader';
 import { colors } from '../../config/theme';
+import { useCalendarConnections } from '../../hooks/useCalendars';
 import { useIsArtist, useStudio, useUser } from '../../hooks/useStore';
+import type { CalendarConnections } from '../../types/api.generated';
 import { ProfileSummary } from './ProfileSummary';
 import { type AccountAction, useAccountActions } from './useAccountActions';
+
+function describeConnections({ google, devices }: CalendarConnections): string {
+  if (google.status === 'revoked') return 'Google Calendar needs connecting again';
+  return google.status === 'connected' || devices.length > 0 ? 'Connected' : 'Not connected';
+}
 
 function StudioSection() {
   const { navigate } = useNavigation();
   const studio = useStudio();
+  const connections = useCalendarConnections();
   return (
     <>
       <SectionHeader title="Your studio" />
@@ -32,6 +40,7 @@ function StudioSection() {
         <ListRow
           icon="calendar-sync-outline"
           title="Calendar connections"
+          subtitle={connections ? describeConnections(connections) : undefined}
           onPress={() => navigate('CalendarConnections')}
         />
         <ListRow
