@@ -1,4 +1,4 @@
-/** The tests use four consecutive ports from E2E_BASE_PORT. */
+/** The tests use five consecutive ports from E2E_BASE_PORT. */
 export const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 19000);
 
 export const PORTS = {
@@ -6,6 +6,7 @@ export const PORTS = {
   preview: BASE_PORT + 1,
   smtp: BASE_PORT + 2,
   inbox: BASE_PORT + 3,
+  metro: BASE_PORT + 4,
 };
 
 export const API_URL = `http://127.0.0.1:${PORTS.api}`;

@@ -7,7 +7,11 @@ import type { TestAccount } from './TestAccount';
 const STORAGE_KEY = 'lashline-preview-device';
 
 /** Loads the app, signed in if account is given, and waits for the first screen. */
-export async function openApp(page: Page, account?: TestAccount): Promise<void> {
+export async function openApp(
+  page: Page,
+  account?: TestAccount,
+  { waitsForSync = true } = {},
+): Promise<void> {
   if (account) {
     // Written once per tab, so that a sign-out survives a reload.
     await page.addInitScript(
@@ -19,7 +23,7 @@ export async function openApp(page: Page, account?: TestAccount): Promise<void> 
       { storageKey: STORAGE_KEY, sessionToken: account.token },
     );
   }
-  const firstSync = account && page.waitForResponse(/\/sync\b/);
+  const firstSync = account && waitsForSync && page.waitForResponse(/\/sync\b/);
   await page.goto('/');
   await firstSync;
   await page.waitForFunction(() => window.previewNavigation?.isReady());

@@ -22,6 +22,6 @@ export function buildSearchText(...fields: (string | null | undefined)[]): strin
 
 /** Returns a predicate over buildSearchText output: every word of query must occur, in any order. */
 export function createSearchMatcher(query: string): (searchText: string) => boolean {
-  const words = buildSearchText(query).split(/\s+/).filter(Boolean);
+  const words = query.split(/[\s-]+/).map((word) => buildSearchText(word));
   return (searchText) => words.every((word) => searchText.includes(word));
 }
