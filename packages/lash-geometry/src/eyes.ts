@@ -18,6 +18,8 @@ export const IDENTITY_TRANSFORMS: EyeTransforms = {
 
 /** Space around the lids that a crop keeps for the lashes. */
 const CROP_MARGINS_MM = { outer: 12, inner: 4, top: 11, bottom: 5 };
+/** The narrowest crop, relative to the width of the lids. */
+const MINIMUM_CROP_SCALE = 1.2;
 
 export function getPixelsPerMm(eye: Eye): number {
   return eye.irisDiameterPixels / IRIS_DIAMETER_MM;
@@ -92,10 +94,11 @@ export function getEyeCrop(eyes: readonly Eye[], photoSize: Size, aspectRatio: n
     eyes.flatMap((eye) => [...eye.upperLidPoints, ...eye.lowerLidPoints]),
   );
   const maximumWidth = Math.min(photoSize.width, photoSize.height * aspectRatio);
-  const width = Math.max(
-    Math.min(getEnclosingWidth(bounds), maximumWidth),
+  const minimumWidth = Math.max(
     getEnclosingWidth(lidBounds),
+    Math.min(lidBounds.width * MINIMUM_CROP_SCALE, photoSize.width),
   );
+  const width = Math.max(Math.min(getEnclosingWidth(bounds), maximumWidth), minimumWidth);
   const height = width / aspectRatio;
   const center = getCenter(bounds);
   const getStart = (middle: number, length: number, photoLength: number) =>
