@@ -1,10 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { ChipRow } from '../../components/ChipRow';
+import { ChoiceChip } from '../../components/ChoiceChip';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { spacing } from '../../config/theme';
+import { useRecord } from '../../hooks/useStore';
+import type { ScreenProps } from '../../types/navigation';
+import { ClientHeader } from './ClientHeader';
+import { ClientOverview } from './ClientOverview';
+import { ClientSection } from './ClientSection';
+import { useClientRecords } from './useClientRecords';
+import { useDeleteClient } from './useDeleteClient';
 
-export function ClientDetailScreen() {
+const SECTIONS = [
+  { name: 'overview', label: 'Overview' },
+  { name: 'looks', label: 'Looks' },
+  { name: 'maps', label: 'Maps' },
+  { name: 'analyses', label: 'Analyses' },
+  { name: 'inspirations', label: 'Inspiration' },
+  { name: 'appointments', label: 'Appointments' },
+] as const;
+
+export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
+  const { clientId } = route.params;
+  const client = useRecord('clients', clientId);
+  const records = useClientRecords(clientId);
+  const deleteClient = useDeleteClient();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]['name']>('overview');
+
+  if (!client) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <EmptyState icon="account-off-outline" title="This client has been deleted" />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Client" />
+      <ScreenHeader
+        actions={
+          <>
+            <IconButton
+              icon="trash-can-outline"
+              accessibilityLabel="Delete client"
+              onPress={async () => (await deleteClient(client)) && navigation.goBack()}
+            />
+            <IconButton
+              icon="pencil-outline"
+              accessibilityLabel="Edit client"
+              onPress={() => navigation.navigate('ClientForm', { clientId })}
+            />
+          </>
+        }
+      />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <ClientHeader client={client} />
+        <ChipRow>
+          {SECTIONS.map(({ name, label }) => (
+            <ChoiceChip
+              key={name}
+              label={label}
+              isSelected={name === section}
+              onPress={() => setSection(name)}
+            />
+          ))}
+        </ChipRow>
+        {section === 'overview' ? (
+          <ClientOverview client={client} records={records} />
+        ) : (
+          <ClientSection key={section} clientId={clientId} name={section} records={records} />
+        )}
+      </ScreenScrollView>
+      <ScreenFooter isRow>
+        <ActionButton
+          label="Book"
+          icon="calendar-plus-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate('Booking', { clientId })}
+        />
+        <ActionButton
+          label="Start consultation"
+          isExpanded
+          onPress={() => navigation.navigate('Consultation', { clientId })}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: 0 },
+});

@@ -32,7 +32,8 @@ function setRecords(previousShards: Shards | undefined, records: SyncedRecord[])
   for (const record of records) {
     const shardKey = getShardKey(getRecordId(record));
     const shardRecords = recordsByShardKey.get(shardKey) ?? [];
-    shardRecords.push(record);
+    // Immer does not walk into a frozen object, which shortens a cold start and a first sync.
+    shardRecords.push(Object.freeze(record));
     recordsByShardKey.set(shardKey, shardRecords);
   }
   const shards = { ...previousShards };
