@@ -1,0 +1,92 @@
+import { getHeadRoll, type Size } from '@lashline/lash-geometry';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { BeforeAfterSlider } from '../../components/lashes/BeforeAfterSlider';
+import { CroppedPhoto } from '../../components/lashes/CroppedPhoto';
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import type { AdjustmentTarget } from './adjustment';
+import { getFramingCrop, type Framing } from './framing';
+import { LashLayer } from './LashLayer';
+import { useFitGesture } from './useFitGesture';
+import type { TryOnSession } from './useTryOnSession';
+
+interface PhotoStageProps {
+  session: TryOnSession;
+  uri: string;
+  size: Size;
+  framing: Framing;
+  target: AdjustmentTarget;
+  isComparing: boolean;
+}
+
+/** The photo with its lashes: fitted by gestures, or split by the before-and-after slider. */
+export function PhotoStage(props: PhotoStageProps) {
+  const { session, uri, size, framing, target, isComparing } = props;
+  const { photo, seed, selection, changeState } = session;
+  const { eyes, source, transform } = session.state;
+  const crop = getFramingCrop(framing, eyes, selection, photo, size.width / size.height);
+  const zoom = size.width / crop.width;
+
+  const liveTransform = useSharedValue(transform);
+  useEffect(() => liveTransform.set(transform), [liveTransform, transform]);
+  const fitGesture = useFitGesture({
+    liveTransform,
+    target,
+    zoom,
+    onEnd: (nextTransform) => changeState({ transform: nextTransform }),
+  });
+
+  const lashes = eyes.map((eye) => (
+    <LashLayer
+      key={eye.side}
+      eye={eye}
+      design={source.design}
+      seed={seed}
+      headRoll={getHeadRoll(eyes)}
+      isMirrored={transform[eye.side].mirror}
+      isFramed={selection === eye.side && !isComparing}
+      liveTransform={liveTransform}
+      crop={crop}
+      zoom={zoom}
+      rasterScale={framing.transform[eye.side].scale}
+    />
+  ));
+
+  return (
+    <View style={styles.stage}>
+      <CroppedPhoto uri={uri} photoSize={photo} crop={crop} />
+      {isComparing ? (
+        <BeforeAfterSlider
+          before={null}
+          after={lashes}
+          afterLabel={source.name}
+          style={StyleSheet.absoluteFill}
+          labelRowStyle={styles.compareLabels}
+        />
+      ) : (
+        <GestureDetector gesture={fitGesture}>
+          <View
+            accessible
+            role="img"
+            accessibilityLabel={`Photo with ${source.name} lashes`}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          >
+            {lashes}
+          </View>
+        </GestureDetector>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.surface },
+  compareLabels: {
+    left: sizes.screenMargin,
+    right: sizes.screenMargin,
+    bottom: radii.sheet + sizes.touchTarget + spacing.md + spacing.sm,
+  },
+});

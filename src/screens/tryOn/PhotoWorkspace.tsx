@@ -1,0 +1,172 @@
+import { getPixelsPerMm, IDENTITY_TRANSFORMS, type Size } from '@lashline/lash-geometry';
+import { useContext, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { ErrorState } from '../../components/ErrorState';
+import { HapticsContext } from '../../components/HapticsContext';
+import { EyePhoto } from '../../components/lashes/EyePhoto';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { SkeletonBlock } from '../../components/SkeletonBlock';
+import { colors, spacing } from '../../config/theme';
+import { useIsOnline } from '../../hooks/useStore';
+import { OFFLINE_MESSAGE } from '../../services/api/errors';
+import {
+  applyAdjustment,
+  checkMirrored,
+  createAdjustmentTarget,
+  selectEyes,
+  toggleMirror,
+  type Adjustment,
+} from './adjustment';
+import { describeFit } from './describeFit';
+import { EditorPanel } from './EditorPanel';
+import { FitControls } from './FitControls';
+import { getNextZoomLevel, type Framing } from './framing';
+import { NudgePad } from './NudgePad';
+import { PhotoStage } from './PhotoStage';
+import { StageTools, type EditorMode } from './StageTools';
+import { CAROUSEL_HEIGHT, StyleCarousel } from './StyleCarousel';
+import type { TryOnSession } from './useTryOnSession';
+
+interface PhotoWorkspaceProps {
+  session: TryOnSession;
+  primaryAction: { label: string; isLoading?: boolean; onPress(): void };
+}
+
+/** The photo, its controls and the footer: the part that the screen and the consultation share. */
+export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) {
+  const { photo, photoMedia, state, initialState, isFittedByHand, selection } = session;
+  const { eyes, source, transform } = state;
+  const { uri } = photoMedia;
+  const playHaptic = useContext(HapticsContext);
+  const isOnline = useIsOnline();
+  const [stageSize, setStageSize] = useState<Size>();
+  const [mode, setMode] = useState<EditorMode>('styles');
+  const [framing, setFraming] = useState<Framing>({
+    level: isFittedByHand && !session.look ? 'photo' : 'eyes',
+    transform,
+  });
+
+  const selectedEyes = selectEyes(eyes, selection);
+  const [leadingEye] = selectedEyes;
+  const target = createAdjustmentTarget(selectedEyes, isFittedByHand, photo);
+  const nextZoomLevel = getNextZoomLevel(framing.level, eyes.length);
+
+  function nudgeFit(adjustment: Adjustment) {
+    const nextTransform = applyAdjustment(transform, adjustment, target);
+    session.changeState({ transform: nextTransform });
+    if (!leadingEye) return;
+    AccessibilityInfo.announceForAccessibility(
+      describeFit(leadingEye, nextTransform[leadingEye.side]),
+    );
+  }
+
+  function resetFit() {
+    playHaptic('impact');
+    session.resetFit();
+    setFraming({ level: isFittedByHand ? 'photo' : 'eyes', transform: IDENTITY_TRANSFORMS });
+  }
+
+  function getHint(): string | null {
+    if (mode === 'nudge' && leadingEye) return describeFit(leadingEye, transform[leadingEye.side]);
+    if (mode === 'compare' || transform !== initialState.transform) return null;
+    return framing.level === 'photo' && isFittedByHand
+      ? 'Drag and pinch the lashes onto the eyes'
+      : 'Drag, pinch or turn to fit';
+  }
+
+  return (
+    <>
+      <View
+        testID="try-on-stage"
+        style={styles.stage}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.width > 0 && setStageSize(nativeEvent.layout)
+        }
+      >
+        {/* The picture that is saved and shared. It must be mounted, so the stage covers it. */}
+        <View ref={session.pictureRef} collapsable={false} aria-hidden style={styles.picture}>
+          <EyePhoto
+            uri={uri ?? null}
+            photoSize={photo}
+            eyes={eyes}
+            design={source.design}
+            seed={session.seed}
+            transform={transform}
+          />
+        </View>
+        <View style={styles.cover}>
+          {photoMedia.hasFailed && (
+            <ErrorState
+              message={isOnline ? 'This photo could not be loaded.' : OFFLINE_MESSAGE}
+              detail={isOnline ? undefined : 'This photo is not on this phone yet.'}
+              onRetry={photoMedia.retry}
+            />
+          )}
+          {!uri && !photoMedia.hasFailed && <SkeletonBlock height="100%" radius={0} />}
+        </View>
+        {uri && stageSize && (
+          <PhotoStage
+            session={session}
+            uri={uri}
+            size={stageSize}
+            framing={framing}
+            target={target}
+            isComparing={mode === 'compare'}
+          />
+        )}
+        {uri && (
+          <StageTools
+            hint={getHint()}
+            mode={mode}
+            canUndo={session.canUndo}
+            canZoomIn={nextZoomLevel !== 'photo'}
+            onChangeMode={setMode}
+            onUndo={session.undoChange}
+            onZoom={() => setFraming({ level: nextZoomLevel, transform })}
+          />
+        )}
+      </View>
+      <EditorPanel>
+        <FitControls
+          eyes={eyes}
+          selection={selection}
+          isMirrored={checkMirrored(transform, selectedEyes)}
+          onSelect={session.setSelection}
+          onToggleMirror={() => {
+            playHaptic('selection');
+            session.changeState({ transform: toggleMirror(transform, selectedEyes) });
+          }}
+        />
+        {mode === 'nudge' && leadingEye ? (
+          <View style={styles.nudgePad}>
+            <NudgePad
+              pixelsPerMm={getPixelsPerMm(leadingEye) * transform[leadingEye.side].scale}
+              onNudge={nudgeFit}
+            />
+          </View>
+        ) : (
+          <StyleCarousel
+            styleOptions={session.styleOptions}
+            mapOptions={session.mapOptions}
+            initialSource={initialState.source}
+            selectedSource={source}
+            photo={isFittedByHand || !uri ? undefined : { uri, photoSize: photo, eyes }}
+            onSelect={(nextSource) => session.changeState({ source: nextSource })}
+          />
+        )}
+      </EditorPanel>
+      <ScreenFooter isRow>
+        <ActionButton label="Reset" icon="restore" variant="secondary" onPress={resetFit} />
+        <ActionButton {...primaryAction} isExpanded isDisabled={!uri} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  picture: { position: 'absolute', top: 0, left: 0, right: 0 },
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.surface },
+  nudgePad: { height: CAROUSEL_HEIGHT, paddingVertical: spacing.xs },
+});

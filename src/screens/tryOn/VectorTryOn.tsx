@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { EyeIllustration } from '../../components/lashes/EyeIllustration';
+import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { radii, sizes, spacing } from '../../config/theme';
+import { useStyle } from '../../hooks/useStore';
+import type { DesignSource } from '../../types/navigation';
+import { describeDesign } from '../../utils/lashDesign';
+import { TEXTURE_LABELS } from '../../utils/lashLabels';
+import { StyleCarousel } from './StyleCarousel';
+import type { TryOnInputs } from './useTryOnInputs';
+
+interface VectorTryOnProps {
+  inputs: TryOnInputs;
+  initialSource: DesignSource;
+}
+
+/** The whole screen without a photo: the styles on the vector eye. */
+export function VectorTryOn({ inputs, initialSource }: VectorTryOnProps) {
+  const navigation = useNavigation();
+  const [source, setSource] = useState(initialSource);
+  const catalogueStyle = useStyle(source.styleId);
+  const clientId = inputs.clientId ?? undefined;
+  const summary = `${TEXTURE_LABELS[source.design.texture]} · ${describeDesign(source.design)}`;
+
+  return (
+    <Screen>
+      <ScreenHeader title="Explore styles" />
+      <View style={styles.content}>
+        <EyeIllustration design={source.design} style={styles.eye} />
+        <View accessible aria-live="polite" style={styles.texts}>
+          <AppText variant="title" numberOfLines={1}>
+            {source.name}
+          </AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={3}>
+            {catalogueStyle?.description ?? summary}
+          </AppText>
+        </View>
+      </View>
+      <StyleCarousel
+        styleOptions={inputs.styleOptions}
+        mapOptions={inputs.mapOptions}
+        initialSource={initialSource}
+        selectedSource={source}
+        onSelect={setSource}
+      />
+      <ScreenFooter isRow>
+        <ActionButton
+          label="Make map"
+          variant="secondary"
+          onPress={() => navigation.navigate('MapEditor', { source, clientId })}
+        />
+        <ActionButton
+          label="Try on a photo"
+          icon="camera-outline"
+          isExpanded
+          onPress={() => navigation.navigate('Capture', { source, clientId })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    gap: spacing.lg,
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.md,
+  },
+  eye: { flex: 1, borderRadius: radii.hero },
+  /** Tall enough for two lines of description, so that the eye keeps its size between styles. */
+  texts: { minHeight: 76, gap: spacing.xs },
+});

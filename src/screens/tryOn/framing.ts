@@ -1,0 +1,45 @@
+import {
+  expandToAspectRatio,
+  getEyeCrop,
+  transformEye,
+  type Eye,
+  type EyeTransforms,
+  type Rect,
+  type Size,
+} from '@lashline/lash-geometry';
+import { selectEyes, type EyeSelection } from './adjustment';
+
+export type ZoomLevel = 'photo' | 'eyes' | 'eye';
+
+/** What the stage shows. transform is fixed at the time of zooming, so gestures never move the photo. */
+export interface Framing {
+  level: ZoomLevel;
+  transform: EyeTransforms;
+}
+
+export function getNextZoomLevel(level: ZoomLevel, eyeCount: number): ZoomLevel {
+  if (level === 'photo') return 'eyes';
+  return level === 'eyes' && eyeCount > 1 ? 'eye' : 'photo';
+}
+
+/** Returns the part of the photo to show, in photo pixels. */
+export function getFramingCrop(
+  { level, transform }: Framing,
+  eyes: readonly Eye[],
+  selection: EyeSelection,
+  photoSize: Size,
+  aspectRatio: number,
+): Rect {
+  if (level === 'photo') {
+    return expandToAspectRatio(
+      { x: 0, y: 0, width: photoSize.width, height: photoSize.height },
+      aspectRatio,
+    );
+  }
+  const framedEyes = level === 'eye' ? selectEyes(eyes, selection).slice(0, 1) : eyes;
+  return getEyeCrop(
+    framedEyes.map((eye) => transformEye(eye, transform[eye.side])),
+    photoSize,
+    aspectRatio,
+  );
+}

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { useRecord, useRecords, useStyles } from '../../hooks/useStore';
+import type { Analysis, Look, Photo } from '../../types/api.generated';
+import type { DesignSource, RootStackParamList } from '../../types/navigation';
+import { listMapOptions, listStyleOptions, type StyleOption } from './styleOptions';
+
+export type TryOnParams = NonNullable<RootStackParamList['TryOn']>;
+
+export interface TryOnInputs {
+  look: Look | undefined;
+  photo: Photo | undefined;
+  /** Only an analysis that found eyes. */
+  analysis: Analysis | undefined;
+  clientId: string | null;
+  styleOptions: StyleOption[];
+  mapOptions: StyleOption[];
+  /** undefined until the catalogue has been downloaded, unless the params carry a design. */
+  initialSource: DesignSource | undefined;
+  /** True when the params name a record that the store lacks. */
+  isRecordMissing: boolean;
+}
+
+export interface PhotoTryOnInputs extends TryOnInputs {
+  photo: Photo;
+  initialSource: DesignSource;
+}
+
+/** A look's own copy of its design comes first; a look without one uses its map or style. */
+function getLookSource(look: Look, options: StyleOption[]): DesignSource | undefined {
+  const origin = options.find(({ key }) => key === (look.mapId ?? look.styleId))?.source;
+  if (!look.drawing) return origin;
+  return {
+    name: origin?.name ?? (look.name || 'Saved look'),
+    design: look.drawing.design,
+    styleId: look.styleId ?? undefined,
+    mapId: look.mapId ?? undefined,
+  };
+}
+
+/** Resolves the editor's params to records, and lists the sets on offer. */
+export function useTryOnInputs(params: TryOnParams): TryOnInputs {
+  const look = useRecord('looks', params.lookId);
+  const requestedAnalysis = useRecord('analyses', params.analysisId);
+  const photo = useRecord('photos', look?.photoId ?? params.photoId ?? requestedAnalysis?.photoId);
+  const analyses = useRecords('analyses');
+  const maps = useRecords('maps');
+  const styles = useStyles();
+
+  const analysis = [requestedAnalysis, ...analyses].find(
+    (candidate) => candidate && candidate.photoId === photo?.id && candidate.eyes.length > 0,
+  );
+  const clientId = look
+    ? look.clientId
+    : (params.clientId ?? analysis?.clientId ?? photo?.clientId ?? null);
+  const styleOptions = useMemo(() => listStyleOptions(styles, analysis), [styles, analysis]);
+  const mapOptions = useMemo(() => listMapOptions(maps, clientId), [maps, clientId]);
+  const lookSource = look && getLookSource(look, [...mapOptions, ...styleOptions]);
+
+  return {
+    look,
+    photo,
+    analysis,
+    clientId,
+    styleOptions,
+    mapOptions,
+    initialSource: lookSource ?? params.source ?? styleOptions[0]?.source,
+    isRecordMissing: !photo && Boolean(params.lookId ?? params.photoId ?? params.analysisId),
+  };
+}
