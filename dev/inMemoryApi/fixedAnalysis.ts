@@ -43,7 +43,7 @@ export function addFixedAnalysis(
     error: null,
     eyeShape: 'almond',
     detectedEyeShape: 'almond',
-    features: ['Visible crease', 'Level corners'],
+    features: ['Visible crease', 'Neutral tilt'],
     recommendations: FIXED_STYLE_FITS.slice(0, 3),
     rankedStyleIds: FIXED_STYLE_FITS.map(({ styleId }) => styleId),
     eyes: createDefaultEyes(photo),

@@ -15,7 +15,7 @@ const FEATURE_LABELS: [Trait, string][] = [
   ['highBrow', 'High brow'],
   ['almond', 'Almond outline'],
   ['visibleCrease', 'Visible crease'],
-  ['levelCorners', 'Level corners'],
+  ['neutralTilt', 'Neutral tilt'],
   ['evenSpacing', 'Even spacing'],
 ];
 

@@ -1,8 +1,9 @@
-import type { EyeMeasurements, EyeShape, ShapeScores } from '../types/api.generated';
+import type { EyeShape, ShapeScores } from '../types/api.generated';
+import type { EyeAnalysis } from '../types/eyeAnalyzer';
 
 /** The nine shapes, the neutral state of three axes, and what only the measurements show. */
 export type Trait =
-  EyeShape | 'visibleCrease' | 'levelCorners' | 'evenSpacing' | 'narrow' | 'lowBrow' | 'highBrow';
+  EyeShape | 'visibleCrease' | 'neutralTilt' | 'evenSpacing' | 'narrow' | 'lowBrow' | 'highBrow';
 
 export interface EyeTraits {
   eyeShape: EyeShape;
@@ -11,11 +12,7 @@ export interface EyeTraits {
   browGapMm: number | null;
 }
 
-export interface MeasuredEyes {
-  detectedEyeShape: EyeShape;
-  shapeScores: ShapeScores;
-  measurements: EyeMeasurements;
-}
+export type MeasuredEyes = Omit<EyeAnalysis, 'eyes'>;
 
 /** A trait is named in chips, reasons and warnings from this score on. */
 export const PRESENT_SCORE = 0.5;
@@ -52,7 +49,12 @@ function listOverruledShapes(detectedEyeShape: EyeShape, correctedShape: EyeShap
 
 /** Scores every trait. An eyeShape other than the detected one is the user's correction. */
 export function deriveTraits(
-  { detectedEyeShape, shapeScores: measuredScores, measurements }: MeasuredEyes,
+  {
+    detectedEyeShape,
+    shapeScores: measuredScores,
+    measurements,
+    photoQualityWarnings,
+  }: MeasuredEyes,
   eyeShape: EyeShape = detectedEyeShape,
 ): EyeTraits {
   const isCorrected = eyeShape !== detectedEyeShape;
@@ -73,6 +75,8 @@ export function deriveTraits(
 
   const { apertureRatio, browGapMm, canthalTiltDegrees, lidType, spacingRatio } = measurements;
   const isRound = shapeScores.round >= PRESENT_SCORE && eyeShape !== 'almond';
+  // A smile narrows any eye.
+  const canBeNarrow = !isRound && !photoQualityWarnings.includes('smile');
   return {
     eyeShape,
     browGapMm,
@@ -80,9 +84,9 @@ export function deriveTraits(
       ...shapeScores,
       almond: isRound ? 0 : shapeScores.almond,
       visibleCrease: scoreAbsence(['hooded', 'monolid', 'deep-set'], lidType === 'crease'),
-      levelCorners: scoreAbsence(['upturned', 'downturned'], canthalTiltDegrees !== null),
+      neutralTilt: scoreAbsence(['upturned', 'downturned'], canthalTiltDegrees !== null),
       evenSpacing: scoreAbsence(['close-set', 'wide-set'], spacingRatio !== null),
-      narrow: isRound ? 0 : scoreWithinRange(apertureRatio, NARROW_APERTURE_RANGE),
+      narrow: canBeNarrow ? scoreWithinRange(apertureRatio, NARROW_APERTURE_RANGE) : 0,
       lowBrow: scoreWithinRange(browGapMm, LOW_BROW_GAP_RANGE_MM),
       highBrow: scoreWithinRange(browGapMm, HIGH_BROW_GAP_RANGE_MM),
     },
@@ -100,7 +104,7 @@ export function createShapeTraits(eyeShape: EyeShape): EyeTraits {
     scores: {
       ...shapeScores,
       visibleCrease: 0,
-      levelCorners: 0,
+      neutralTilt: 0,
       evenSpacing: 0,
       narrow: 0,
       lowBrow: 0,

@@ -21,7 +21,7 @@ export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   'deep-set': { centrePeak: 0.8, spikes: 0.3, length: 0.15, density: -0.35 },
 
   // Tilt
-  levelCorners: { outerWeight: 0.1 },
+  neutralTilt: { outerWeight: 0.1 },
   upturned: { outerWeight: 0.8, evenness: 0.9, spikes: 0.05, lift: -0.15 },
   downturned: { archPeak: 1.2, centrePeak: 0.4, outerWeight: -0.45, lift: 0.3 },
 

@@ -24,7 +24,7 @@ const SCRIM_OPACITY = 0.64;
 const EYE_OUTLINE = 'M-50 4C-28-26 24-26 50 4C26 24-26 24-50 4Z';
 /** Offsets from the window's centre and the eye's width, as shares of the window's width. */
 const EYE_LAYOUTS = {
-  both: { offsets: [-0.24, 0.24], width: 0.26 },
+  both: { offsets: [-0.255, 0.255], width: 0.23 },
   one: { offsets: [0], width: 0.62 },
 };
 
@@ -33,7 +33,7 @@ function getWindowFrame(area: LayoutRectangle, topInset: number, isOneEye: boole
   const width = isOneEye ? fullWidth * ONE_EYE_WINDOW_WIDTH_RATIO : fullWidth;
   const height = fullWidth / WINDOW.aspectRatio;
   // A little above the middle, which leaves room for the rest of the face in the photo.
-  const y = Math.max(topInset + CAPTION_HEIGHT, area.height * 0.47 - height / 2);
+  const y = Math.max(topInset + CAPTION_HEIGHT, area.height * 0.45 - height / 2);
   return { x: (area.width - width) / 2, y, width, height };
 }
 
@@ -80,21 +80,23 @@ export function CaptureGuide({ eyeSide, topInset, children }: CaptureGuideProps)
           stroke={`url(#${gradientId})`}
           strokeWidth={WINDOW.edgeWidth}
         />
-        {eyeLayout.offsets.map((offset) => (
-          <G
-            key={offset}
-            transform={`translate(${area.width / 2 + offset * frame.width} ${frame.y + frame.height * 0.55}) scale(${eyeScale})`}
-          >
-            <Path
-              d={EYE_OUTLINE}
-              fill="none"
-              stroke={colors.textPrimary}
-              strokeWidth={2.5 / eyeScale}
-              strokeLinecap="round"
-              strokeDasharray={[0.1, 6 / eyeScale]}
-            />
-          </G>
-        ))}
+        <G testID="eye-outlines">
+          {eyeLayout.offsets.map((offset) => (
+            <G
+              key={offset}
+              transform={`translate(${area.width / 2 + offset * frame.width} ${frame.y + frame.height * 0.55}) scale(${eyeScale})`}
+            >
+              <Path
+                d={EYE_OUTLINE}
+                fill="none"
+                stroke={colors.textPrimary}
+                strokeWidth={2.5 / eyeScale}
+                strokeLinecap="round"
+                strokeDasharray={[0.1, 6 / eyeScale]}
+              />
+            </G>
+          ))}
+        </G>
       </Svg>
       <View style={[styles.overlay, { bottom: area.height - frame.y + spacing.md }]}>
         <AppText variant="heading" align="center">

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { usePermission } from '../../hooks/usePermission';
 import { useDeviceServices } from '../../hooks/useServices';
-import type { PermissionState } from '../../services/device/DeviceServices';
 
 interface CameraAccess {
   status: 'checking' | 'granted' | 'denied';
@@ -10,24 +10,24 @@ interface CameraAccess {
   isActive: boolean;
 }
 
-/** Asks for the camera once, and checks again whenever the user returns, e.g. from Settings. */
+/** Asks for the camera when it has not been asked for yet, and follows the answer. */
 export function useCameraAccess(): CameraAccess {
-  const { camera } = useDeviceServices();
+  const { permission, requestPermission } = usePermission(useDeviceServices().camera);
   const isFocused = useIsFocused();
   const [isInForeground, setIsInForeground] = useState(true);
-  const [permission, setPermission] = useState<PermissionState>('undetermined');
 
   useEffect(() => {
-    const showDenial = () => setPermission('denied');
-    camera.requestPermission().then(setPermission, showDenial);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      setIsInForeground(appState === 'active');
-      if (appState === 'active') camera.getPermission().then(setPermission, showDenial);
-    });
+    if (permission === 'undetermined') void requestPermission();
+  }, [permission, requestPermission]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      setIsInForeground(appState === 'active'),
+    );
     return () => subscription.remove();
-  }, [camera]);
+  }, []);
 
   const isActive = isFocused && isInForeground;
-  if (permission === 'undetermined') return { status: 'checking', isActive };
+  if (permission === null || permission === 'undetermined') return { status: 'checking', isActive };
   return { status: permission === 'granted' ? 'granted' : 'denied', isActive };
 }

@@ -20,7 +20,7 @@ export const WISPY_STYLES = [
     description: 'Feathery spikes over a shorter, fluttery base.',
     texture: 'wispy',
     intensity: 'medium',
-    lengthsMm: [7, 8, 10, 11, 11, 12, 10],
+    lengthsMm: [7, 9, 10, 11, 11, 12, 10],
     curls: ['CC'],
     thicknessMm: 0.07,
     suitableShapes: [

@@ -9,7 +9,7 @@ export const MIN_CLUSTER_SIZE_MM = 8;
 const CLUSTER_THICKNESS_MM = 0.07;
 
 /** The zones of a seven-zone map that each of the five clusters covers. */
-const CLUSTER_ZONE_INDEXES = [[1, 2], [3], [4], [5, 6], [6, 7]];
+const CLUSTER_ZONE_INDEXES = [[1, 2], [3], [4], [5], [6, 7]];
 
 function roundToClusterSize(lengthMm: number): number {
   return CLUSTER_SIZE_STEP_MM * Math.round(lengthMm / CLUSTER_SIZE_STEP_MM);
@@ -24,13 +24,20 @@ export function convertToClusters(zones: Zone[], wearer: Wearer): Zone[] {
   const peakLengthMm = Math.max(...zoneGroups.map(getGroupLengthMm));
   const peakSizeMm = roundToClusterSize(getMaxLengthMm(zones));
 
+  // Sizes step down from the peak, since rounding each length by itself flattens the outline.
+  const sizesMm = zoneGroups.map(
+    (group) => peakSizeMm - roundToClusterSize(peakLengthMm - getGroupLengthMm(group)),
+  );
+
   return zoneGroups.map((group, groupIndex) => {
-    // Sizes step down from the peak, since rounding each length by itself flattens the outline.
-    const dropMm = roundToClusterSize(peakLengthMm - getGroupLengthMm(group));
+    // Neighbouring clusters differ by one size at most.
+    const minSizesMm = sizesMm.map(
+      (sizeMm, otherIndex) => sizeMm - CLUSTER_SIZE_STEP_MM * Math.abs(otherIndex - groupIndex),
+    );
     const hasStrongCurl = group.every(({ curl }) => curl === 'CC' || curl === 'D' || curl === 'L');
     return {
       index: groupIndex + 1,
-      lengthMm: Math.max(MIN_CLUSTER_SIZE_MM, peakSizeMm - dropMm),
+      lengthMm: Math.max(MIN_CLUSTER_SIZE_MM, ...minSizesMm),
       curl: hasStrongCurl && !needsGentleCurl(wearer) ? 'D' : 'C',
       thicknessMm: CLUSTER_THICKNESS_MM,
     };

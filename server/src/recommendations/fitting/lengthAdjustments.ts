@@ -35,7 +35,7 @@ export const LENGTH_ADJUSTMENTS: Adjustment[] = [
   },
   {
     appliesTo: ({ answers }) => answers.naturalLashLength === 'long',
-    adjustZone: ({ index, lengthMm }) => (index === 1 ? {} : { lengthMm: lengthMm + 1 }),
+    adjustZone: ({ lengthMm }) => ({ lengthMm: lengthMm + 1 }),
     note: 'A little longer, so the set shows beyond long natural lashes.',
   },
 ];

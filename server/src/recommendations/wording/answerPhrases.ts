@@ -2,27 +2,27 @@ import type { PhraseTable } from './phrases';
 
 export const ANSWER_PHRASES: PhraseTable = {
   prefersSubtle: {
-    subtle: { benefits: ['{fibres} keep the look as subtle as requested.'] },
-    bold: { drawback: 'Much bolder than the subtle look requested.' },
+    subtle: { benefits: ['{fibres} keep the whole look soft and subtle.'] },
+    bold: { drawback: 'A bold set, far from the subtle look in mind.' },
   },
   prefersMedium: {
-    medium: { benefits: ['Noticeable but easy to wear every day, as requested.'] },
-    bold: { drawback: 'Bolder than the everyday look requested.' },
+    medium: { benefits: ['Noticeable, yet easy to wear every day.'] },
+    bold: { drawback: 'Bolder than the everyday look in mind.' },
   },
   prefersBold: {
-    bold: { benefits: ['{fibres} give the bold look requested.'] },
-    subtle: { drawback: 'Much quieter than the bold look requested.' },
+    bold: { benefits: ['{fibres} make it a properly bold set.'] },
+    subtle: { drawback: 'A quiet set, far from the bold look in mind.' },
   },
   prefersLift: {
-    archPeak: { benefits: ['Its peak under the brow arch gives the lift requested.'] },
-    lift: { benefits: ['{curl} curl gives the lift requested.'] },
-    outerWeight: { benefits: ['The rising outer line adds the lift requested.'] },
-    evenness: { drawback: 'An even set gives little of the lift requested.' },
+    archPeak: { benefits: ['For lift, nothing beats a peak under the brow arch.'] },
+    lift: { benefits: ['{curl} curl lifts the whole lash line.'] },
+    outerWeight: { benefits: ['The line rises to the outer corner, for a lifted look.'] },
+    evenness: { drawback: 'An even set defines the eye, but adds little lift.' },
   },
   prefersBalance: {
-    evenness: { benefits: ['An even line gives the balance requested.'] },
-    centrePeak: { benefits: ['A centred peak gives the balance requested.'] },
-    outerWeight: { drawback: 'A wing adds angle rather than the balance requested.' },
+    evenness: { benefits: ['An even line keeps the look calm and balanced.'] },
+    centrePeak: { benefits: ['A centred peak keeps both corners in balance.'] },
+    outerWeight: { drawback: 'A wing adds angle rather than balance.' },
   },
   glasses: {
     length: {

@@ -148,8 +148,10 @@ export const TRAIT_PHRASES: PhraseTable = {
       drawback: 'Dense fans add shadow to deep-set eyes.',
     },
   },
-  levelCorners: {
-    outerWeight: { benefits: ['Level corners take a wing well, and gain a gentle lift.'] },
+  neutralTilt: {
+    outerWeight: {
+      benefits: ['Eyes with a neutral tilt take a wing well, and gain a little lift.'],
+    },
   },
   upturned: {
     outerWeight: {

@@ -73,7 +73,7 @@ export function AnalysisProgress({
           <AppText color="textSecondary" align="center">
             {isOffline
               ? "The photo is saved. We'll analyse it here as soon as you're back online."
-              : 'You can also place the lashes on this photo yourself.'}
+              : 'You can still place lashes on it yourself.'}
           </AppText>
         </View>
         <ActionButton label="Try on by hand" variant="link" isCompact onPress={onSkip} />
@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.backdrop,
   },
-  texts: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+  texts: { alignSelf: 'center', maxWidth: 340, gap: spacing.xs },
 });

@@ -104,7 +104,7 @@ export function AnalysisResult({
         </ListCard>
         {selectedOption && (
           <View style={styles.section}>
-            <SectionHeader title={`${selectedOption.style.name}, fitted`} />
+            <SectionHeader title={`The ${selectedOption.style.name} map`} />
             <StyleDetails option={selectedOption} />
           </View>
         )}

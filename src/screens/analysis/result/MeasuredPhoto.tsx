@@ -13,18 +13,20 @@ interface MeasuredPhotoProps {
   uri: string | null;
 }
 
-const ASPECT_RATIO = 2.15;
+const ASPECT_RATIOS = { bothEyes: 2.15, oneEye: 1.75 };
 
 export function MeasuredPhoto({ analysis, photo, uri }: MeasuredPhotoProps) {
   const { eyes, measurements } = analysis;
-  const pixelsPerPoint = getEyeCrop(eyes, photo, ASPECT_RATIO).width / useWindowDimensions().width;
+  const isOneEye = eyes.length === 1;
+  const aspectRatio = isOneEye ? ASPECT_RATIOS.oneEye : ASPECT_RATIOS.bothEyes;
+  const pixelsPerPoint = getEyeCrop(eyes, photo, aspectRatio).width / useWindowDimensions().width;
   return (
     <View>
       <EyePhoto
         uri={uri}
         photoSize={photo}
         eyes={eyes}
-        aspectRatio={ASPECT_RATIO}
+        aspectRatio={aspectRatio}
         accessibilityLabel="The photo with the measured lids drawn on it"
         style={styles.photo}
       >
@@ -33,7 +35,7 @@ export function MeasuredPhoto({ analysis, photo, uri }: MeasuredPhotoProps) {
         ))}
       </EyePhoto>
       {measurements && (
-        <View style={styles.labels}>
+        <View style={isOneEye ? styles.cornerLabel : styles.labels}>
           {measurements.canthalTiltDegrees !== null && (
             <PhotoLabel label={`Tilt ${formatTilt(measurements.canthalTiltDegrees)}`} />
           )}
@@ -46,6 +48,7 @@ export function MeasuredPhoto({ analysis, photo, uri }: MeasuredPhotoProps) {
 
 const styles = StyleSheet.create({
   photo: { borderRadius: radii.hero },
+  cornerLabel: { position: 'absolute', top: spacing.md, left: spacing.md },
   labels: {
     position: 'absolute',
     left: 0,

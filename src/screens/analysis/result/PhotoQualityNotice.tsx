@@ -7,12 +7,12 @@ interface PhotoQualityNoticeProps {
 }
 
 const WARNING_TEXTS: Record<PhotoQualityWarning, string> = {
-  smile: 'A smile narrows the eyes, so a relaxed face reads truer.',
-  pose: 'The head is turned or tipped, which can skew the shape.',
-  blur: 'The photo is blurry, so the lid is harder to read.',
-  dark: 'The photo is dark, so the crease is harder to see.',
-  small: 'The eyes are small in this photo. Move closer for more detail.',
-  'one-eye': 'One eye cannot show tilt or spacing.',
+  smile: 'A smile narrows the eyes.',
+  pose: 'A turned head can skew the shape.',
+  blur: 'Blur hides the detail of the lid.',
+  dark: 'Low light can hide the crease.',
+  small: 'A closer photo would show more.',
+  'one-eye': 'One eye shows no tilt or spacing.',
 };
 
 export function PhotoQualityNotice({ warnings, onRetake }: PhotoQualityNoticeProps) {

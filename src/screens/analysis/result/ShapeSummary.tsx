@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { ChipRow } from '../../../components/ChipRow';
 import { FeatureTag } from '../../../components/FeatureTag';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../config/theme';
@@ -33,11 +34,11 @@ export function ShapeSummary({ subject, eyeShape, features, onCorrect }: ShapeSu
           style={styles.editButton}
         />
       </View>
-      <View style={styles.tags}>
+      <ChipRow>
         {features.map((feature) => (
           <FeatureTag key={feature} label={feature} />
         ))}
-      </View>
+      </ChipRow>
     </View>
   );
 }
@@ -47,5 +48,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   sentence: { flex: 1 },
   editButton: { marginRight: -spacing.sm },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });
