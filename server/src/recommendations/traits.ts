@@ -33,8 +33,8 @@ export const EYE_SHAPES = SHAPE_AXES.flat();
 
 type Range = [valueAtZero: number, valueAtOne: number];
 const NARROW_APERTURE_RANGE: Range = [0.36, 0.29];
-const LOW_BROW_GAP_RANGE_MM: Range = [11.5, 7.5];
-const HIGH_BROW_GAP_RANGE_MM: Range = [13, 17];
+const LOW_BROW_GAP_RANGE_MM: Range = [12.5, 6.5];
+const HIGH_BROW_GAP_RANGE_MM: Range = [12.5, 17.5];
 
 function scoreWithinRange(value: number | null, [valueAtZero, valueAtOne]: Range): number {
   if (value === null) return 0;

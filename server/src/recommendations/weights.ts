@@ -10,32 +10,32 @@ export const PRIMARY_SHAPE_EMPHASIS = 1.6;
  */
 export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   // Outline
-  almond: { outerWeight: 0.3, centrePeak: 0.42, evenness: 0.25, archPeak: 0.15 },
+  almond: { outerWeight: 0.3, centrePeak: 0.42, evenness: 0.25, archPeak: 0.18 },
   round: { outerWeight: 1.1, centrePeak: -0.6, spikes: 0.25, lift: -0.3, archPeak: 0.35 },
   narrow: { centrePeak: 0.6, lift: 0.15, density: -0.3 },
 
   // Lid
-  visibleCrease: { spikes: 0.15, density: 0.2 },
+  visibleCrease: { spikes: 0.12, density: 0.15 },
   hooded: { centrePeak: 0.75, archPeak: 0.8, lift: 0.4, spikes: 0.2, density: -0.15 },
-  monolid: { lift: 0.7, length: 0.3, outerWeight: 0.45, centrePeak: 0.55, archPeak: 0.3 },
-  'deep-set': { centrePeak: 0.8, spikes: 0.3, length: 0.15, density: -0.35 },
+  monolid: { lift: 0.7, length: 0.25, outerWeight: 0.4, centrePeak: 0.6, archPeak: 0.3 },
+  'deep-set': { centrePeak: 0.9, spikes: 0.2, length: 0.1, density: -0.4 },
 
   // Tilt
   neutralTilt: { outerWeight: 0.1 },
-  upturned: { outerWeight: 0.8, evenness: 0.9, spikes: 0.05, lift: -0.15 },
+  upturned: { outerWeight: 0.85, evenness: 0.9, spikes: 0.05, lift: -0.15 },
   downturned: { archPeak: 1.2, centrePeak: 0.4, outerWeight: -0.45, lift: 0.3 },
 
   // Spacing
   evenSpacing: { evenness: 0.15 },
   'close-set': { outerWeight: 1.2, innerWeight: -0.35, archPeak: 0.35 },
-  'wide-set': { centrePeak: 0.9, innerWeight: 0.45, outerWeight: -0.45 },
+  'wide-set': { centrePeak: 1.1, innerWeight: 0.25, outerWeight: -0.25 },
 
   // Brow
-  lowBrow: { length: -0.4, density: -0.15 },
+  lowBrow: { length: -0.45, density: -0.2 },
   highBrow: { length: 0.4, lift: 0.15 },
 
   // Answers
-  noIntensityPreference: { medium: 0.2, bold: -0.45 },
+  noIntensityPreference: { medium: 0.15, bold: -0.45 },
   prefersSubtle: { subtle: 1.4, bold: -1.6 },
   prefersMedium: { medium: 1.1, bold: -0.4 },
   prefersBold: { bold: 1.5, subtle: -1.4 },
