@@ -12,3 +12,36 @@ export const STEP_LABELS: Record<Step, string> = {
   map: 'Map',
   book: 'Book',
 };
+
+export type ConsultationProgress = Omit<Consultation, 'ownerId' | 'createdAt' | 'updatedAt'>;
+
+function needsPhoto(step: Step): boolean {
+  return step === 'analysis' || step === 'try-on';
+}
+
+/** Returns currentStep, or an earlier step when a record that it needs has been deleted. */
+export function getActiveStep({ currentStep, clientId, photoId }: ConsultationProgress): Step {
+  if (!clientId) return 'client';
+  return needsPhoto(currentStep) && !photoId ? 'capture' : currentStep;
+}
+
+export function isStepComplete(progress: ConsultationProgress, step: Step): boolean {
+  const results: Record<Step, unknown> = {
+    client: progress.clientId,
+    capture: progress.photoId,
+    analysis: progress.analysisId,
+    'try-on': progress.lookId,
+    map: progress.mapId,
+    book: progress.status === 'complete',
+  };
+  return Boolean(results[step]);
+}
+
+/** A step can be opened up to the active one, and beyond it when the previous one has a result. */
+export function isStepAvailable(progress: ConsultationProgress, step: Step): boolean {
+  if (needsPhoto(step) && !progress.photoId) return false;
+  const index = STEPS.indexOf(step);
+  const previousStep = STEPS[index - 1];
+  if (!previousStep || index <= STEPS.indexOf(getActiveStep(progress))) return true;
+  return isStepComplete(progress, previousStep);
+}

@@ -2,7 +2,6 @@ import type { CollectionName } from '../../types/api.generated';
 import type {
   Edit,
   QueuedCollection,
-  RecordFields,
   RecordMap,
   RecordReference,
   SyncedRecord,
@@ -24,9 +23,7 @@ export const COLLECTION_NAMES: CollectionName[] = [
 ];
 
 /** What a new record holds until the server's copy arrives. */
-export const DEFAULT_FIELDS: {
-  [Collection in QueuedCollection]: Partial<RecordMap[Collection] & RecordFields<Collection>>;
-} = {
+export const DEFAULT_FIELDS = {
   clients: {
     email: null,
     phone: null,
@@ -49,7 +46,7 @@ export const DEFAULT_FIELDS: {
     lookId: null,
     mapId: null,
   },
-};
+} satisfies { [Collection in QueuedCollection]: Partial<RecordMap[Collection]> };
 
 /** The references that become null when their target is deleted. */
 export const OPTIONAL_REFERENCES: Partial<Record<CollectionName, Record<string, CollectionName>>> =

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActionMenu } from '../../components/ActionMenu';
+import { useConfirm } from '../../components/ConfirmationAlert';
+import { IconButton } from '../../components/IconButton';
+import { useAppDispatch } from '../../hooks/useStore';
+import { deleteRecord } from '../../store';
+import type { ConsultationSession } from './useConsultation';
+
+interface ConsultationMenuProps {
+  session: ConsultationSession;
+}
+
+export function ConsultationMenu({ session }: ConsultationMenuProps) {
+  const { progress, appointment, saveProgress } = session;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const [isVisible, setIsVisible] = useState(false);
+
+  async function deleteDraft() {
+    const isConfirmed = await confirm({
+      title: 'Delete this consultation?',
+      message: 'The client keeps their photo, look, map and any booking.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    dispatch(deleteRecord('consultations', progress.id));
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        accessibilityLabel="More actions"
+        onPress={() => setIsVisible(true)}
+      />
+      <ActionMenu
+        isVisible={isVisible}
+        title="Consultation"
+        onClose={() => setIsVisible(false)}
+        actions={[
+          {
+            label: 'Continue later',
+            subtitle: 'It waits for you on Home',
+            icon: 'clock-outline',
+            onPress: navigation.goBack,
+          },
+          {
+            label: appointment ? 'Finish now' : 'Finish without booking',
+            icon: 'check',
+            onPress: () => saveProgress({ status: 'complete' }),
+          },
+          {
+            label: 'Delete consultation',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: deleteDraft,
+          },
+        ]}
+      />
+    </>
+  );
+}
