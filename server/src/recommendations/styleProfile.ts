@@ -68,7 +68,7 @@ export function measureStyle({ zones, texture, intensity }: Style): StyleProfile
     clamp(1 - Math.abs(peakPosition - position) / PEAK_TOLERANCE, 0);
 
   return {
-    centrePeak: scorePeakAt(CENTRE_POSITION) * clamp(cornerDropMm / 2, 0),
+    centrePeak: scorePeakAt(CENTRE_POSITION) * clamp(cornerDropMm / 2.2, 0),
     archPeak: scorePeakAt(ARCH_POSITION) * prominence * clamp(cornerDropMm / 3, 0),
     evenness: (1 - prominence) * clamp(2 - cornerDropMm, 0),
     outerWeight: clamp((getMean(lengthsMm.slice(-2)) - meanLengthMm - 0.2) / 1.8, -1),

@@ -11,14 +11,21 @@ export const PRIMARY_SHAPE_EMPHASIS = 1.6;
 export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   // Outline
   almond: { outerWeight: 0.3, centrePeak: 0.42, evenness: 0.25, archPeak: 0.18 },
-  round: { outerWeight: 1.1, centrePeak: -0.6, spikes: 0.25, lift: -0.3, archPeak: 0.35 },
+  round: {
+    outerWeight: 1,
+    centrePeak: -0.6,
+    spikes: 0.35,
+    lift: -0.2,
+    length: -0.2,
+    archPeak: 0.35,
+  },
   narrow: { centrePeak: 0.6, lift: 0.15, density: -0.3 },
 
   // Lid
   visibleCrease: { spikes: 0.12, density: 0.15 },
   hooded: { centrePeak: 0.75, archPeak: 0.8, lift: 0.4, spikes: 0.2, density: -0.15 },
   monolid: { lift: 0.7, length: 0.25, outerWeight: 0.4, centrePeak: 0.6, archPeak: 0.3 },
-  'deep-set': { centrePeak: 0.9, spikes: 0.2, length: 0.1, density: -0.4 },
+  'deep-set': { centrePeak: 1, spikes: 0.15, length: 0.1, density: -0.35 },
 
   // Tilt
   neutralTilt: { outerWeight: 0.1 },
@@ -27,7 +34,7 @@ export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
 
   // Spacing
   evenSpacing: { evenness: 0.15 },
-  'close-set': { outerWeight: 1.2, innerWeight: -0.35, archPeak: 0.35 },
+  'close-set': { outerWeight: 1.2, innerWeight: -0.25, archPeak: 0.35 },
   'wide-set': { centrePeak: 1.1, innerWeight: 0.25, outerWeight: -0.25 },
 
   // Brow
@@ -35,7 +42,7 @@ export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   highBrow: { length: 0.4, lift: 0.15 },
 
   // Answers
-  noIntensityPreference: { medium: 0.15, bold: -0.45 },
+  noIntensityPreference: { medium: 0.15, bold: -0.55 },
   prefersSubtle: { subtle: 1.4, bold: -1.6 },
   prefersMedium: { medium: 1.1, bold: -0.4 },
   prefersBold: { bold: 1.5, subtle: -1.4 },

@@ -10,6 +10,8 @@ import { type AnalysisTarget, useAnalysisRun } from './progress/useAnalysisRun';
 import { AnalysisResult } from './result/AnalysisResult';
 
 interface AnalysisViewProps extends AnalysisTarget {
+  /** Starts selected, as a fourth card when it is outside the top three. */
+  preferredStyleId?: string | null;
   primaryLabel?: string;
   /** Returns further footer buttons for the selected style. */
   renderSecondaryActions?(source: DesignSource, analysis: Analysis): ReactNode;
@@ -28,6 +30,7 @@ export function AnalysisView(props: AnalysisViewProps) {
 }
 
 function PhotoAnalysis({
+  preferredStyleId,
   primaryLabel = 'Try on',
   renderSecondaryActions,
   onAnalyzed,
@@ -63,6 +66,7 @@ function PhotoAnalysis({
       analysis={analysis}
       photo={photo}
       photoUri={uri ?? null}
+      preferredStyleId={preferredStyleId}
       renderActions={(source) => (
         <>
           {renderSecondaryActions?.(source, analysis)}

@@ -16,7 +16,12 @@ export const TRAIT_PHRASES: PhraseTable = {
         'Frames the iris and leaves the almond corners clean.',
       ],
     },
-    archPeak: { benefits: ['A peak under the brow arch gives almond eyes a soft lift.'] },
+    archPeak: {
+      benefits: [
+        'A peak under the brow arch gives almond eyes a soft lift.',
+        'Rises to {length}, then tapers with the almond outline.',
+      ],
+    },
     evenness: {
       benefits: [
         'The almond outline needs no correcting, so this simply traces it.',
@@ -40,8 +45,14 @@ export const TRAIT_PHRASES: PhraseTable = {
         'An uneven, airy top line keeps round eyes looking relaxed.',
       ],
     },
+    length: { benefits: ['Shorter, softer lengths keep round eyes from looking startled.'] },
     lift: { benefits: ['A relaxed curl defines round eyes without adding height.'] },
-    archPeak: { benefits: ['Moves the highest point off-centre, which lengthens round eyes.'] },
+    archPeak: {
+      benefits: [
+        'Moves the highest point off-centre, which lengthens round eyes.',
+        'A {length} peak beyond the iris gives round eyes an outward lift.',
+      ],
+    },
   },
   narrow: {
     centrePeak: {

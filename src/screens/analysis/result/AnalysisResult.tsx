@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -7,7 +7,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { spacing } from '../../../config/theme';
-import { useIsArtist, useRecord, useStyles } from '../../../hooks/useStore';
+import { useIsArtist, useRecord } from '../../../hooks/useStore';
 import type { Analysis, Client, Photo } from '../../../types/api.generated';
 import type { DesignSource } from '../../../types/navigation';
 import { summarizeAnswers } from '../refine/questions';
@@ -16,16 +16,17 @@ import { ShapeSheet } from '../refine/ShapeSheet';
 import { useReranking } from '../refine/useReranking';
 import { RecommendationCard } from '../styles/RecommendationCard';
 import { StyleDetails } from '../styles/StyleDetails';
-import { createStyleOptions } from '../styles/styleOption';
 import { MeasuredPhoto } from './MeasuredPhoto';
 import { MeasurementList } from './MeasurementList';
 import { PhotoQualityNotice } from './PhotoQualityNotice';
 import { ShapeSummary } from './ShapeSummary';
+import { useRecommendedOptions } from './useRecommendedOptions';
 
 interface AnalysisResultProps {
   analysis: Analysis;
   photo: Photo;
   photoUri: string | null;
+  preferredStyleId?: string | null;
   /** Returns the footer's buttons for the selected style. */
   renderActions(source: DesignSource): ReactNode;
   onRetake(): void;
@@ -41,23 +42,19 @@ export function AnalysisResult({
   analysis,
   photo,
   photoUri,
+  preferredStyleId,
   renderActions,
   onRetake,
   onShowAllStyles,
 }: AnalysisResultProps) {
   const { eyeShape, features, measurements, recommendations } = analysis;
-  const catalogue = useStyles();
   const isArtist = useIsArtist();
   const client = useRecord('clients', analysis.clientId);
   const { answers, rerank } = useReranking(analysis);
   const [openSheet, setOpenSheet] = useState<'shape' | 'questions'>();
-  const [selectedStyleId, setSelectedStyleId] = useState<string>();
+  const [selectedStyleId, setSelectedStyleId] = useState(preferredStyleId);
+  const options = useRecommendedOptions(analysis, preferredStyleId);
 
-  const { method } = analysis.answers;
-  const options = useMemo(() => {
-    const styleIds = recommendations.map(({ styleId }) => styleId);
-    return createStyleOptions(styleIds, catalogue, recommendations, method);
-  }, [catalogue, method, recommendations]);
   const selectedOption = options.find(({ style }) => style.id === selectedStyleId) ?? options[0];
   const analyzedPhoto = { photo, uri: photoUri, eyes: analysis.eyes };
   const closeSheet = () => setOpenSheet(undefined);
@@ -87,7 +84,7 @@ export function AnalysisResult({
                 key={option.style.id}
                 option={option}
                 analyzedPhoto={analyzedPhoto}
-                rank={index + 1}
+                rank={index < recommendations.length ? index + 1 : undefined}
                 isSelected={option === selectedOption}
                 onPress={() => setSelectedStyleId(option.style.id)}
               />
@@ -128,7 +125,7 @@ export function AnalysisResult({
       <QuestionsSheet
         isVisible={openSheet === 'questions'}
         answers={answers}
-        topOptions={options}
+        topOptions={options.slice(0, recommendations.length)}
         analyzedPhoto={analyzedPhoto}
         onChange={(newAnswers) => rerank({ answers: newAnswers })}
         onClose={closeSheet}

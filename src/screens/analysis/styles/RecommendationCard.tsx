@@ -9,7 +9,7 @@ import { type AnalyzedPhoto, StyleThumbnail } from './StyleThumbnail';
 interface RecommendationCardProps {
   option: StyleOption;
   analyzedPhoto: AnalyzedPhoto;
-  /** Counted from 1. Absent for a style that does not suit the shape. */
+  /** Counted from 1. Absent for a style that is shown outside the ranking. */
   rank?: number;
   /** When given, the card is a radio button. */
   isSelected?: boolean;

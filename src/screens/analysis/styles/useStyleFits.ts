@@ -11,13 +11,17 @@ interface StyleFitsResult {
 }
 
 /** Loads every style's fit, and again after a re-ranking, a reconnect or a retry. */
-export function useStyleFits({ id, updatedAt }: Analysis): StyleFitsResult & { retry(): void } {
+export function useStyleFits(
+  { id, updatedAt }: Analysis,
+  isEnabled = true,
+): StyleFitsResult & { retry(): void } {
   const api = useApi();
   const isOnline = useIsOnline();
   const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState<StyleFitsResult>({});
 
   useEffect(() => {
+    if (!isEnabled) return undefined;
     let isCurrent = true;
     fetchStyleFits(api, id).then(
       (fits) => isCurrent && setResult({ fits }),
@@ -27,7 +31,7 @@ export function useStyleFits({ id, updatedAt }: Analysis): StyleFitsResult & { r
     return () => {
       isCurrent = false;
     };
-  }, [api, id, updatedAt, isOnline, retryCount]);
+  }, [api, id, updatedAt, isEnabled, isOnline, retryCount]);
 
   return { ...result, retry: () => setRetryCount(retryCount + 1) };
 }
