@@ -9,9 +9,10 @@ import { Icon } from '../../components/Icon';
 import { LOOK_ASPECT_RATIO } from '../../components/lashes/EyePhoto';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, radii, spacing } from '../../config/theme';
-import { useRecord } from '../../hooks/useStore';
+import { useRecord, useStyle } from '../../hooks/useStore';
 import type { Look } from '../../types/api.generated';
 import { formatCount } from '../../utils/formatCount';
+import { getLookName } from '../library/lookName';
 import { MediaImage } from '../shared/MediaImage';
 
 interface ShowcasePickerSheetProps {
@@ -32,11 +33,12 @@ interface LookOptionProps {
 }
 
 function LookOption({ look, isSelected, isDisabled, onToggle }: LookOptionProps) {
+  const name = getLookName(look, useStyle(look.styleId));
   const ownerName = useRecord('clients', look.clientId)?.name ?? 'Mine';
   return (
     <ScalePressable
       role="checkbox"
-      accessibilityLabel={`${look.name}, ${ownerName}`}
+      accessibilityLabel={`${name}, ${ownerName}`}
       aria-checked={isSelected}
       disabled={isDisabled}
       pressedScale={0.98}
@@ -46,7 +48,7 @@ function LookOption({ look, isSelected, isDisabled, onToggle }: LookOptionProps)
       <MediaImage mediaId={look.renderMediaId} style={styles.image} />
       <View style={styles.texts}>
         <AppText variant="label" numberOfLines={1}>
-          {look.name}
+          {name}
         </AppText>
         <AppText variant="small" color="textSecondary" numberOfLines={1}>
           {ownerName}

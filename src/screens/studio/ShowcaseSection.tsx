@@ -9,8 +9,9 @@ import { ListRow } from '../../components/ListRow';
 import { ScalePressable } from '../../components/ScalePressable';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors, radii, sizes, spacing } from '../../config/theme';
-import { useRecords } from '../../hooks/useStore';
-import type { Look, Studio } from '../../types/api.generated';
+import { useRecords, useStyles } from '../../hooks/useStore';
+import type { Studio } from '../../types/api.generated';
+import { getLookName } from '../library/lookName';
 import { MediaImage } from '../shared/MediaImage';
 import { ShowcasePickerSheet } from './ShowcasePickerSheet';
 import { MAX_SHOWCASE_LOOK_COUNT, useShowcase } from './useShowcase';
@@ -21,32 +22,36 @@ interface ShowcaseSectionProps {
 
 export function ShowcaseSection({ studio }: ShowcaseSectionProps) {
   const looks = useRecords('looks');
+  const lashStyles = useStyles();
   const { isSaving, addLooks, removeLook, moveLookToFront } = useShowcase(studio);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const [menu, setMenu] = useState<{ look: Look; isVisible: boolean }>();
+  const [menu, setMenu] = useState<{ lookId: string; name: string; isVisible: boolean }>();
   const { showcaseLookIds, showcaseMediaIds } = studio;
   const remainingCount = MAX_SHOWCASE_LOOK_COUNT - showcaseLookIds.length;
   const entries = showcaseLookIds.flatMap((lookId, index) => {
     const look = looks.find(({ id }) => id === lookId);
-    return look ? [{ look, mediaId: showcaseMediaIds[index] }] : [];
+    const style = lashStyles.find(({ id }) => id === look?.styleId);
+    return look
+      ? [{ lookId, name: getLookName(look, style), mediaId: showcaseMediaIds[index] }]
+      : [];
   });
 
   return (
     <View>
       <SectionHeader title="Showcase" />
       <View style={styles.grid}>
-        {entries.map(({ look, mediaId }) => (
+        {entries.map(({ lookId, name, mediaId }) => (
           <ScalePressable
-            key={look.id}
-            accessibilityLabel={`Options for ${look.name}`}
+            key={lookId}
+            accessibilityLabel={`Options for ${name}`}
             disabled={isSaving}
-            onPress={() => setMenu({ look, isVisible: true })}
+            onPress={() => setMenu({ lookId, name, isVisible: true })}
             style={styles.tile}
           >
             <MediaImage mediaId={mediaId} style={styles.image} />
             <View style={styles.caption}>
               <AppText variant="label" numberOfLines={1} style={styles.name}>
-                {look.name}
+                {name}
               </AppText>
               <Icon name="dots-horizontal" size={18} color="textSecondary" />
             </View>
@@ -75,18 +80,18 @@ export function ShowcaseSection({ studio }: ShowcaseSectionProps) {
       {menu && (
         <ActionMenu
           isVisible={menu.isVisible}
-          title={menu.look.name}
+          title={menu.name}
           actions={[
             {
               label: 'Show first',
               icon: 'arrow-collapse-left',
-              onPress: () => moveLookToFront(menu.look.id),
+              onPress: () => moveLookToFront(menu.lookId),
             },
             {
               label: 'Remove from showcase',
               icon: 'eye-off-outline',
               isDestructive: true,
-              onPress: () => removeLook(menu.look.id),
+              onPress: () => removeLook(menu.lookId),
             },
           ]}
           onClose={() => setMenu({ ...menu, isVisible: false })}
