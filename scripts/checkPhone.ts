@@ -12,6 +12,9 @@ try {
   console.log(checkCodegen(outputDirectory));
   console.log(checkBundle('ios', outputDirectory));
   console.log(checkBundle('android', outputDirectory));
+} catch (error) {
+  console.error(String(error));
+  process.exitCode = 1;
 } finally {
   await rm(outputDirectory, { recursive: true });
 }

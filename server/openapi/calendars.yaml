@@ -18,10 +18,12 @@ paths:
         - name: from
           in: query
           required: true
+          allowReserved: true
           schema: { type: string, format: date-time }
         - name: to
           in: query
           required: true
+          allowReserved: true
           schema: { type: string, format: date-time }
       responses:
         '200':
