@@ -60,7 +60,10 @@ function pushPut(edit: PutEdit): AppThunk<Promise<void>> {
 }
 
 function pushEdit(edit: Edit): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, getState, { api, persistence }) => {
+    // Otherwise a restart could resend an older edit of this phone and report it as lost.
+    await Promise.allSettled([persistence.saveChanges()]);
+    if (!isLatestEdit(getState(), edit)) return;
     try {
       if (edit.operation === 'put') return await dispatch(pushPut(edit));
       await sendDeletion(api, edit);

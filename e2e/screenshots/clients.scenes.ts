@@ -1,0 +1,92 @@
+import type { Client, MapTemplate } from '../../src/types/api.generated';
+import { API_URL, getButton, openApp, openScreen, selectTab, type TestAccount } from '../fixtures';
+import { getTomorrowAt, publishDailyStudio } from '../support/consultation';
+import { addSampleLook, LONG_CLIENT_NAME } from './librarySample';
+import { scene, scrollScreen } from './scene';
+
+async function addRegularClient(artist: TestAccount): Promise<Client> {
+  const client = await artist.addRecord('clients', {
+    name: 'Priya Nair',
+    email: 'priya@example.com',
+    phone: '07700 900418',
+    patchTestDate: '2027-01-05',
+    notes: 'Use gel pads. Likes a soft outer corner. Wedding on 6 February.',
+  });
+  const { service } = await publishDailyStudio(artist);
+  const { items } = await artist.request<{ items: MapTemplate[] }>('GET', '/templates');
+  await addSampleLook(artist, 0, client.id);
+  await artist.addRecord('maps', { ...items[2]!, clientId: client.id });
+  const booking = { clientId: client.id, serviceId: service.id, start: getTomorrowAt('10:00') };
+  await artist.request('POST', '/appointments', booking);
+  return client;
+}
+
+scene('clients', async ({ page, artist, capture }) => {
+  await openApp(page, artist);
+  await selectTab(page, 'Clients');
+  await capture('clients-empty');
+
+  await addRegularClient(artist);
+  await addSampleLook(artist, 1, (await artist.addRecord('clients', { name: 'Mei Tanaka' })).id);
+  await artist.addRecord('clients', { name: 'Zoë Adeyemi', phone: '+44 7700 900123' });
+  await artist.addRecord('clients', {
+    name: LONG_CLIENT_NAME,
+    email: 'alexandria.featherstonehaugh@example.com',
+    phone: '+44 (0)20 7946 0958',
+    allergies: 'Latex and micropore tape',
+  });
+  await openApp(page, artist);
+  await selectTab(page, 'Clients');
+  await capture('clients');
+  await page.getByRole('textbox', { name: /^Search/ }).fill('nobody');
+  await capture('clients-no-match');
+  await getButton(page, 'Clear search').click();
+
+  await getButton(page, /^Alexandria/).click();
+  await capture('client-detail-new');
+  await getButton(page, 'Looks').click();
+  await capture('client-detail-empty-section');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Priya Nair/).click();
+  await capture('client-detail');
+  await scrollScreen(page);
+  await capture('client-detail-end');
+  for (const section of ['Looks', 'Maps', 'Analyses', 'Appointments']) {
+    await getButton(page, section).click();
+    await capture(`client-detail-${section.toLowerCase()}`);
+  }
+  await getButton(page, 'Delete client').click();
+  await capture('client-delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Edit client').click();
+  await capture('client-form');
+
+  await openScreen(page, 'Main', { screen: 'Clients' });
+  await getButton(page, 'New client').click();
+  await page.getByRole('textbox', { name: 'Phone' }).fill('+44 7700 900418');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('priya@');
+  await getButton(page, 'Save client').click();
+  await capture('client-form-errors');
+});
+
+scene('sync states', async ({ page, context, artist, capture }) => {
+  const client = await artist.addRecord('clients', { name: 'Priya Nair' });
+  await openApp(page, artist);
+  await context.setOffline(true);
+  await openScreen(page, 'ClientForm', { clientId: client.id });
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Prefers a D curl.');
+  await getButton(page, 'Save client').click();
+  await selectTab(page, 'Clients');
+  await capture('sync-offline');
+
+  await artist.put(`/clients/${client.id}`, { name: 'Priya Nair', notes: 'Prefers a C curl.' });
+  await page.route(`${API_URL}/sync*`, (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await context.setOffline(false);
+  await getButton(page, '1 change not saved').waitFor();
+  await capture('sync-conflict');
+  await getButton(page, '1 change not saved').click();
+  await capture('sync-details');
+});
