@@ -12,7 +12,7 @@ export {
 export { buildEyeLashes, buildLashes, DEFAULT_SEED, getEyeZones } from './lashes/buildLashes';
 export type { LashOptions } from './lashes/buildLashes';
 export { buildCurlProfilePath } from './lashes/curls';
-export { expandToAspectRatio, getBounds, getCenter } from './math';
+export { expandToAspectRatio, getBounds } from './math';
 export { buildCurvePath, formatViewBox } from './paths';
 export { renderEyeSvg, renderLashesSvg } from './svg';
 export type * from './types';

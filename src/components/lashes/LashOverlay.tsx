@@ -1,5 +1,5 @@
 import { buildLashes, type LashOptions, type Rect } from '@lashline/lash-geometry';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { ShapeGroups } from './ShapeGroups';
 import { SvgLayer } from './SvgLayer';
 
@@ -9,7 +9,7 @@ interface LashOverlayProps extends LashOptions {
 }
 
 /** Fills its parent with the lashes of a photo. Keep eyes, design and transform referentially stable. */
-export const LashOverlay = memo(function LashOverlay(props: LashOverlayProps) {
+export function LashOverlay(props: LashOverlayProps) {
   const { crop, eyes, design, side, seed, transform, detail } = props;
   const groups = useMemo(
     () => buildLashes({ eyes, design, side, seed, transform, detail }),
@@ -20,4 +20,4 @@ export const LashOverlay = memo(function LashOverlay(props: LashOverlayProps) {
       <ShapeGroups groups={groups} />
     </SvgLayer>
   );
-});
+}

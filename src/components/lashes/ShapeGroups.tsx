@@ -23,7 +23,7 @@ function GradientDefinition({ id, gradient }: { id: string; gradient: Gradient }
   );
 }
 
-const ShapePath = memo(function ShapePath({ shape }: { shape: Shape }) {
+function ShapePath({ shape }: { shape: Shape }) {
   const gradientId = useId();
   const { fill, ...attributes } = shape;
   if (typeof fill === 'string') return <Path {...attributes} fill={fill} />;
@@ -33,7 +33,10 @@ const ShapePath = memo(function ShapePath({ shape }: { shape: Shape }) {
       <Path {...attributes} fill={`url(#${gradientId})`} />
     </>
   );
-});
+}
+
+/** The vector eye's shapes are cached, so only its lashes render again when a design changes. */
+const MemoizedShapePath = memo(ShapePath);
 
 function Group({ shapes, transform, clipPath }: ShapeGroup) {
   const clipId = useId();
@@ -48,7 +51,7 @@ function Group({ shapes, transform, clipPath }: ShapeGroup) {
       )}
       <G transform={transform} clipPath={clipPath && `url(#${clipId})`} strokeLinejoin="round">
         {shapes.map((shape, index) => (
-          <ShapePath key={index} shape={shape} />
+          <MemoizedShapePath key={index} shape={shape} />
         ))}
       </G>
     </>

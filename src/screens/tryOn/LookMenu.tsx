@@ -62,7 +62,7 @@ export function LookMenu({ session, onRequestSave, ...menuProps }: LookMenuProps
         {
           label: 'Make map',
           subtitle: 'Set the length and curl of each zone',
-          icon: 'chart-arc',
+          icon: 'eye-plus-outline',
           onPress: openMapEditor,
         },
         Boolean(session.photoMedia.uri) && {

@@ -46,7 +46,7 @@ export function PhotoStage(props: PhotoStageProps) {
       seed={seed}
       headRoll={getHeadRoll(eyes)}
       isMirrored={transform[eye.side].mirror}
-      isFramed={selection === eye.side && !isComparing}
+      isFramed={selection === eye.side && framing.level !== 'eye' && !isComparing}
       liveTransform={liveTransform}
       crop={crop}
       zoom={zoom}

@@ -1,9 +1,9 @@
 import { useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
+import { useConfirm } from '../../components/ConfirmationAlert';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { HapticsContext } from '../../components/HapticsContext';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -20,6 +20,14 @@ interface PhotoTryOnProps {
   inputs: PhotoTryOnInputs;
 }
 
+const DISCARD_NAME_CONFIRMATION = {
+  title: 'Discard the name?',
+  message: 'The look has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 /** The whole screen for a photo: the workspace, with saving and the ways on. */
 export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
   const session = useTryOnSession(inputs);
@@ -29,6 +37,8 @@ export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
   const [openSheet, setOpenSheet] = useState<'save' | 'menu' | null>(null);
   const [menuTitle, setMenuTitle] = useState('');
   const [isStarred, setIsStarred] = useState(false);
+  const [hasTypedName, setHasTypedName] = useState(false);
+  const confirm = useConfirm();
   const isFavourite = savedLook?.favourite ?? isStarred;
   useUnsavedChangesGuard(session.isFitUnsaved);
 
@@ -38,8 +48,10 @@ export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
   }
 
   function toggleFavourite() {
-    if (savedLook)
-      return dispatch(updateRecord('looks', savedLook.id, { favourite: !isFavourite }));
+    if (savedLook) {
+      dispatch(updateRecord('looks', savedLook.id, { favourite: !isFavourite }));
+      return;
+    }
     // Only a saved look can be a favourite, so starring offers to save.
     setIsStarred(true);
     setOpenSheet('save');
@@ -47,7 +59,12 @@ export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
 
   function closeSheet() {
     setIsStarred(false);
+    setHasTypedName(false);
     setOpenSheet(null);
+  }
+
+  async function dismissSaveSheet() {
+    if (!hasTypedName || (await confirm(DISCARD_NAME_CONFIRMATION))) closeSheet();
   }
 
   async function saveLook(details: LookDetails & { id?: string }) {
@@ -62,31 +79,25 @@ export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
       <StageHeader
         title={savedLook?.name || 'Try on'}
         actions={
-          <>
-            <FavouriteButton
-              itemName={savedLook?.name || 'this look'}
-              isFavourite={isFavourite}
-              variant="overlay"
-              onToggle={toggleFavourite}
-            />
-            <IconButton
-              icon="dots-horizontal"
-              accessibilityLabel="More actions"
-              variant="overlay"
-              onPress={() => openMenu(defaultDetails.name)}
-            />
-          </>
+          <FavouriteButton
+            itemName={savedLook?.name || 'this look'}
+            isFavourite={isFavourite}
+            variant="overlay"
+            onToggle={toggleFavourite}
+          />
         }
       />
       <PhotoWorkspace
         session={session}
         primaryAction={{ label: 'Save look', onPress: () => setOpenSheet('save') }}
+        onOpenMenu={() => openMenu(defaultDetails.name)}
       />
-      <BottomSheet isVisible={openSheet === 'save'} title="Save look" onClose={closeSheet}>
+      <BottomSheet isVisible={openSheet === 'save'} title="Save look" onClose={dismissSaveSheet}>
         <SaveLookForm
           defaultDetails={{ ...defaultDetails, favourite: isFavourite }}
           savedLook={savedLook}
           isNewLookPreferred={session.isSourceChanged}
+          onNameEdit={() => setHasTypedName(true)}
           onSave={saveLook}
         />
       </BottomSheet>

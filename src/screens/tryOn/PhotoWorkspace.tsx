@@ -1,15 +1,11 @@
 import { getPixelsPerMm, IDENTITY_TRANSFORMS, type Size } from '@lashline/lash-geometry';
 import { useContext, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { ErrorState } from '../../components/ErrorState';
 import { HapticsContext } from '../../components/HapticsContext';
-import { EyePhoto } from '../../components/lashes/EyePhoto';
+import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/ScreenFooter';
-import { SkeletonBlock } from '../../components/SkeletonBlock';
-import { colors, spacing } from '../../config/theme';
-import { useIsOnline } from '../../hooks/useStore';
-import { OFFLINE_MESSAGE } from '../../services/api/errors';
+import { sizes, spacing } from '../../config/theme';
 import {
   applyAdjustment,
   checkMirrored,
@@ -24,6 +20,7 @@ import { FitControls } from './FitControls';
 import { getNextZoomLevel, type Framing } from './framing';
 import { NudgePad } from './NudgePad';
 import { PhotoStage } from './PhotoStage';
+import { StageBackdrop } from './StageBackdrop';
 import { StageTools, type EditorMode } from './StageTools';
 import { CAROUSEL_HEIGHT, StyleCarousel } from './StyleCarousel';
 import type { TryOnSession } from './useTryOnSession';
@@ -31,15 +28,15 @@ import type { TryOnSession } from './useTryOnSession';
 interface PhotoWorkspaceProps {
   session: TryOnSession;
   primaryAction: { label: string; isLoading?: boolean; onPress(): void };
+  onOpenMenu?(): void;
 }
 
 /** The photo, its controls and the footer: the part that the screen and the consultation share. */
-export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) {
+export function PhotoWorkspace({ session, primaryAction, onOpenMenu }: PhotoWorkspaceProps) {
   const { photo, photoMedia, state, initialState, isFittedByHand, selection } = session;
   const { eyes, source, transform } = state;
   const { uri } = photoMedia;
   const playHaptic = useContext(HapticsContext);
-  const isOnline = useIsOnline();
   const [stageSize, setStageSize] = useState<Size>();
   const [mode, setMode] = useState<EditorMode>('styles');
   const [framing, setFraming] = useState<Framing>({
@@ -51,6 +48,11 @@ export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) 
   const [leadingEye] = selectedEyes;
   const target = createAdjustmentTarget(selectedEyes, isFittedByHand, photo);
   const nextZoomLevel = getNextZoomLevel(framing.level, eyes.length);
+
+  function handleStageLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen further back in the stack may be laid out with no size.
+    if (layout.width > 0 && layout.height > 0) setStageSize(layout);
+  }
 
   function nudgeFit(adjustment: Adjustment) {
     const nextTransform = applyAdjustment(transform, adjustment, target);
@@ -67,6 +69,15 @@ export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) 
     setFraming({ level: isFittedByHand ? 'photo' : 'eyes', transform: IDENTITY_TRANSFORMS });
   }
 
+  function getThumbnailPhoto() {
+    if (!uri) return undefined;
+    if (!isFittedByHand) return { uri, photoSize: photo, eyes };
+    // Until the user has moved the lashes, nothing tells where the eyes are.
+    return transform === IDENTITY_TRANSFORMS
+      ? undefined
+      : { uri, photoSize: photo, eyes, transform };
+  }
+
   function getHint(): string | null {
     if (mode === 'nudge' && leadingEye) return describeFit(leadingEye, transform[leadingEye.side]);
     if (mode === 'compare' || transform !== initialState.transform) return null;
@@ -77,34 +88,8 @@ export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) 
 
   return (
     <>
-      <View
-        testID="try-on-stage"
-        style={styles.stage}
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.width > 0 && setStageSize(nativeEvent.layout)
-        }
-      >
-        {/* The picture that is saved and shared. It must be mounted, so the stage covers it. */}
-        <View ref={session.pictureRef} collapsable={false} aria-hidden style={styles.picture}>
-          <EyePhoto
-            uri={uri ?? null}
-            photoSize={photo}
-            eyes={eyes}
-            design={source.design}
-            seed={session.seed}
-            transform={transform}
-          />
-        </View>
-        <View style={styles.cover}>
-          {photoMedia.hasFailed && (
-            <ErrorState
-              message={isOnline ? 'This photo could not be loaded.' : OFFLINE_MESSAGE}
-              detail={isOnline ? undefined : 'This photo is not on this phone yet.'}
-              onRetry={photoMedia.retry}
-            />
-          )}
-          {!uri && !photoMedia.hasFailed && <SkeletonBlock height="100%" radius={0} />}
-        </View>
+      <View testID="try-on-stage" style={styles.stage} onLayout={handleStageLayout}>
+        <StageBackdrop session={session} />
         {uri && stageSize && (
           <PhotoStage
             session={session}
@@ -151,7 +136,7 @@ export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) 
             mapOptions={session.mapOptions}
             initialSource={initialState.source}
             selectedSource={source}
-            photo={isFittedByHand || !uri ? undefined : { uri, photoSize: photo, eyes }}
+            photo={getThumbnailPhoto()}
             onSelect={(nextSource) => session.changeState({ source: nextSource })}
           />
         )}
@@ -159,6 +144,14 @@ export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) 
       <ScreenFooter isRow>
         <ActionButton label="Reset" icon="restore" variant="secondary" onPress={resetFit} />
         <ActionButton {...primaryAction} isExpanded isDisabled={!uri} />
+        {onOpenMenu && (
+          <IconButton
+            icon="dots-horizontal"
+            accessibilityLabel="More actions"
+            size={sizes.button}
+            onPress={onOpenMenu}
+          />
+        )}
       </ScreenFooter>
     </>
   );
@@ -166,7 +159,5 @@ export function PhotoWorkspace({ session, primaryAction }: PhotoWorkspaceProps) 
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  picture: { position: 'absolute', top: 0, left: 0, right: 0 },
-  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.surface },
   nudgePad: { height: CAROUSEL_HEIGHT, paddingVertical: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '../../components/ActionButton';
 import { FormTextField } from '../../components/FormTextField';
@@ -18,6 +18,7 @@ interface SaveLookFormProps {
   savedLook: Look | undefined;
   /** Makes a new look the primary choice, where savedLook could be replaced instead. */
   isNewLookPreferred: boolean;
+  onNameEdit(): void;
   onSave(details: LookDetails & { id?: string }): Promise<void>;
 }
 
@@ -25,6 +26,7 @@ export function SaveLookForm({
   defaultDetails,
   savedLook,
   isNewLookPreferred,
+  onNameEdit,
   onSave,
 }: SaveLookFormProps) {
   const isArtist = useIsArtist();
@@ -34,6 +36,10 @@ export function SaveLookForm({
     defaultValues: defaultDetails,
   });
   const client = useRecord('clients', watch('clientId'));
+  const isNameEdited = formState.dirtyFields.name;
+  useEffect(() => {
+    if (isNameEdited) onNameEdit();
+  }, [isNameEdited, onNameEdit]);
 
   const createAction = (label: string, id?: string) => ({
     label,
@@ -90,10 +96,7 @@ export function SaveLookForm({
         isVisible={isPickerVisible}
         title="Save to"
         selectedClientId={client?.id ?? null}
-        onSelect={(clientId) => {
-          setValue('clientId', clientId);
-          setIsPickerVisible(false);
-        }}
+        onSelect={(clientId) => setValue('clientId', clientId)}
         onClose={() => setIsPickerVisible(false)}
       />
     </>

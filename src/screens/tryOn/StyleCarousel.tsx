@@ -1,4 +1,4 @@
-import type { Eye, Size } from '@lashline/lash-geometry';
+import type { Eye, EyeTransforms, Size } from '@lashline/lash-geometry';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +19,7 @@ interface StyleCarouselProps {
   initialSource: DesignSource;
   selectedSource: DesignSource;
   /** The person's own eyes. Without them the thumbnails show the vector eye. */
-  photo?: { uri: string | null; photoSize: Size; eyes: Eye[] };
+  photo?: { uri: string; photoSize: Size; eyes: Eye[]; transform?: EyeTransforms };
   onSelect(source: DesignSource): void;
 }
 
@@ -58,7 +58,7 @@ export function StyleCarousel(props: StyleCarouselProps) {
           onPress={() => setIsMapListChosen(!isMapList)}
           style={styles.listToggle}
         >
-          <Icon name={isMapList ? 'eye-outline' : 'chart-arc'} color="accent" />
+          <Icon name={isMapList ? 'creation-outline' : 'eye-settings-outline'} color="accent" />
           <AppText variant="micro" align="center" maxFontSizeMultiplier={1.15}>
             {isMapList ? 'Styles' : 'My maps'}
           </AppText>

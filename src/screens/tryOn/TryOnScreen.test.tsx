@@ -96,6 +96,20 @@ describe('fitting', () => {
     });
   });
 
+  it('moves the lashes during a drag without a React render', async () => {
+    await openAnalysedPhoto();
+    const lashes = screen.getByTestId('lashes-left');
+    const renderedProps = lashes.props;
+    await startGesture('fit-drag', { translationX: 20, translationY: 0 });
+
+    await waitFor(() =>
+      expect(lashes.props.jestAnimatedStyle.value.transform).toContainEqual({
+        translateX: expect.closeTo(20),
+      }),
+    );
+    expect(lashes.props).toBe(renderedProps);
+  });
+
   it('commits simultaneous gestures once, when the last one ends', async () => {
     await openAnalysedPhoto();
     const drag = await startGesture('fit-drag', { translationX: 20, translationY: 0 });
@@ -163,6 +177,17 @@ describe('fitting', () => {
     expect((await saveLook())?.drawing?.eyes).toEqual(createDefaultEyes(PHOTO_SIZE));
   });
 
+  it('moves the comparison divider by an accessibility action', async () => {
+    await openAnalysedPhoto();
+    await pressControl('Compare before and after');
+    const slider = screen.getByLabelText('Before and after');
+    await fireEventAsync(slider, 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(slider).toHaveAccessibilityValue({ now: 25 });
+  });
+
   it('keeps one eye of a photo fitted by hand', async () => {
     await openEditor({ photoId: photo.id });
     await pressControl('Left');
@@ -203,6 +228,15 @@ describe('saving', () => {
     await pressControl('Save');
 
     expect(await screen.findByText('Give the look a name.')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a typed name', async () => {
+    await openAnalysedPhoto();
+    await pressControl('Save look');
+    await fillField('Name', 'Party set');
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard the name?')).toBeOnTheScreen();
   });
 
   it('keeps the typed name when the picture cannot be rendered', async () => {

@@ -29,7 +29,7 @@ export function TryOnUnavailable({ isRecordMissing }: TryOnUnavailableProps) {
     <ErrorState
       message={isOnline ? 'The styles could not be loaded.' : OFFLINE_MESSAGE}
       detail="Once loaded, they work offline too."
-      onRetry={() => void dispatch(synchronize())}
+      onRetry={() => dispatch(synchronize())}
     />
   );
 }
