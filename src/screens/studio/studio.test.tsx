@@ -1,9 +1,8 @@
-import { IDENTITY_TRANSFORMS } from '@lashline/lash-geometry';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createInMemoryApi, type InMemoryApi } from '../../../dev/inMemoryApi';
 import { storeStudio, TAKEN_SLUG } from '../../../dev/inMemoryApi/studioHandlers';
+import { addLook } from '../../../tests/libraryRecords';
 import { fillField, openScreen, pressControl, renderApp } from '../../../tests/renderApp';
-import { createId } from '../../utils/createId';
 
 function addHours({ state }: InMemoryApi) {
   state.putRecord('availability', {
@@ -20,11 +19,6 @@ function addHours({ state }: InMemoryApi) {
   });
 }
 
-function addLook({ state }: InMemoryApi, name: string) {
-  const fields = { photoId: createId(), renderMediaId: createId(), transform: IDENTITY_TRANSFORMS };
-  return state.addRecord('looks', { name, ...fields });
-}
-
 /** Opens a published studio with showcaseLookCount looks in its showcase and "Doll" outside it. */
 async function openPublishedStudio(showcaseLookCount = 0) {
   const api = createInMemoryApi();
@@ -38,10 +32,10 @@ async function openPublishedStudio(showcaseLookCount = 0) {
   });
   const showcaseLookIds = Array.from(
     { length: showcaseLookCount },
-    (_, index) => addLook(api, `Look ${index}`).id,
+    (_, index) => addLook(api, { name: `Look ${index}` }).id,
   );
   const studio = storeStudio(state, { showcaseLookIds });
-  const unpublishedLook = addLook(api, 'Doll');
+  const unpublishedLook = addLook(api, { name: 'Doll' });
   const { services } = await renderApp({ api });
   await openScreen('Studio');
   const getStudio = () => state.getRecord('studio', state.user.id);
