@@ -111,3 +111,39 @@ test('a look saved offline is uploaded with its picture on reconnecting', async 
   expect(await picture.metadata()).toMatchObject({ width: 1170, height: 450 });
   expect((await picture.stats()).entropy).toBeGreaterThan(5);
 });
+
+test('dragging the comparison divider uncovers the photo without moving the lashes', async ({
+  page,
+  diyUser,
+}) => {
+  const photo = await diyUser.addPhoto(await loadPortrait());
+  await openApp(page, diyUser);
+  await openScreen(page, 'TryOn', { photoId: photo.id });
+  await getButton(page, 'Compare before and after').click();
+
+  await moveFingers(page, [
+    { x: 195, y: 250 },
+    { x: 351, y: 250 },
+  ]);
+
+  await expect(page.getByRole('slider', { name: 'Before and after' })).toHaveAttribute(
+    'aria-valuenow',
+    '90',
+  );
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
+test('tapping a sector of the zone diagram selects its zone', async ({ page, diyUser }) => {
+  await openApp(page, diyUser);
+  await openScreen(page, 'MapEditor');
+  const outerLabel = await page
+    .getByRole('img', { name: /^Lash map/ })
+    .locator('text')
+    .last()
+    .boundingBox();
+  if (!outerLabel) throw new Error('The zone diagram is not displayed');
+
+  await page.touchscreen.tap(outerLabel.x, outerLabel.y + outerLabel.height);
+
+  await expect(getText(page, /^Zone 7/)).toBeVisible();
+});

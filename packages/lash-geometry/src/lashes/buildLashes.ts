@@ -38,9 +38,9 @@ interface LayerStyle {
 const LAYER_STYLES = {
   shadow: { fillOpacity: 0.13, strokeOpacity: 0.06, strokeMm: 0.8 },
   line: { fillOpacity: 0.66, strokeOpacity: 0.24, strokeMm: 0.36 },
-  backRow: { fillOpacity: 0.55, strokeOpacity: 0.05, strokeMm: 0.2 },
-  middleRow: { fillOpacity: 0.7, strokeOpacity: 0.06, strokeMm: 0.16 },
-  frontRow: { fillOpacity: 0.88, strokeOpacity: 0.07, strokeMm: 0.14 },
+  backRow: { fillOpacity: 0.62, strokeOpacity: 0.05, strokeMm: 0.2 },
+  middleRow: { fillOpacity: 0.78, strokeOpacity: 0.06, strokeMm: 0.16 },
+  frontRow: { fillOpacity: 0.92, strokeOpacity: 0.07, strokeMm: 0.14 },
   bundles: { fillOpacity: 0.86, strokeOpacity: 0.08, strokeMm: 0.14 },
 } satisfies Record<string, LayerStyle>;
 

@@ -79,7 +79,7 @@ export function buildFibreOutline(root: Point, cubic: Cubic, widthMm: number): s
   // The second curve is relative to the tip and returns one width away from the first.
   return (
     `M${startX} ${startY}c${round(x1)} ${round(y1)} ${round(x2)} ${round(y2)} ${tipX} ${tipY} ` +
-    `${round(x2 - tipX + normalX * 0.85)} ${round(y2 - tipY + normalY * 0.85)} ` +
+    `${round(x2 - tipX + normalX)} ${round(y2 - tipY + normalY)} ` +
     `${round(x1 - tipX + normalX * 1.1)} ${round(y1 - tipY + normalY * 1.1)} ` +
     `${round(normalX - tipX)} ${round(normalY - tipY)}z`
   );

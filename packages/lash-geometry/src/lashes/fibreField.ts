@@ -8,7 +8,7 @@ import type { LashLine } from './lashLine';
 // Degrees at evenly spaced positions from the inner to the outer corner.
 const AZIMUTH_DEGREES = [-14, -11, -7, 0, 7, 15, 23, 32, 40, 49, 58];
 const ROLL_DEGREES = [-16, -13, -10, -5, -1, 3, 6, 9, 11, 13, 15];
-const ELEVATION_DEGREES = [-12, -12, -13, -13, -14, -14, -14, -14, -13, -11, -9];
+const ELEVATION_DEGREES = [-12, -12, -13, -13, -14, -14, -14, -14, -15, -14, -13];
 
 const JITTER = { azimuthDegrees: 13, rollDegrees: 6, elevationDegrees: 6, width: 0.2, zone: 0.03 };
 /** Low-frequency noise that makes neighbouring fibres lean together, so that tips form groups. */
@@ -16,7 +16,7 @@ const GROUPING = { rollDegrees: 5, rollIntervalCount: 24, length: 0.04, lengthIn
 /** Fibres at the inner corner are shorter and finer than their zone. */
 const INNER_TAPER = { lengthScale: 0.62, widthScale: 0.55, end: 0.22 };
 /** Drawn width: a camera blurs a fibre to more than its diameter. */
-const BASE_WIDTH_MM = 0.055;
+const BASE_WIDTH_MM = 0.06;
 const WIDTH_PER_THICKNESS = 0.8;
 const INTERVAL_COUNT = 96;
 

@@ -6,7 +6,7 @@ import { PATH_UNITS_PER_MM } from './fibre';
 
 /** The part of the lid's arc length that carries lashes. */
 const ROOT_START = 0.13;
-const ROOT_END = 0.975;
+const ROOT_END = 0.995;
 const INTERVAL_COUNT = 32;
 const TANGENT_STEP = 0.02;
 
