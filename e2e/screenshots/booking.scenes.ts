@@ -85,7 +85,7 @@ scene('appointment', async ({ page, artist, capture }) => {
   await page.getByLabel('Notes').fill('Sensitive to tape, use gel pads.');
   await scrollScreen(page);
   await capture('appointment-notes');
-  await getButton(page, 'Cancel appointment').click();
+  await getButton(page, 'Cancel booking').click();
   await capture('appointment-cancel');
   await getButton(page, 'Keep it').click();
   await page.context().setOffline(true);

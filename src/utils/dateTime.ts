@@ -25,6 +25,14 @@ export function convertToTimestamp(date: string, time: string, timeZone: string)
   return moment.tz(`${date}T${time}`, timeZone).toISOString();
 }
 
+/** Returns the ISO timestamps at which the date begins and ends in timeZone. */
+export function getDayRange(date: string, timeZone: string): { start: string; end: string } {
+  return {
+    start: convertToTimestamp(date, '00:00', timeZone),
+    end: convertToTimestamp(date, '24:00', timeZone),
+  };
+}
+
 export function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(DATE_PATTERN);
 }

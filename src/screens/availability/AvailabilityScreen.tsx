@@ -3,13 +3,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { showToast } from '../../components/ToastBanner';
-import { useIsFirstSyncPending } from '../../hooks/useStore';
+import { useAvailability, useIsFirstSyncPending } from '../../hooks/useStore';
 import type { ScreenProps } from '../../types/navigation';
 import { AvailabilityForm } from './AvailabilityForm';
 
 export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>) {
-  // The form copies the stored settings when it mounts, so it waits for the first pull.
   const isLoading = useIsFirstSyncPending();
+  // The form copies the settings when it mounts, so it remounts when they first arrive.
+  const formKey = useAvailability()?.ownerId;
 
   function finishEditing() {
     showToast('Availability saved');
@@ -25,7 +26,7 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>) 
           <SkeletonBlock height={56} />
         </ScreenScrollView>
       ) : (
-        <AvailabilityForm onDone={finishEditing} />
+        <AvailabilityForm key={formKey} onDone={finishEditing} />
       )}
     </Screen>
   );

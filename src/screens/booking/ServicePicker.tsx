@@ -57,10 +57,12 @@ export function ServicePicker({ services, selectedServiceId, onSelect }: Service
               size={20}
               color={isSelected ? 'accent' : 'textTertiary'}
             />
-            <AppText font="semiBold" style={styles.name}>
-              {name}
-              <AppText variant="small" color="textSecondary">{` · ${duration}`}</AppText>
-            </AppText>
+            <View style={styles.name}>
+              <AppText font="semiBold">{name}</AppText>
+              <AppText variant="small" color="textSecondary">
+                {duration}
+              </AppText>
+            </View>
             <AppText font="semiBold" align="right" style={styles.price}>
               {priceText}
             </AppText>
@@ -86,6 +88,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent },
-  name: { flex: 1 },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   price: { maxWidth: '35%' },
 });

@@ -10,6 +10,7 @@ import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { WeekNavigator } from '../../components/WeekNavigator';
 import { spacing } from '../../config/theme';
 import { useDeviceServices } from '../../hooks/useServices';
+import { useIsOnline } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Slot } from '../../types/api.generated';
 import {
@@ -18,6 +19,7 @@ import {
   formatRelativeDay,
   formatTime,
   formatTimeZoneCity,
+  getDayRange,
   getLocalDate,
   getToday,
   getWeekDates,
@@ -38,6 +40,7 @@ const DEFAULT_CUSTOM_TIME = '12:00';
 export function SlotPicker({ subject, initialDate, start, onChangeStart }: SlotPickerProps) {
   const { DateTimePicker } = useDeviceServices();
   const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
   const today = getToday(timeZone);
   const [chosenDate, setChosenDate] = useState(initialDate);
   const [isCustomTimeRequested, setIsCustomTimeRequested] = useState(false);
@@ -49,9 +52,8 @@ export function SlotPicker({ subject, initialDate, start, onChangeStart }: SlotP
   };
   const getSlotDate = (slot: Slot | undefined) => slot && getLocalDate(slot.start, timeZone);
   const date = chosenDate ?? getSlotDate(findSlotFrom(today)) ?? today;
-  const dayStart = convertToTimestamp(date, '00:00', timeZone);
-  const dayEnd = convertToTimestamp(date, '24:00', timeZone);
-  const daySlots = slots?.filter((slot) => dayStart <= slot.start && slot.start < dayEnd);
+  const day = getDayRange(date, timeZone);
+  const daySlots = slots?.filter((slot) => day.start <= slot.start && slot.start < day.end);
   const nextFreeSlot = findSlotFrom(date);
   const isUnlisted = !!daySlots && !daySlots.some((slot) => slot.start === start);
   const isCustomTime = start !== null && (isCustomTimeRequested || isUnlisted);
@@ -73,6 +75,11 @@ export function SlotPicker({ subject, initialDate, start, onChangeStart }: SlotP
     selectStart(convertToTimestamp(date, time, timeZone), true);
 
   function renderSlots() {
+    if (!isOnline && !daySlots) {
+      return (
+        <NoticeBanner icon="wifi-off" message="Free times will show when you're back online." />
+      );
+    }
     if (errorMessage && !daySlots) {
       const action = { label: 'Retry', onPress: retry };
       return <NoticeBanner tone="danger" message={errorMessage} action={action} />;

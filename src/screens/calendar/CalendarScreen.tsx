@@ -8,7 +8,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useBottomClearance } from '../../components/useBottomClearance';
 import { WeekNavigator } from '../../components/WeekNavigator';
 import { sizes, spacing } from '../../config/theme';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useNow } from '../../hooks/useNow';
 import { useAvailability, useIsFirstSyncPending } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TabScreenProps } from '../../types/navigation';
@@ -22,7 +22,7 @@ import { WeekStrip } from './week/WeekStrip';
 
 export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
   const timeZone = useTimeZone();
-  const currentTime = useCurrentTime();
+  const currentTime = useNow();
   const isLoading = useIsFirstSyncPending();
   const hasHours = !!useAvailability()?.weekly.length;
   const paddingBottom = useBottomClearance() - spacing.sm;

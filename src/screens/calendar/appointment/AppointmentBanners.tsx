@@ -16,7 +16,7 @@ interface AppointmentBannersProps {
 
 function describeFailedEmails(failedLogs: EmailLog[]): string {
   const recipients = [...new Set(failedLogs.map(({ to }) => to))].join(' or ');
-  return `We couldn't reach ${recipients}. The appointment itself is unaffected.`;
+  return `We couldn't reach ${recipients}. The booking is unaffected.`;
 }
 
 export function AppointmentBanners({ appointment, client }: AppointmentBannersProps) {

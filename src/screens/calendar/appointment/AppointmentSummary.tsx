@@ -10,10 +10,10 @@ import { useTimeZone } from '../../../hooks/useTimeZone';
 import type { Appointment, Client } from '../../../types/api.generated';
 import { getClientName } from '../../../utils/appointments';
 import {
-  formatDate,
   formatDuration,
   formatRelativeDay,
   formatTimeRange,
+  formatTimeZoneCity,
   getDurationMinutes,
   getLocalDate,
 } from '../../../utils/dateTime';
@@ -29,11 +29,8 @@ export function AppointmentSummary({ appointment, client }: AppointmentSummaryPr
   const timeZone = useTimeZone();
   const { start, serviceName, priceText, status, source } = appointment;
   const date = getLocalDate(start, timeZone);
-  const details = [
-    formatDuration(getDurationMinutes(appointment)),
-    priceText,
-    source === 'studio' && 'Booked on your studio page',
-  ];
+  const duration = formatDuration(getDurationMinutes(appointment));
+  const origin = source === 'studio' ? 'Booked on your studio page' : 'Booked by you';
 
   return (
     <>
@@ -43,14 +40,14 @@ export function AppointmentSummary({ appointment, client }: AppointmentSummaryPr
           {serviceName}
         </AppText>
         <AppText variant="small" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {[priceText, origin].filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <ListCard>
         <ListRow
           leading={<DateBadge date={date} />}
           title={`${formatRelativeDay(start, timeZone)}, ${formatTimeRange(appointment, timeZone)}`}
-          subtitle={formatDate(date, 'dddd D MMMM YYYY')}
+          subtitle={`${duration} · ${formatTimeZoneCity(timeZone)} time`}
         />
         {client ? (
           <ListRow

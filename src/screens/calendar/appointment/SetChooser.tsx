@@ -35,7 +35,7 @@ export function SetChooser({ appointment, clientId, onLeave }: SetChooserProps) 
       <ListRow
         key={id}
         icon={icon}
-        title={name}
+        title={name || label}
         subtitle={`${label} · ${isAttached ? 'Chosen' : formatRelativeDay(updatedAt, timeZone)}`}
         trailing={isAttached ? <Icon name="check-circle" color="accent" /> : null}
         isDisabled={isPending}

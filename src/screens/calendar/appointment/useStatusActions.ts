@@ -30,20 +30,20 @@ export function useStatusActions(appointment: Appointment, client: Client | unde
 
   async function cancelAppointment() {
     const isConfirmed = await askConfirmation({
-      title: 'Cancel this appointment?',
+      title: 'Cancel this booking?',
       message: describeCancellation(appointment, client),
       confirmLabel: 'Yes, cancel',
       cancelLabel: 'Keep it',
       isDestructive: true,
     });
-    if (isConfirmed) await setStatus('cancelled', 'Appointment cancelled');
+    if (isConfirmed) await setStatus('cancelled', 'Booking cancelled');
   }
 
   const { confirm, markDone, markNoShow, reopen, restore, cancel, reschedule, rebook } = {
     confirm: {
       label: 'Confirm',
       icon: 'check',
-      onPress: () => setStatus('confirmed', 'Appointment confirmed'),
+      onPress: () => setStatus('confirmed', 'Booking confirmed'),
     },
     markDone: {
       label: 'Mark done',
@@ -61,12 +61,12 @@ export function useStatusActions(appointment: Appointment, client: Client | unde
       onPress: () => setStatus('confirmed', 'Changed back to confirmed'),
     },
     restore: {
-      label: 'Restore appointment',
+      label: 'Restore booking',
       icon: 'undo',
-      onPress: () => setStatus('confirmed', 'Appointment restored'),
+      onPress: () => setStatus('confirmed', 'Booking restored'),
     },
     cancel: {
-      label: 'Cancel appointment',
+      label: 'Cancel booking',
       icon: 'calendar-remove-outline',
       isDestructive: true,
       onPress: cancelAppointment,
@@ -84,10 +84,10 @@ export function useStatusActions(appointment: Appointment, client: Client | unde
   } satisfies Record<string, MenuAction>;
 
   const actionsByStatus: Record<AppointmentStatus, StatusActions> = {
-    requested: { primary: confirm, secondary: reschedule, others: [cancel] },
+    requested: { primary: confirm, secondary: cancel, others: [reschedule] },
     confirmed: hasStarted
       ? { primary: markDone, secondary: reschedule, others: [markNoShow, cancel] }
-      : { primary: reschedule, secondary: markDone, others: [markNoShow, cancel] },
+      : { primary: reschedule, secondary: cancel, others: [markDone, markNoShow] },
     done: { primary: rebook, others: [reopen, markNoShow] },
     'no-show': { primary: rebook, others: [markDone, reopen] },
     cancelled: { primary: rebook, others: [restore] },

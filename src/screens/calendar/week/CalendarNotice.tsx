@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { NoticeBanner } from '../../../components/NoticeBanner';
-import { useRecords } from '../../../hooks/useStore';
+import { useIsOnline, useRecords } from '../../../hooks/useStore';
 import { hasFailedEmail, sortByStart } from '../../../utils/appointments';
 import { RequestCard } from './RequestCard';
 
@@ -14,11 +14,14 @@ interface CalendarNoticeProps {
 /** The one thing under the week that most needs the artist's attention. */
 export function CalendarNotice({ hasHours, isWeekEmpty, now }: CalendarNoticeProps) {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const upcoming = sortByStart(useRecords('appointments').filter(({ end }) => end > now));
   const requests = upcoming.filter(({ status }) => status === 'requested');
   const [request] = requests;
   const appointmentId = upcoming.find(hasFailedEmail)?.id;
 
+  // Every action here needs a connection, and the offline indicator takes this position.
+  if (!isOnline) return null;
   if (request) return <RequestCard request={request} requests={requests} />;
   if (appointmentId) {
     const onPress = () => navigation.navigate('Appointment', { appointmentId });
@@ -35,7 +38,7 @@ export function CalendarNotice({ hasHours, isWeekEmpty, now }: CalendarNoticePro
       <NoticeBanner
         icon="clock-outline"
         title="When do you work?"
-        message="Set your hours so clients can book."
+        message="Add hours to take bookings."
         action={{ label: 'Set hours', onPress: () => navigation.navigate('Availability') }}
       />
     );

@@ -3,9 +3,9 @@ import { ActionButton } from '../../../components/ActionButton';
 import { useRecords } from '../../../hooks/useStore';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import { sortByStart } from '../../../utils/appointments';
-import { formatDate } from '../../../utils/dateTime';
+import { formatDate, getDayRange } from '../../../utils/dateTime';
 import { AppointmentListSheet } from './AppointmentListSheet';
-import { filterOverlapping, getDayRange } from './weekLayout';
+import { filterOverlapping } from './weekLayout';
 
 interface DaySheetProps {
   isVisible: boolean;

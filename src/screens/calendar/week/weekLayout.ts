@@ -1,6 +1,6 @@
 import type { Appointment, BusyBlock, Slot } from '../../../types/api.generated';
 import { sortByStart } from '../../../utils/appointments';
-import { convertTimeToMinutes, convertToTimestamp, formatTime } from '../../../utils/dateTime';
+import { convertTimeToMinutes, formatTime, getDayRange } from '../../../utils/dateTime';
 import { getOpenRanges, isTimeOff, type OpeningHours } from '../../../utils/openingHours';
 
 /** Wall-clock minutes after midnight. */
@@ -31,13 +31,6 @@ export interface WeekContent {
 const MINUTES_PER_DAY = 24 * 60;
 const LATEST_FIRST_HOUR = 9;
 const MIN_HOUR_COUNT = 10;
-
-export function getDayRange(date: string, timeZone: string): Slot {
-  return {
-    start: convertToTimestamp(date, '00:00', timeZone),
-    end: convertToTimestamp(date, '24:00', timeZone),
-  };
-}
 
 export function filterOverlapping<Range extends Slot>(ranges: readonly Range[], bounds: Slot) {
   return ranges.filter(({ start, end }) => start < bounds.end && bounds.start < end);
