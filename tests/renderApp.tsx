@@ -16,6 +16,13 @@ interface RenderAppOptions {
   isSignedIn?: boolean;
 }
 
+/** The tab navigator updates its state on a 32 ms timer after each switch. */
+const TAB_TRANSITION_MS = 60;
+
+function runTimers(durationMs: number): Promise<void> {
+  return act(() => new Promise<void>((resolve) => setTimeout(resolve, durationMs)));
+}
+
 /** Renders the whole app on the in-memory API, and resolves after the first sync. */
 export async function renderApp({
   api = createInMemoryApi(),
@@ -26,7 +33,7 @@ export async function renderApp({
   await renderAsync(<App services={services} apiAdapter={api.adapter} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   // The in-memory API and storage answer in microtasks, which all run before this macrotask.
-  await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+  await runTimers(0);
   return { api, services };
 }
 
@@ -36,6 +43,7 @@ export async function openScreen<Name extends keyof RootStackParamList>(
   params?: RootStackParamList[Name],
 ): Promise<void> {
   await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
+  if (name === 'Main') await runTimers(TAB_TRANSITION_MS);
 }
 
 /** Waits for the control with this accessibility label, then presses it. */

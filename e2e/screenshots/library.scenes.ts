@@ -44,7 +44,7 @@ scene('filled library', async ({ page, artist, capture }) => {
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Looks').click();
-  await swipeLeft(page, getButton(page, /Priya Nair · Today/));
+  await swipeLeft(page, getButton(page, /Priya Nair, Today/));
   await capture('library-swiped');
   await getButton(page, 'Delete look').first().click();
   await capture('library-delete');

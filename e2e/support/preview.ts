@@ -9,7 +9,7 @@ const STORAGE_KEY = 'lashline-preview-device';
 /** Loads the app, signed in if account is given, and waits for the first screen. */
 export async function openApp(
   page: Page,
-  account?: TestAccount,
+  account?: Pick<TestAccount, 'token'>,
   { waitsForSync = true } = {},
 ): Promise<void> {
   if (account) {

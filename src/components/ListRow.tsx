@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable } from './ScalePressable';
 
-interface ListRowProps {
+interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'accessibilityHint'
+> {
   title: string;
   subtitle?: string;
   /** A short text at the trailing edge, such as a setting's current value. */
@@ -31,6 +34,7 @@ export function ListRow({
   isDestructive = false,
   isDisabled = false,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+  ...accessibilityProps
 }: ListRowProps) {
   const content = (
     <>
@@ -47,7 +51,13 @@ export function ListRow({
         )}
       </View>
       {!!value && (
-        <AppText variant="small" color="textSecondary" align="right" style={styles.value}>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}
@@ -62,6 +72,7 @@ export function ListRow({
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}
+      {...accessibilityProps}
     >
       {content}
     </ScalePressable>

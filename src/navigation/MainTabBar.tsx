@@ -5,6 +5,7 @@ import { AppText } from '../components/AppText';
 import { ScalePressable } from '../components/ScalePressable';
 import { useBottomInset } from '../components/useBottomClearance';
 import { colors, radii, sizes, spacing } from '../config/theme';
+import { TabBarFade } from './TabBarFade';
 
 interface MainTabBarProps extends BottomTabBarProps {
   /** Floats above the bar. */
@@ -14,7 +15,7 @@ interface MainTabBarProps extends BottomTabBarProps {
 const MAX_TAB_WIDTH = 88;
 
 export function MainTabBar({ state, descriptors, navigation, accessory }: MainTabBarProps) {
-  const bottom = useBottomInset();
+  const paddingBottom = useBottomInset();
 
   function selectTab({ key, name }: { key: string; name: string }) {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -22,7 +23,8 @@ export function MainTabBar({ state, descriptors, navigation, accessory }: MainTa
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom }]}>
+      <TabBarFade height={paddingBottom + sizes.tabBar + spacing.md} />
       {accessory}
       <View role="tablist" style={[styles.bar, { maxWidth: state.routes.length * MAX_TAB_WIDTH }]}>
         {state.routes.map((route, index) => {
@@ -57,8 +59,10 @@ export function MainTabBar({ state, descriptors, navigation, accessory }: MainTa
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: sizes.screenMargin,
-    right: sizes.screenMargin,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: sizes.screenMargin,
     alignItems: 'center',
     gap: spacing.sm,
     pointerEvents: 'box-none',
@@ -72,7 +76,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
-    boxShadow: `0 8px 24px ${colors.backdrop}`,
   },
   tab: {
     flex: 1,

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { createTestDeviceServices } from '../../dev/device/testDeviceServices';
 import { createInMemoryApi } from '../../dev/inMemoryApi';
-import { renderApp } from '../../tests/renderApp';
+import { pressControl, renderApp } from '../../tests/renderApp';
 
 function getTabNames(): string[] {
   return screen.queryAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
@@ -22,4 +24,16 @@ test('a signed-out user has no tabs', async () => {
   await renderApp({ isSignedIn: false });
 
   expect(getTabNames()).toEqual([]);
+});
+
+test('a failed start offers a retry that opens the app', async () => {
+  const services = createTestDeviceServices();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(services.sessionToken, 'load').mockRejectedValueOnce(new Error('Keychain locked'));
+  await renderAsync(<App services={services} apiAdapter={createInMemoryApi().adapter} />);
+
+  await pressControl('Retry');
+
+  expect(await screen.findByLabelText('Create account')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });

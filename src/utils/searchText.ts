@@ -12,11 +12,15 @@ const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`
 
 /** Joins a record's searchable fields and removes case, accents, apostrophes and hyphens. */
 export function buildSearchText(...fields: (string | null | undefined)[]): string {
-  return fields
+  const text = fields
     .join(' ')
     .toLowerCase()
+    .replace(/['’‘-]/g, '');
+  // On Hermes, normalize calls into the platform, which is slow.
+  if (!/[^ -~]/.test(text)) return text;
+  return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]|['’‘-]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(BASE_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 

@@ -18,7 +18,7 @@ export function StudioSetupPrompt() {
       <ListRow
         icon="storefront-outline"
         title="Set up your studio"
-        subtitle={`${formatCount(stepCount, 'step')} to a link where new clients book you`}
+        subtitle={`${formatCount(stepCount, 'step')} to your booking link`}
         onPress={() => navigation.navigate('Studio')}
       />
     </ListCard>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GradientFill } from '../../components/GradientFill';
 import { EyeIllustration } from '../../components/lashes/EyeIllustration';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../config/theme';
@@ -10,12 +11,16 @@ import { createStyleSource } from '../../utils/designSource';
 import { TileCarousel } from './TileCarousel';
 
 const StylePicture = memo(({ lashStyle }: { lashStyle: Style }) => (
-  <EyeIllustration
-    design={createStyleSource(lashStyle).design}
-    hasBrow={false}
-    detail="thumbnail"
-    style={styles.picture}
-  />
+  <>
+    <GradientFill gradient="illustration" />
+    <EyeIllustration
+      hasBackground={false}
+      design={createStyleSource(lashStyle).design}
+      hasBrow={false}
+      detail="thumbnail"
+      style={styles.picture}
+    />
+  </>
 ));
 
 const renderPicture = (style: Style) => <StylePicture lashStyle={style} />;
@@ -41,5 +46,5 @@ export function StyleGallery() {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
-  picture: { flex: 1 },
+  picture: { flex: 1, marginBottom: spacing.xl, marginTop: spacing.xs },
 });

@@ -13,7 +13,8 @@ export interface CardOptions {
   hasClientName?: boolean;
   /** Defaults to opening the record. */
   onPress?(): void;
-  onLongPress?(): void;
+  /** Called by a long press and by the screen reader's Delete action. */
+  onDelete?(): void;
 }
 
 interface LibraryCardProps extends CardOptions {
@@ -27,6 +28,8 @@ interface LibraryCardProps extends CardOptions {
   accessory?: ReactNode;
 }
 
+const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
 export function LibraryCard({
   record,
   title,
@@ -36,22 +39,26 @@ export function LibraryCard({
   accessory,
   hasClientName = true,
   onPress,
-  onLongPress,
+  onDelete,
 }: LibraryCardProps) {
   const isArtist = useIsArtist();
   const client = useRecord('clients', record.clientId);
   const day = formatRelativeDay(record.createdAt, useTimeZone());
   const ownerName = client?.name ?? (isArtist ? 'Mine' : undefined);
-  const byline = hasClientName && ownerName ? `${ownerName} · ${day}` : day;
+  const shownName = hasClientName ? ownerName : undefined;
 
   // The accessory is a sibling, because screen readers cannot reach a control inside another.
   return (
     <View>
       <ScalePressable
-        accessibilityLabel={[title, detail, byline].filter(Boolean).join(', ')}
+        accessibilityLabel={[title, detail, shownName, day].filter(Boolean).join(', ')}
         pressedScale={0.98}
         onPress={onPress}
-        onLongPress={onLongPress}
+        onLongPress={onDelete}
+        accessibilityActions={onDelete && DELETE_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' && onDelete?.()
+        }
         style={[styles.card, isHorizontal && styles.horizontal]}
       >
         {picture}
@@ -70,9 +77,21 @@ export function LibraryCard({
               {detail}
             </AppText>
           )}
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {byline}
-          </AppText>
+          <View style={styles.byline}>
+            {!!shownName && (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.name}
+              >
+                {shownName}
+              </AppText>
+            )}
+            <AppText variant="caption" color="textSecondary">
+              {shownName ? `· ${day}` : day}
+            </AppText>
+          </View>
         </View>
       </ScalePressable>
       {accessory && <View style={styles.accessory}>{accessory}</View>}
@@ -86,5 +105,7 @@ const styles = StyleSheet.create({
   caption: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   sideCaption: { flex: 1, justifyContent: 'center' },
   captionWithAccessory: { paddingRight: sizes.touchTarget + spacing.xs },
+  byline: { flexDirection: 'row', gap: spacing.xs },
+  name: { flexShrink: 1 },
   accessory: { position: 'absolute', right: spacing.xs, bottom: 6 },
 });

@@ -14,16 +14,16 @@ import { LookCard } from './LookCard';
 import { MapCard } from './MapCard';
 import { ITEM_NOUNS, useDeleteLibraryItem } from './useDeleteLibraryItem';
 
-function renderCard({ collection, record }: LibraryItem, onLongPress: () => void) {
+function renderCard({ collection, record }: LibraryItem, onDelete: () => void) {
   switch (collection) {
     case 'looks':
-      return <LookCard look={record} onLongPress={onLongPress} />;
+      return <LookCard look={record} onDelete={onDelete} />;
     case 'maps':
-      return <MapCard map={record} onLongPress={onLongPress} />;
+      return <MapCard map={record} onDelete={onDelete} />;
     case 'analyses':
-      return <AnalysisCard analysis={record} onLongPress={onLongPress} />;
+      return <AnalysisCard analysis={record} onDelete={onDelete} />;
     case 'inspirations':
-      return <InspirationCard inspiration={record} onLongPress={onLongPress} />;
+      return <InspirationCard inspiration={record} onDelete={onDelete} />;
   }
 }
 

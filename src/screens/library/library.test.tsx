@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestDeviceServices } from '../../../dev/device/testDeviceServices';
 import { createInMemoryApi, type InMemoryApi } from '../../../dev/inMemoryApi';
 import { addFixedAnalysis } from '../../../dev/inMemoryApi/fixedAnalysis';
@@ -16,6 +16,12 @@ beforeEach(() => {
 async function openLibrary(section: LibrarySection, services = createTestDeviceServices()) {
   await renderApp({ api, services });
   await openScreen('Main', { screen: 'Library', params: { section } });
+}
+
+async function requestDeletion(cardLabel: RegExp) {
+  await fireEventAsync(screen.getByLabelText(cardLabel), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
 }
 
 test('a search hides the looks that do not match', async () => {
@@ -54,7 +60,7 @@ test('a cancelled deletion keeps the look', async () => {
   addLook(api, { name: 'Weekend' });
   await openLibrary('looks');
 
-  await pressControl('Delete look');
+  await requestDeletion(/^Weekend,/);
   await pressControl('Cancel');
 
   expect(screen.getByLabelText(/^Weekend,/)).toBeOnTheScreen();
@@ -64,7 +70,7 @@ test('deleting the last use of a photo deletes the photo', async () => {
   addLook(api);
   await openLibrary('looks');
 
-  await pressControl('Delete look');
+  await requestDeletion(/^Weekend,/);
   await pressControl('Delete');
 
   await waitFor(() => expect(api.state.listRecords('photos')).toEqual([]));
@@ -76,7 +82,7 @@ test('deleting an analysis keeps the photo that a look uses', async () => {
   addFixedAnalysis(api.state, photo);
   await openLibrary('analyses');
 
-  await pressControl('Delete analysis');
+  await requestDeletion(/^Almond eyes/);
   await pressControl('Delete');
 
   await waitFor(() => expect(api.state.listRecords('analyses')).toEqual([]));

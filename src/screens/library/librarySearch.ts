@@ -20,6 +20,9 @@ export interface LibraryQuery {
   limit: number;
 }
 
+/** FlashList lays out every item that it is given, so it gets one more page at a time. */
+export const PAGE_SIZE = 40;
+
 const SECTION_COLLECTIONS: Record<LibrarySection, LibraryCollection[]> = {
   looks: ['looks'],
   maps: ['maps'],

@@ -1,10 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useRecords, useStyles } from '../../hooks/useStore';
 import type { LibrarySection } from '../../types/navigation';
-import { createLibrarySearch } from './librarySearch';
-
-/** FlashList lays out every item that it is given, so it gets one more page at a time. */
-export const PAGE_SIZE = 40;
+import { createLibrarySearch, PAGE_SIZE } from './librarySearch';
 
 export function useLibraryItems(section: LibrarySection, text: string) {
   const looks = useRecords('looks');

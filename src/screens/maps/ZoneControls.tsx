@@ -46,6 +46,7 @@ export function ZoneControls({
   const isUniform = zones.every(
     (zone) => zone.curl === curl && (!isExtensions || zone.thicknessMm === thicknessMm),
   );
+  const steepSteps = findSteepSteps(zones).map((index) => `${index}–${index + 1}`);
   const setLength = (value: number) => onEditZone({ lengthMm: value });
 
   // The right eye is drawn with its outer corner on the left.
@@ -89,13 +90,12 @@ export function ZoneControls({
         ) : (
           <ClusterSizePicker lengthMm={lengthMm} onChange={setLength} />
         )}
-        {findSteepSteps(zones).map(({ innerZone, outerZone, stepMm }) => (
+        {steepSteps.length > 0 && (
           <InlineMessage
-            key={innerZone.index}
             tone="warning"
-            message={`${noun}s ${innerZone.index} and ${outerZone.index} differ by ${stepMm} mm. More than ${MAX_STEP_MM} mm can show as a step.`}
+            message={`More than ${MAX_STEP_MM} mm between ${noun.toLowerCase()}s ${steepSteps.join(', ')} can show as a step.`}
           />
-        ))}
+        )}
         {isExtensions && (
           <NumberStepper
             label="Thickness"

@@ -107,10 +107,10 @@ test.each([
   [[7.3, 10.3, 10], []],
   [
     [8, 12, 8.5],
-    [4, 3.5],
+    [1, 2],
   ],
-])('the lengths %j have the steep steps %j', (lengthsMm, expectedSteps) => {
-  expect(findSteepSteps(createZones(lengthsMm)).map(({ stepMm }) => stepMm)).toEqual(expectedSteps);
+])('the lengths %j step steeply after the zones %j', (lengthsMm, expectedIndexes) => {
+  expect(findSteepSteps(createZones(lengthsMm))).toEqual(expectedIndexes);
 });
 
 test('cluster pieces are counted over two different eyes', () => {

@@ -55,7 +55,7 @@ test('a step above 3 mm warns and can still be saved', async () => {
   await openEditor();
 
   await fillField('Length', '12 mm');
-  expect(screen.getByText(/^Zones 1 and 2 differ by 4 mm/)).toBeOnTheScreen();
+  expect(screen.getByText(/^More than 3 mm between zones 1–2/)).toBeOnTheScreen();
   await pressControl('Save map');
   await pressControl('Save');
 

@@ -12,12 +12,6 @@ export const ZONE_COUNTS: Record<LashMethod, { min: number; max: number; initial
 
 export const ZONE_NOUNS: Record<LashMethod, string> = { extensions: 'Zone', clusters: 'Cluster' };
 
-export interface SteepStep {
-  innerZone: Zone;
-  outerZone: Zone;
-  stepMm: number;
-}
-
 function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
@@ -46,16 +40,14 @@ export function resampleZones(zones: Zone[], zoneCount: number): Zone[] {
   });
 }
 
-/** Returns the neighbouring zones whose lengths differ by more than MAX_STEP_MM. */
-export function findSteepSteps(zones: Zone[]): SteepStep[] {
+/** Returns the index of each zone that differs from the next one by more than MAX_STEP_MM. */
+export function findSteepSteps(zones: Zone[]): number[] {
   return zones
-    .slice(1)
-    .map((outerZone, position) => {
-      const innerZone = getZoneAt(zones, position);
-      const stepMm = roundToTenth(Math.abs(outerZone.lengthMm - innerZone.lengthMm));
-      return { innerZone, outerZone, stepMm };
+    .filter(({ lengthMm }, position) => {
+      const nextLengthMm = zones[position + 1]?.lengthMm ?? lengthMm;
+      return roundToTenth(Math.abs(nextLengthMm - lengthMm)) > MAX_STEP_MM;
     })
-    .filter(({ stepMm }) => stepMm > MAX_STEP_MM);
+    .map(({ index }) => index);
 }
 
 export function getTotalLengthMm(zones: Zone[]): number {
