@@ -26,7 +26,7 @@ export function PhotoStage(props: PhotoStageProps) {
   const { session, uri, size, framing, target, isComparing } = props;
   const { photo, seed, selection, changeState } = session;
   const { eyes, source, transform } = session.state;
-  const crop = getFramingCrop(framing, eyes, selection, photo, size.width / size.height);
+  const crop = getFramingCrop(framing, eyes, selection, photo, size);
   const zoom = size.width / crop.width;
 
   const liveTransform = useSharedValue(transform);

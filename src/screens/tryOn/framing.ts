@@ -17,6 +17,9 @@ export interface Framing {
   transform: EyeTransforms;
 }
 
+/** Raises the eyes above the stage's center, clear of the buttons along its bottom. */
+const EYE_LIFT_POINTS = 36;
+
 export function getNextZoomLevel(level: ZoomLevel, eyeCount: number): ZoomLevel {
   if (level === 'photo') return 'eyes';
   return level === 'eyes' && eyeCount > 1 ? 'eye' : 'photo';
@@ -28,8 +31,9 @@ export function getFramingCrop(
   eyes: readonly Eye[],
   selection: EyeSelection,
   photoSize: Size,
-  aspectRatio: number,
+  stageSize: Size,
 ): Rect {
+  const aspectRatio = stageSize.width / stageSize.height;
   if (level === 'photo') {
     return expandToAspectRatio(
       { x: 0, y: 0, width: photoSize.width, height: photoSize.height },
@@ -37,9 +41,12 @@ export function getFramingCrop(
     );
   }
   const framedEyes = level === 'eye' ? selectEyes(eyes, selection).slice(0, 1) : eyes;
-  return getEyeCrop(
+  const crop = getEyeCrop(
     framedEyes.map((eye) => transformEye(eye, transform[eye.side])),
     photoSize,
     aspectRatio,
   );
+  const availableLift = Math.max(photoSize.height - crop.y - crop.height, 0);
+  const lift = Math.min((EYE_LIFT_POINTS * crop.width) / stageSize.width, availableLift);
+  return { ...crop, y: crop.y + lift };
 }
