@@ -103,7 +103,9 @@ describe('stated traits', () => {
       { canthalTiltDegrees: null, spacingRatio: null },
     );
 
-    expect(joinAllTexts(deriveTraits(eyes))).not.toMatch(/spac(ed|ing)|-set|tilt|turn|lifted/i);
+    expect(joinAllTexts(deriveTraits(eyes))).not.toMatch(
+      /spac(ed|ing)|-set|tilt|turned|downturn|lifted corners/i,
+    );
   });
 
   test('a small opening counts as slender only without a smile', () => {

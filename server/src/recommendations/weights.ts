@@ -10,39 +10,53 @@ export const PRIMARY_SHAPE_EMPHASIS = 1.6;
  */
 export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   // Outline
-  almond: { outerWeight: 0.3, centrePeak: 0.42, evenness: 0.25, archPeak: 0.18 },
+  almond: { outerWeight: 0.45, centrePeak: 0.4, evenness: 0.5, archPeak: 0.25 },
   round: {
-    outerWeight: 1,
+    outerWeight: 1.1,
     centrePeak: -0.6,
     spikes: 0.35,
     lift: -0.2,
-    length: -0.2,
+    length: -0.5,
     archPeak: 0.35,
   },
-  narrow: { centrePeak: 0.6, lift: 0.15, density: -0.3 },
+  narrow: { centrePeak: 0.6, lift: 0.1, density: -0.45 },
 
   // Lid
-  visibleCrease: { spikes: 0.12, density: 0.15 },
-  hooded: { centrePeak: 0.75, archPeak: 0.8, lift: 0.4, spikes: 0.2, density: -0.15 },
-  monolid: { lift: 0.7, length: 0.25, outerWeight: 0.4, centrePeak: 0.6, archPeak: 0.3 },
-  'deep-set': { centrePeak: 1, spikes: 0.15, length: 0.1, density: -0.35 },
+  visibleCrease: { spikes: 0.12, density: 0.1 },
+  hooded: {
+    centrePeak: 0.8,
+    archPeak: 0.85,
+    lift: 0.35,
+    spikes: 0.2,
+    density: -0.2,
+    evenness: -0.4,
+  },
+  monolid: {
+    lift: 0.7,
+    length: 0.25,
+    outerWeight: 0.4,
+    centrePeak: 0.6,
+    archPeak: 0.3,
+    evenness: -0.4,
+  },
+  'deep-set': { centrePeak: 1, spikes: 0.1, length: 0.1, density: -0.15 },
 
   // Tilt
   neutralTilt: { outerWeight: 0.1 },
-  upturned: { outerWeight: 0.85, evenness: 0.9, spikes: 0.05, lift: -0.15 },
-  downturned: { archPeak: 1.2, centrePeak: 0.4, outerWeight: -0.45, lift: 0.3 },
+  upturned: { outerWeight: 0.8, evenness: 0.95, spikes: 0.05, lift: -0.35 },
+  downturned: { archPeak: 1.2, centrePeak: 0.4, outerWeight: -0.45, lift: 0.3, evenness: -0.4 },
 
   // Spacing
   evenSpacing: { evenness: 0.15 },
-  'close-set': { outerWeight: 1.2, innerWeight: -0.25, archPeak: 0.35 },
+  'close-set': { outerWeight: 1.2, innerWeight: -0.3, archPeak: 0.4, evenness: -0.3 },
   'wide-set': { centrePeak: 1.1, innerWeight: 0.25, outerWeight: -0.25 },
 
   // Brow
-  lowBrow: { length: -0.45, density: -0.2 },
+  lowBrow: { length: -0.4, density: -0.2 },
   highBrow: { length: 0.4, lift: 0.15 },
 
   // Answers
-  noIntensityPreference: { medium: 0.15, bold: -0.55 },
+  noIntensityPreference: { medium: 0.15, bold: -1 },
   prefersSubtle: { subtle: 1.4, bold: -1.6 },
   prefersMedium: { medium: 1.1, bold: -0.4 },
   prefersBold: { bold: 1.5, subtle: -1.4 },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { GradientFill } from '../../components/GradientFill';
@@ -15,7 +14,7 @@ const TIPS = [
 const SHORT_WINDOW_HEIGHT = 700;
 
 /** One good and two bad example photos. */
-export const CaptureTips = memo(function CaptureTips() {
+export function CaptureTips() {
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={styles.row}>
@@ -46,7 +45,7 @@ export const CaptureTips = memo(function CaptureTips() {
       ))}
     </View>
   );
-});
+}
 
 function ExampleEye({ isTilted }: { isTilted: boolean }) {
   const eyeProps = {

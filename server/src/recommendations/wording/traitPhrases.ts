@@ -4,15 +4,15 @@ export const TRAIT_PHRASES: PhraseTable = {
   almond: {
     outerWeight: {
       benefits: [
-        'Builds to {length} at the outer edge, following the almond taper.',
+        'Builds outwards to {length}, following the almond taper.',
         'An outer sweep draws the almond outline out even longer.',
         'Winged length picks up where the almond shape narrows.',
       ],
     },
     centrePeak: {
       benefits: [
-        '{length} over the iris gives the almond shape a rounder, open look.',
-        'Height in the middle makes almond eyes look bigger and brighter.',
+        'A {length} centre gives almond eyes a rounder, open look.',
+        'Height in the middle makes almond eyes look bigger.',
         'Frames the iris and leaves the almond corners clean.',
       ],
     },
@@ -24,7 +24,7 @@ export const TRAIT_PHRASES: PhraseTable = {
     },
     evenness: {
       benefits: [
-        'The almond outline needs no correcting, so this simply traces it.',
+        'An almond eye needs no correcting, so this just traces it.',
         'Even lengths define the almond shape without changing it.',
       ],
     },
@@ -32,8 +32,8 @@ export const TRAIT_PHRASES: PhraseTable = {
   round: {
     outerWeight: {
       benefits: [
-        'Sweeps out to {length} at the corner, so round eyes look longer.',
-        'Stays low over the iris and draws the round outline outwards.',
+        'Sweeps out to {length}, so round eyes look longer.',
+        'Stays low over the iris and draws round eyes outwards.',
         'Outer length gives round eyes a softer, almond line.',
       ],
       drawback: 'Short outer corners would make round eyes look rounder still.',
@@ -41,16 +41,16 @@ export const TRAIT_PHRASES: PhraseTable = {
     centrePeak: { drawback: 'Height over the iris can make round eyes look surprised.' },
     spikes: {
       benefits: [
-        'Separate spikes break up the curve of round eyes and soften it.',
+        'Separate spikes soften the full curve of round eyes.',
         'An uneven, airy top line keeps round eyes looking relaxed.',
       ],
     },
-    length: { benefits: ['Shorter, softer lengths keep round eyes from looking startled.'] },
+    length: { benefits: ['Round eyes are open already, so soft lengths are enough.'] },
     lift: { benefits: ['A relaxed curl defines round eyes without adding height.'] },
     archPeak: {
       benefits: [
-        'Moves the highest point off-centre, which lengthens round eyes.',
-        'A {length} peak beyond the iris gives round eyes an outward lift.',
+        'An off-centre peak makes round eyes look longer.',
+        'A {length} peak past the iris lifts round eyes outwards.',
       ],
     },
   },
@@ -63,7 +63,7 @@ export const TRAIT_PHRASES: PhraseTable = {
     },
     lift: { benefits: ['{curl} curl lifts away from a slender opening to let light in.'] },
     density: {
-      benefits: ['{fibres} define a slender eye without closing it in.'],
+      benefits: ['{fibres} define a slender eye, yet keep it open.'],
       drawback: 'A dense lash line can make a slender eye look smaller.',
     },
   },
@@ -77,18 +77,19 @@ export const TRAIT_PHRASES: PhraseTable = {
     density: { benefits: ['There is enough visible lid to carry full, soft fans.'] },
   },
   hooded: {
+    evenness: { drawback: 'An even set gives a hooded lid too little lift.' },
     centrePeak: {
       benefits: [
         'A {length} centre rises above the hood and opens the eye.',
-        'Puts the height over the iris, where a hooded lid hides least.',
+        'Adds height over the iris, where the hood hides least.',
         'Length in the middle stays on show under a hooded lid.',
       ],
     },
     archPeak: {
       benefits: [
-        'Peaks at {length} just where the hood sits lowest, and lifts it.',
+        'Peaks at {length} where the hood sits lowest, to lift it.',
         'Rises under the brow arch to lift the look of a hooded lid.',
-        'Lifts through the hooded section, then tapers out of its way.',
+        'Lifts under the hood, then tapers out of its way.',
       ],
     },
     lift: {
@@ -110,6 +111,7 @@ export const TRAIT_PHRASES: PhraseTable = {
     },
   },
   monolid: {
+    evenness: { drawback: 'An even, low set can be lost under a monolid.' },
     lift: {
       benefits: [
         '{curl} curl clears the fold of a monolid, so every lash shows.',
@@ -155,19 +157,19 @@ export const TRAIT_PHRASES: PhraseTable = {
       drawback: 'A short set can get lost on deep-set eyes.',
     },
     density: {
-      benefits: ['{fibres} define deep-set eyes without adding shadow.'],
+      benefits: ['{fibres} add no shadow to deep-set eyes.'],
       drawback: 'Dense fans add shadow to deep-set eyes.',
     },
   },
   neutralTilt: {
     outerWeight: {
-      benefits: ['Eyes with a neutral tilt take a wing well, and gain a little lift.'],
+      benefits: ['A neutral tilt takes a wing well, and gains a little lift.'],
     },
   },
   upturned: {
     outerWeight: {
       benefits: [
-        '{length} at the outer corner follows the natural lift of these eyes.',
+        'A {length} wing follows the natural lift of the corners.',
         'Carries the upward line of the corners on into a wing.',
         'Outer length shows off corners that already lift.',
       ],
@@ -183,21 +185,22 @@ export const TRAIT_PHRASES: PhraseTable = {
     lift: { benefits: ['A relaxed curl is all that lifted corners need.'] },
   },
   downturned: {
+    evenness: { drawback: 'An even set follows the downturn instead of lifting it.' },
     archPeak: {
       benefits: [
         'Peaks at {length} just before the corner dips, which lifts it.',
         'Draws the eye up to the brow arch, away from the downturn.',
-        'A high point before the downturn works like a small eye lift.',
+        'A high point before the downturn lifts the whole eye.',
       ],
     },
     centrePeak: {
       benefits: [
-        'Height over the iris draws attention up from downturned corners.',
+        'Height over the iris leads the gaze up from the downturn.',
         'A {length} centre gives downturned eyes a bright, rested look.',
       ],
     },
     outerWeight: {
-      benefits: ['Stays short at the edge, so nothing weighs on the downturn.'],
+      benefits: ['Stays short at the edge, so the corner is not pulled down.'],
       drawback: 'Long outer lashes can pull downturned corners lower.',
     },
     lift: {
@@ -209,11 +212,12 @@ export const TRAIT_PHRASES: PhraseTable = {
     evenness: { benefits: ['Evenly spaced eyes suit a set that keeps their proportions.'] },
   },
   'close-set': {
+    evenness: { drawback: 'An even set does little to widen close-set eyes.' },
     outerWeight: {
       benefits: [
-        '{length} at the outer corners makes close-set eyes look wider apart.',
-        'Moves the emphasis outwards, giving close-set eyes more room.',
-        'An outer sweep leads the gaze out from close-set inner corners.',
+        'A {length} wing makes close-set eyes look wider apart.',
+        'Moves the focus outwards to give close-set eyes room.',
+        'An outer sweep adds width, which flatters close-set eyes.',
       ],
       drawback: 'Short outer corners keep the focus inwards on close-set eyes.',
     },

@@ -33,9 +33,9 @@ interface AnalysisResultProps {
   onShowAllStyles?(): void;
 }
 
-function formatSubject(client: Client | undefined, isArtist: boolean): string {
+function formatSubject(client: Client | undefined, isArtist: boolean): string | undefined {
   if (client) return `${client.name.trim().split(/\s+/)[0]} has`;
-  return isArtist ? 'These are' : 'You have';
+  return isArtist ? undefined : 'You have';
 }
 
 export function AnalysisResult({
@@ -95,7 +95,7 @@ export function AnalysisResult({
           <ListRow
             icon="tune-variant"
             title="Fine-tune"
-            subtitle={summarizeAnswers(answers) || 'Subtle or bold, glasses, natural lashes'}
+            subtitle={summarizeAnswers(answers) || 'Drama, glasses, natural lashes'}
             onPress={() => setOpenSheet('questions')}
           />
         </ListCard>

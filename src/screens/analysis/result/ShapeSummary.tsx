@@ -5,10 +5,11 @@ import { FeatureTag } from '../../../components/FeatureTag';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../config/theme';
 import type { EyeShape } from '../../../types/api.generated';
+import { EYE_SHAPE_LABELS } from '../../../utils/lashLabels';
 
 interface ShapeSummaryProps {
-  /** Starts the sentence, such as "You have". */
-  subject: string;
+  /** Starts the sentence, such as "You have". Without it the shape does. */
+  subject?: string;
   eyeShape: EyeShape;
   features: string[];
   onCorrect(): void;
@@ -19,9 +20,9 @@ export function ShapeSummary({ subject, eyeShape, features, onCorrect }: ShapeSu
     <View style={styles.summary}>
       <View style={styles.row}>
         <AppText variant="title" role="heading" style={styles.sentence}>
-          {subject}{' '}
+          {subject && `${subject} `}
           <AppText variant="title" font="displayItalic" color="accent">
-            {eyeShape}
+            {subject ? eyeShape : EYE_SHAPE_LABELS[eyeShape]}
           </AppText>{' '}
           eyes
         </AppText>

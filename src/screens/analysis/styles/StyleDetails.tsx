@@ -41,12 +41,10 @@ function NoteList({ title, icon, color, notes = [] }: NoteListProps) {
 /** A style's map as fitted to the person, with the rest of the consultation notes. */
 export function StyleDetails({ option: { style, fit, source } }: StyleDetailsProps) {
   const { method, zones } = source.design;
-  const tags = [
-    METHOD_LABELS[method],
-    TEXTURE_LABELS[style.texture],
-    INTENSITY_LABELS[style.intensity],
-  ];
-  if (method === 'extensions' && zones[0]) tags.push(`${zones[0].thicknessMm.toFixed(2)} mm`);
+  // Cluster trays are not labelled with a diameter.
+  const material =
+    method === 'clusters' ? METHOD_LABELS.clusters : `${zones[0]?.thicknessMm.toFixed(2)} mm thick`;
+  const tags = [INTENSITY_LABELS[style.intensity], TEXTURE_LABELS[style.texture], material];
 
   return (
     <View style={styles.details}>
