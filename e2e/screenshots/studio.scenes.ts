@@ -7,14 +7,16 @@ scene('studio setup', async ({ page, artist, capture }) => {
   await openApp(page, artist);
   await openScreen(page, 'Studio');
   await capture('studio-setup');
-  await getButton(page, /^Add a service/).click();
+  await getButton(page, /^Add a service, /).click();
   await getButton(page, 'Save service').click();
   await capture('service-new-error');
   await getButton(page, 'Classic full set').click();
-  await page.getByLabel('Price').fill('£65');
+  await page.getByRole('textbox', { name: 'Price' }).fill('£65');
   await getButton(page, 'Save service').click();
+  await getText(page, 'Done').waitFor();
+  await capture('studio-setup-started');
   await getButton(page, /^Choose your link/).click();
-  await page.getByLabel('Your link').fill(`Maya ${artist.user.id.slice(0, 4)}`);
+  await page.getByRole('textbox', { name: 'Your link' }).fill(`Maya ${artist.user.id.slice(0, 4)}`);
   await getText(page, 'is available').waitFor();
   await capture('studio-details-new');
   await getButton(page, 'Publish my page').click();
@@ -53,4 +55,13 @@ scene('studio with long names, offline', async ({ page, artist, capture }) => {
   await openScreen(page, 'ServiceForm', { serviceId: service.id });
   await getButton(page, 'Save service').click();
   await capture('service-offline');
+});
+
+scene('studio before the first sync', async ({ page, artist, capture }) => {
+  await page.route(/\/sync\b/, () => undefined);
+  await openApp(page, artist, { waitsForSync: false });
+  await openScreen(page, 'Studio');
+  await capture('studio-loading');
+  await page.context().setOffline(true);
+  await capture('studio-not-loaded');
 });

@@ -53,6 +53,17 @@ describe('the studio page', () => {
     expect(texts.reduce((sum, text) => sum + gzipSync(text).length, 0)).toBeLessThan(60_000);
   });
 
+  test('offers times late in the booking window', async () => {
+    const { slug, serviceId } = await createOpenStudio(server);
+    const start = getFutureStart(10, 80);
+
+    const html = await getText(
+      `/book/${slug}/services/${serviceId}/times?date=${start.slice(0, 10)}`,
+    );
+
+    expect(html).toContain(`value="${start}"`);
+  });
+
   test('answers 404 for the times of an unknown service', async () => {
     await getText(`/book/${(await createOpenStudio(server)).slug}/services/unknown/times`, 404);
   });

@@ -11,6 +11,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { radii, spacing } from '../../config/theme';
 import { useStudioSetup } from '../../hooks/useStudioSetup';
 import { OfflineNotice } from './OfflineNotice';
+import { ServiceList } from './ServiceList';
 
 /** Leads an artist without a studio page to one. The button always opens the first unfinished step. */
 export function SetupChecklist() {
@@ -74,6 +75,7 @@ export function SetupChecklist() {
             />
           ))}
         </ListCard>
+        {hasService && <ServiceList />}
       </ScreenScrollView>
       <ScreenFooter>
         <ActionButton label={`Next: ${nextStep.title.toLowerCase()}`} onPress={nextStep.onPress} />

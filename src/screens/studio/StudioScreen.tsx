@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { ErrorState } from '../../components/ErrorState';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
-import { useIsFirstSyncPending, useStudio } from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useIsFirstSyncPending,
+  useStudio,
+} from '../../hooks/useStore';
 import { useStudioSetup } from '../../hooks/useStudioSetup';
+import { OFFLINE_MESSAGE } from '../../services/api/errors';
+import { synchronize } from '../../store';
 import type { Studio } from '../../types/api.generated';
 import { BookingSettingsCard } from './BookingSettingsCard';
 import { OfflineNotice } from './OfflineNotice';
@@ -47,7 +55,10 @@ function PublishedStudio({ studio }: PublishedStudioProps) {
 }
 
 function StudioContent() {
+  const dispatch = useAppDispatch();
   const studio = useStudio();
+  const hasSynced = useAppSelector(({ sync }) => sync.cursor !== null);
+  const syncError = useAppSelector(({ sync }) => sync.syncError);
   if (useIsFirstSyncPending()) {
     return (
       <ScreenScrollView>
@@ -55,6 +66,16 @@ function StudioContent() {
         <SkeletonBlock height={200} />
         <SkeletonBlock height={130} />
       </ScreenScrollView>
+    );
+  }
+  // Without a first sync, an existing studio would look like none and could be overwritten.
+  if (!hasSynced) {
+    return (
+      <ErrorState
+        message={syncError ?? OFFLINE_MESSAGE}
+        detail="Your studio hasn’t loaded on this phone yet."
+        onRetry={() => dispatch(synchronize())}
+      />
     );
   }
   return studio ? <PublishedStudio studio={studio} /> : <SetupChecklist />;

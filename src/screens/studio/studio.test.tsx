@@ -19,17 +19,21 @@ function addHours({ state }: InMemoryApi) {
   });
 }
 
-/** Opens a published studio with showcaseLookCount looks in its showcase and "Doll" outside it. */
-async function openPublishedStudio(showcaseLookCount = 0) {
-  const api = createInMemoryApi();
-  const { state } = api;
-  addHours(api);
+function addService({ state }: InMemoryApi) {
   state.putRecord('services', {
     ...state.createRecordBase(),
     name: 'Infill',
     durationMin: 60,
     priceText: '',
   });
+}
+
+/** Opens a published studio with showcaseLookCount looks in its showcase and "Doll" outside it. */
+async function openPublishedStudio(showcaseLookCount = 0) {
+  const api = createInMemoryApi();
+  const { state } = api;
+  addHours(api);
+  addService(api);
   const showcaseLookIds = Array.from(
     { length: showcaseLookCount },
     (_, index) => addLook(api, { name: `Look ${index}` }).id,
@@ -59,6 +63,17 @@ test('an artist with hours is led through a service and a link to a published pa
   expect(api.state.listRecords('services')).toMatchObject([
     { name: 'Volume full set', durationMin: 120 },
   ]);
+});
+
+test('an artist without a page can edit their services', async () => {
+  const api = createInMemoryApi();
+  addService(api);
+  await renderApp({ api });
+  await openScreen('Studio');
+
+  await pressControl(/^Infill/);
+
+  expect(await screen.findByText('Edit service')).toBeOnTheScreen();
 });
 
 test('a taken link is reported while it is typed', async () => {

@@ -9,7 +9,7 @@ import type { Dependencies } from '../../types/dependencies';
 import { findBookingByToken } from '../booking/visitorBooking';
 import { getBookingUrl } from '../links';
 import { buildBookingPage, buildBookingSummary } from './bookingPage';
-import { buildTimePicker, getRequestedDate, listAllSlots } from './timePicker';
+import { getRequestedDate, loadTimePicker } from './timePicker';
 
 type TokenParameters = { token: string };
 
@@ -34,9 +34,12 @@ export function createBookingPageRouter(dependencies: Dependencies): Router {
     };
   }
 
-  async function loadTimePicker({ id, ownerId, start }: AppointmentDetails, date?: string) {
-    const { timezone, slots } = await listAllSlots(pool, ownerId, { appointmentId: id });
-    return buildTimePicker({ timezone, slots: slots.filter((slot) => slot.start !== start) }, date);
+  function loadMoveTimes({ id, ownerId, start }: AppointmentDetails, requestedDate?: string) {
+    return loadTimePicker(pool, ownerId, {
+      appointmentId: id,
+      excludedStart: start,
+      requestedDate,
+    });
   }
 
   const getBookingPage = withBooking((booking, { params, query }, response) => {
@@ -46,13 +49,13 @@ export function createBookingPageRouter(dependencies: Dependencies): Router {
   const getMovePage = withBooking(async (booking, { params }, response) => {
     const summary = buildBookingSummary(booking, params.token);
     if (!isUpcoming(booking)) return response.redirect(summary.bookingPath);
-    const timePicker = await loadTimePicker(booking, getLocalDate(booking.start, booking.timezone));
+    const timePicker = await loadMoveTimes(booking, getLocalDate(booking.start, booking.timezone));
     sendPage(response, 'move', { ...summary, title: 'Move your booking', timePicker });
   });
 
   const getTimes: RequestHandler<TokenParameters> = async (request, response) => {
     const booking = requireFound(await findBookingByToken(dependencies, request.params.token));
-    sendPage(response, 'times', await loadTimePicker(booking, getRequestedDate(request)));
+    sendPage(response, 'times', await loadMoveTimes(booking, getRequestedDate(request)));
   };
 
   const getCalendarFile = withBooking((booking, { params }, response) => {

@@ -9,7 +9,7 @@ import { formatDuration, formatService } from '../formatting';
 import { getStudioUrl } from '../links';
 import { toPublicStudio } from '../publicStudio';
 import { selectPublishedStudio } from '../queries';
-import { buildTimePicker, getRequestedDate, listAllSlots } from './timePicker';
+import { getRequestedDate, loadTimePicker } from './timePicker';
 
 const STYLE_CARDS = STYLES.map(({ id, name, description }) => ({
   id,
@@ -54,8 +54,7 @@ export function createBookPageRouter({ config, pool }: Dependencies): Router {
     const serviceId = studio.acceptingBookings && studio.services[0]?.id;
     sendPage(response, 'studio', {
       ...buildStudioPage(toPublicStudio(studio), config.publicUrl),
-      timePicker:
-        serviceId && buildTimePicker(await listAllSlots(pool, studio.ownerId, { serviceId })),
+      timePicker: serviceId && (await loadTimePicker(pool, studio.ownerId, { serviceId })),
     });
   };
 
@@ -66,8 +65,8 @@ export function createBookPageRouter({ config, pool }: Dependencies): Router {
     const { slug, serviceId } = request.params;
     const { ownerId, services } = requireFound(await selectPublishedStudio(pool, slug));
     requireFound(services.find(({ id }) => id === serviceId));
-    const slotList = await listAllSlots(pool, ownerId, { serviceId });
-    sendPage(response, 'times', buildTimePicker(slotList, getRequestedDate(request)));
+    const query = { serviceId, requestedDate: getRequestedDate(request) };
+    sendPage(response, 'times', await loadTimePicker(pool, ownerId, query));
   };
 
   return Router()

@@ -6,6 +6,7 @@ import type { SlotList } from '../../types/api.generated';
 import { formatTimeZoneName } from '../formatting';
 
 const DAYS_PER_PAGE = 6;
+const NEAR_DAY_COUNT = 28;
 const MAX_BOOKING_WINDOW_DAYS = 365;
 
 interface SlotDay {
@@ -69,15 +70,28 @@ export function buildTimePicker(slotList: SlotList, requestedDate = '') {
   };
 }
 
-/** Lists every slot that a visitor can book. The margins of a day cover any UTC offset. */
-export function listAllSlots(
+interface TimePickerQuery extends Pick<ScheduleQuery, 'serviceId' | 'appointmentId'> {
+  requestedDate?: string;
+  /** The current start of a booking that is being moved. */
+  excludedStart?: string;
+}
+
+/** Reads the near days first, and the whole booking window only if they do not fill the page. */
+export async function loadTimePicker(
   database: Queryable,
   ownerId: string,
-  subject: Pick<ScheduleQuery, 'serviceId' | 'appointmentId'>,
-): Promise<SlotList> {
-  const today = getLocalDate(Date.now(), 'UTC');
-  const range = { from: addDays(today, -1), to: addDays(today, MAX_BOOKING_WINDOW_DAYS + 1) };
-  return listSlots(database, ownerId, 'visitor', { ...subject, ...range });
+  { requestedDate, excludedStart, ...subject }: TimePickerQuery,
+) {
+  async function loadDays(dayCount: number) {
+    // The margins of one day cover any UTC offset.
+    const today = getLocalDate(Date.now(), 'UTC');
+    const query = { ...subject, from: addDays(today, -1), to: addDays(today, dayCount + 1) };
+    const { timezone, slots } = await listSlots(database, ownerId, 'visitor', query);
+    const offeredSlots = slots.filter(({ start }) => start !== excludedStart);
+    return buildTimePicker({ timezone, slots: offeredSlots }, requestedDate);
+  }
+  const nearPicker = await loadDays(NEAR_DAY_COUNT);
+  return nearPicker.nextDate ? nearPicker : loadDays(MAX_BOOKING_WINDOW_DAYS);
 }
 
 /** Returns the `date` parameter of a request for the picker, if it is a single value. */
