@@ -4,7 +4,9 @@ import { createZones } from '../dev/inMemoryApi/fixedCatalogue';
 import type { LashMap, Look, Photo } from '../src/types/api.generated';
 import { createId } from '../src/utils/createId';
 
-export function addPhoto(api: InMemoryApi, clientId: string | null = null): Photo {
+type StateHolder = Pick<InMemoryApi, 'state'>;
+
+export function addPhoto(api: StateHolder, clientId: string | null = null): Photo {
   return api.state.addRecord('photos', {
     mediaId: createId(),
     width: 1200,
@@ -13,7 +15,7 @@ export function addPhoto(api: InMemoryApi, clientId: string | null = null): Phot
   });
 }
 
-export function addLook(api: InMemoryApi, fields: Partial<Look> = {}): Look {
+export function addLook(api: StateHolder, fields: Partial<Look> = {}): Look {
   return api.state.addRecord('looks', {
     name: 'Weekend',
     photoId: fields.photoId ?? addPhoto(api, fields.clientId).id,
@@ -24,7 +26,7 @@ export function addLook(api: InMemoryApi, fields: Partial<Look> = {}): Look {
 }
 
 export function addMap(
-  api: InMemoryApi,
+  api: StateHolder,
   { lengthsMm = [8, 10, 12], ...fields }: Partial<LashMap> & { lengthsMm?: number[] } = {},
 ): LashMap {
   return api.state.addRecord('maps', {

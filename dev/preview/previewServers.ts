@@ -24,7 +24,8 @@ export async function startDevelopmentPreview(port: number, apiUrl: string): Pro
 
 /** Builds a release bundle once and serves it from memory, so that each page loads quickly. */
 export async function startReleasePreview(port: number, apiUrl: string): Promise<Server> {
-  const { code } = await runBuild(await loadPreviewMetroConfig(port), {
+  const silentConfig = { ...(await loadPreviewMetroConfig(port)), reporter: { update() {} } };
+  const { code } = await runBuild(silentConfig, {
     entry: 'dev/index.tsx',
     platform: 'web',
     dev: false,

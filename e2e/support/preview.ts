@@ -1,10 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Response } from '@playwright/test';
 import type { RootStackParamList } from '../../src/types/navigation';
 
 import type { TestAccount } from './TestAccount';
 
 /** Where dev/device/preview/persistentDeviceStore.ts keeps the stand-in device's state. */
 const STORAGE_KEY = 'lashline-preview-device';
+
+function isSyncResponse(response: Response): boolean {
+  return (
+    response.request().method() === 'GET' && new URL(response.url()).pathname.endsWith('/sync')
+  );
+}
 
 /** Loads the app, signed in if account is given, and waits for the first screen. */
 export async function openApp(
@@ -23,7 +29,7 @@ export async function openApp(
       { storageKey: STORAGE_KEY, sessionToken: account.token },
     );
   }
-  const firstSync = account && waitsForSync && page.waitForResponse(/\/sync\b/);
+  const firstSync = account && waitsForSync && page.waitForResponse(isSyncResponse);
   await page.goto('/');
   await firstSync;
   await page.waitForFunction(() => window.previewNavigation?.isReady());
