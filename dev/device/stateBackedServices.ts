@@ -77,6 +77,7 @@ export function createStateBackedServices(store: DeviceStateStore) {
     openSystemSettings: async () =>
       setState({ systemSettingsOpenCount: getState().systemSettingsOpenCount + 1 }),
     playHaptic: () => {},
+    deleteTemporaryFiles: async () => {},
     hideSplashScreen: async () => {},
     startBackgroundFetch: () => () => {},
   } satisfies Partial<DeviceServices>;

@@ -80,3 +80,8 @@ scene('notifications refused', async ({ page, artist, capture }) => {
   await openScreen(page, 'Notifications');
   await capture('notifications-blocked');
 });
+
+scene("Google's callback page", async ({ page, capture }) => {
+  await page.goto(`${API_URL}/calendars/google/callback?code=code&state=state`);
+  await capture('connections-callback');
+});

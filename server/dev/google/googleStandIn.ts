@@ -28,5 +28,5 @@ export async function startGoogleStandIn() {
 
   const { port } = server.address() as AddressInfo;
   const config: GoogleConfig = { ...CLIENT, origin: `http://127.0.0.1:${port}` };
-  return { config, close: () => void server.close() };
+  return { config, close: () => server.close() };
 }

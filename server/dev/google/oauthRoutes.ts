@@ -55,26 +55,23 @@ export function createOAuthRouter(accounts: Accounts, client: GoogleConfig): Rou
 
   return (
     Router()
+      // The consent page. Without login_hint, each consent is for a new, empty account.
       .get('/o/oauth2/v2/auth', (request, response) => {
-        const consentUrl = `http://${request.host}/consent?${readParameters(request)}`;
+        const parameters = readParameters(request);
+        const code = randomUUID();
+        const account = accounts.getOrCreate(parameters.get('login_hint') ?? randomUUID());
+        consentsByCode.set(code, { account, parameters });
+        const redirectUri = encodeURI(parameters.get('redirect_uri') ?? '');
+        const state = parameters.get('state') ?? '';
+        const createLink = (result: Record<string, string>) =>
+          `${redirectUri}?${new URLSearchParams({ ...result, state })}`;
         response.send(`<!doctype html>
           <meta name="viewport" content="width=device-width">
           <main>
             <h1>Google stand-in</h1>
-            <p><a href="${consentUrl}">Allow</a> <a href="${consentUrl}&deny">Cancel</a></p>
+            <a href="${createLink({ code })}">Allow</a>
+            <a href="${createLink({ error: 'access_denied' })}">Cancel</a>
           </main>`);
-      })
-      // The user's answer. Without `account`, each consent is for a new, empty account.
-      .get('/consent', (request, response) => {
-        const parameters = readParameters(request);
-        const code = randomUUID();
-        const account = accounts.getOrCreate(parameters.get('account') ?? randomUUID());
-        consentsByCode.set(code, { account, parameters });
-        const result = new URLSearchParams(
-          parameters.has('deny') ? { error: 'access_denied' } : { code },
-        );
-        result.set('state', parameters.get('state') ?? '');
-        response.redirect(`${parameters.get('redirect_uri')}?${result}`);
       })
       .post('/token', express.urlencoded(), ({ body }, response) => {
         if (body.client_id !== client.clientId || body.client_secret !== client.clientSecret) {

@@ -20,15 +20,14 @@ async function requestJson<Body>(
   return (await response.json()) as Body;
 }
 
-/** Answers the stand-in's consent page, and returns what its redirect carries. */
+/** Opens the stand-in's consent page, and returns what its Allow link carries. */
 export async function grantConsent(authorizationUrl: string, overrides?: Record<string, string>) {
   const consentUrl = new URL(authorizationUrl);
-  consentUrl.pathname = '/consent';
   Object.entries(overrides ?? {}).forEach(([name, value]) =>
     consentUrl.searchParams.set(name, value),
   );
-  const { headers } = await fetch(consentUrl, { redirect: 'manual' });
-  const { searchParams } = new URL(headers.get('Location') ?? '');
+  const page = await (await fetch(consentUrl)).text();
+  const { searchParams } = new URL(page.match(/href="([^"]+)">Allow/)?.[1] ?? '');
   return { code: searchParams.get('code'), state: searchParams.get('state') };
 }
 
@@ -41,7 +40,7 @@ export async function connectGoogleAccount(apiUrl: string, token: string, name?:
     connectionUrl,
     { token },
   );
-  const body = await grantConsent(authorizationUrl, { account });
+  const body = await grantConsent(authorizationUrl, { login_hint: account });
   await requestJson('PUT', connectionUrl, { body, token });
 
   const accountUrl = new URL(`/accounts/${account}`, authorizationUrl).href;

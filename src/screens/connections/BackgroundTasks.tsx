@@ -5,19 +5,18 @@ import { useDeviceServices } from '../../hooks/useServices';
 import {
   useAppDispatch,
   useAppSelector,
-  useAppStore,
   useIsArtist,
   useIsOnline,
   useUser,
 } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
-import { removeAppointmentEvents } from '../../services/calendar/deviceCalendar';
-import { selectSessionStatus, synchronize } from '../../store';
+import { synchronize } from '../../store';
 import { selectNamedAppointments, selectPreferences } from '../../store/connectionSelectors';
 import { exportAppointments, syncCalendars } from '../../store/thunks/calendarSync';
 import { loadPreferences } from '../../store/thunks/preferences';
 import { scheduleReminders } from '../../store/thunks/reminders';
 import { MINUTE_MS } from '../../utils/dateTime';
+import { useSignOutCleanup } from './useSignOutCleanup';
 
 const CALENDAR_SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -28,24 +27,6 @@ function useLoadedPreferences() {
     if (userId) void dispatch(loadPreferences(userId));
   }, [dispatch, userId]);
   return useAppSelector(selectPreferences);
-}
-
-/** Clients' names leave the phone's calendar with the user. An expired session keeps them. */
-function useEventRemovalOnSignOut() {
-  const { calendar } = useDeviceServices();
-  const store = useAppStore();
-  const user = useUser();
-  const isConnected = !!useAppSelector(selectPreferences)?.calendarConnectionId;
-  const userId = isConnected ? user?.id : undefined;
-  useEffect(
-    () => () => {
-      if (!userId || selectSessionStatus(store.getState()) !== 'signedOut') return;
-      removeAppointmentEvents(calendar, userId).catch(() =>
-        showToast("We couldn't remove your appointments from this phone's calendar.", 'danger'),
-      );
-    },
-    [calendar, store, userId],
-  );
 }
 
 /**
@@ -61,7 +42,7 @@ export function BackgroundTasks() {
   const isOnline = useIsOnline();
   const isArtist = useIsArtist();
   const isSyncActive = isArtist && preferences !== null;
-  useEventRemovalOnSignOut();
+  useSignOutCleanup();
 
   const updateReminders = useCallback(
     () =>

@@ -36,7 +36,7 @@ export function GoogleCalendarCard({ connection }: GoogleCalendarCardProps) {
       {status === 'revoked' && (
         <NoticeBanner
           tone="warning"
-          message="Google no longer lets Lashline in, so your Google events don't block bookings."
+          message="Lashline's access has ended, so your Google events don't block bookings until you reconnect."
         />
       )}
       {status === 'connected' && !!googleError && (

@@ -16,13 +16,18 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { DevicePreferences } from '../../services/device/preferences';
 import { selectPreferences } from '../../store/connectionSelectors';
 import { updatePreferences } from '../../store/thunks/preferences';
-import { formatDuration } from '../../utils/dateTime';
 import { DAY_MINUTES } from '../../utils/reminders';
 import { ScreenIntroduction } from './ScreenIntroduction';
 import { UpcomingReminders } from './UpcomingReminders';
 import { useConnectionAction } from './useConnectionAction';
 
-const LEAD_MINUTE_OPTIONS = [15, 30, 60, 120, DAY_MINUTES];
+const LEAD_TIMES = [
+  { minutes: 15, label: '15 min' },
+  { minutes: 30, label: '30 min' },
+  { minutes: 60, label: '1 hour' },
+  { minutes: 120, label: '2 hours' },
+  { minutes: DAY_MINUTES, label: '1 day' },
+];
 
 export function NotificationsScreen() {
   const { notifications, openSystemSettings } = useDeviceServices();
@@ -81,10 +86,10 @@ export function NotificationsScreen() {
             <Card>
               <AppText variant="label">How long before? Pick one or more.</AppText>
               <ChipRow isWrapped>
-                {LEAD_MINUTE_OPTIONS.map((minutes) => (
+                {LEAD_TIMES.map(({ minutes, label }) => (
                   <ChoiceChip
                     key={minutes}
-                    label={minutes === DAY_MINUTES ? '1 day' : formatDuration(minutes)}
+                    label={label}
                     isSelected={leadMinutes.includes(minutes)}
                     onPress={() => toggleLeadTime(minutes)}
                   />

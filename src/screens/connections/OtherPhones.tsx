@@ -1,4 +1,5 @@
 import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -26,6 +27,9 @@ export function OtherPhones() {
   return (
     <>
       <SectionHeader title="Other phones" />
+      <AppText variant="small" color="textSecondary">
+        Their events still block bookings. Remove a phone that you no longer use.
+      </AppText>
       <ListCard>
         {phones.map(({ deviceId, lastSyncedAt }) => {
           const subtitle = `Last synced: ${formatDayAndTime(lastSyncedAt, timeZone)}`;
@@ -33,7 +37,7 @@ export function OtherPhones() {
             <ListRow
               key={deviceId}
               icon="cellphone"
-              title="Still blocks its busy times"
+              title="Another phone"
               subtitle={subtitle}
               trailing={
                 <ActionButton

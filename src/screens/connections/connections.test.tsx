@@ -145,6 +145,13 @@ describe('Google Calendar', () => {
   });
 });
 
+test('signing out deletes the temporary copies of photos', async () => {
+  const deleteTemporaryFiles = jest.fn(async () => {});
+  await renderArtistApp({ deleteTemporaryFiles });
+  await signOut();
+  await waitFor(() => expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1));
+});
+
 describe('reminders', () => {
   async function switchReminders(isOn: boolean) {
     await fireEventAsync(screen.getByLabelText('Appointment reminders'), 'valueChange', isOn);
@@ -160,7 +167,7 @@ describe('reminders', () => {
 
   it('are scheduled for each chosen lead time', async () => {
     const app = await renderAppWithReminders();
-    await pressControl('2 h');
+    await pressControl('2 hours');
     await waitFor(() =>
       expect(app.listReminders().map(({ timestamp }) => timestamp)).toEqual([
         START_TIME - 2 * HOUR_MS,

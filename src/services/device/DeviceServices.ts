@@ -108,6 +108,8 @@ export interface DeviceServices {
   /** Resolves to null when the user cancels. */
   pickPhoto(): Promise<LocalImage | null>;
   mediaFiles: MediaFileService;
+  /** Deletes the copies of photos and exports that the camera, picker and share sheet left. */
+  deleteTemporaryFiles(): Promise<void>;
   /** Renders a mounted view to a JPEG of the given size in pixels. */
   captureView(view: RefObject<View | null>, width: number, height: number): Promise<LocalImage>;
   sessionToken: {

@@ -18,6 +18,7 @@ import { PhoneDateTimePicker } from './phone/PhoneDateTimePicker';
 import { pickPhoto } from './phone/photoPicker';
 import { sessionToken } from './phone/sessionToken';
 import { sharing } from './phone/sharing';
+import { deleteTemporaryFiles } from './phone/temporaryFiles';
 
 export const phoneDeviceServices: DeviceServices = {
   apiUrl: resolveApiUrl({
@@ -28,6 +29,7 @@ export const phoneDeviceServices: DeviceServices = {
   camera,
   pickPhoto,
   mediaFiles,
+  deleteTemporaryFiles,
   captureView,
   sessionToken,
   sharing,

@@ -15,5 +15,5 @@ export function startBackgroundFetch(task: () => Promise<void>): () => void {
   ).catch(() => {
     // The user has turned background refresh off. The app still syncs while it is open.
   });
-  return () => void BackgroundFetch.stop();
+  return () => BackgroundFetch.stop();
 }
