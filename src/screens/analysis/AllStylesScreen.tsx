@@ -18,7 +18,7 @@ import type { StyleOption } from './styles/styleOption';
 export function AllStylesScreen({ navigation, route }: ScreenProps<'AllStyles'>) {
   const analysis = useRecord('analyses', route.params.analysisId);
   const photo = useRecord('photos', analysis?.photoId);
-  const { uri = null } = useMediaUri(photo?.mediaId);
+  const image = useMediaUri(photo?.mediaId);
   // The option outlives isVisible, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState<{ option: StyleOption; isVisible: boolean }>();
   const closeSheet = () => setSheet(sheet && { ...sheet, isVisible: false });
@@ -30,7 +30,7 @@ export function AllStylesScreen({ navigation, route }: ScreenProps<'AllStyles'>)
         <StyleList
           analysis={analysis}
           eyeShape={analysis.eyeShape}
-          analyzedPhoto={{ photo, uri, eyes: analysis.eyes }}
+          analyzedPhoto={{ photo, image, eyes: analysis.eyes }}
           onSelect={(option) => setSheet({ option, isVisible: true })}
         />
       ) : (

@@ -41,7 +41,7 @@ function PhotoAnalysis({
   ...target
 }: AnalysisViewProps) {
   const photo = useRecord('photos', target.photoId);
-  const { uri } = useMediaUri(photo?.mediaId);
+  const image = useMediaUri(photo?.mediaId);
   const { analysis, errorMessage, retry } = useAnalysisRun(target);
 
   const reportAnalysis = useEffectEvent(() => analysis && onAnalyzed?.(analysis));
@@ -53,7 +53,7 @@ function PhotoAnalysis({
   if (!analysis) {
     return (
       <AnalysisProgress
-        photoUri={uri}
+        photoUri={image.uri}
         errorMessage={errorMessage}
         onRetry={retry}
         onRetake={onRetake}
@@ -64,8 +64,7 @@ function PhotoAnalysis({
   return (
     <AnalysisResult
       analysis={analysis}
-      photo={photo}
-      photoUri={uri ?? null}
+      analyzedPhoto={{ photo, image, eyes: analysis.eyes }}
       preferredStyleId={preferredStyleId}
       renderActions={(source) => (
         <>

@@ -167,6 +167,19 @@ describe('the result', () => {
     });
   });
 
+  test('the result stays usable when its photo cannot be downloaded', async () => {
+    const api = createInMemoryApi();
+    const { photoId } = addFixedAnalysis(api.state, addPhoto(api));
+    const services = createTestDeviceServices();
+    services.mediaFiles.downloadFile = () => Promise.reject(new Error('Network Error'));
+    await renderApp({ api, services });
+
+    await openScreen('Analysis', { photoId });
+
+    expect(await screen.findByText("The photo isn't on this phone yet.")).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/% match/)).toHaveLength(3);
+  });
+
   test('a quality warning offers a retake', async () => {
     await openResult('diy', { photoQualityWarnings: ['smile'] });
     expect(await screen.findByText(/A smile narrows the eyes/)).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { spacing } from '../../../config/theme';
 import { useIsArtist, useRecord } from '../../../hooks/useStore';
-import type { Analysis, Client, Photo } from '../../../types/api.generated';
+import type { Analysis, Client } from '../../../types/api.generated';
 import type { DesignSource } from '../../../types/navigation';
 import { summarizeAnswers } from '../refine/questions';
 import { QuestionsSheet } from '../refine/QuestionsSheet';
@@ -16,6 +16,7 @@ import { ShapeSheet } from '../refine/ShapeSheet';
 import { useReranking } from '../refine/useReranking';
 import { RecommendationCard } from '../styles/RecommendationCard';
 import { StyleDetails } from '../styles/StyleDetails';
+import type { AnalyzedPhoto } from '../styles/StyleThumbnail';
 import { MeasuredPhoto } from './MeasuredPhoto';
 import { MeasurementList } from './MeasurementList';
 import { PhotoQualityNotice } from './PhotoQualityNotice';
@@ -24,8 +25,7 @@ import { useRecommendedOptions } from './useRecommendedOptions';
 
 interface AnalysisResultProps {
   analysis: Analysis;
-  photo: Photo;
-  photoUri: string | null;
+  analyzedPhoto: AnalyzedPhoto;
   preferredStyleId?: string | null;
   /** Returns the footer's buttons for the selected style. */
   renderActions(source: DesignSource): ReactNode;
@@ -40,8 +40,7 @@ function formatSubject(client: Client | undefined, isArtist: boolean): string | 
 
 export function AnalysisResult({
   analysis,
-  photo,
-  photoUri,
+  analyzedPhoto,
   preferredStyleId,
   renderActions,
   onRetake,
@@ -56,13 +55,12 @@ export function AnalysisResult({
   const options = useRecommendedOptions(analysis, preferredStyleId);
 
   const selectedOption = options.find(({ style }) => style.id === selectedStyleId) ?? options[0];
-  const analyzedPhoto = { photo, uri: photoUri, eyes: analysis.eyes };
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <MeasuredPhoto analysis={analysis} photo={photo} uri={photoUri} />
+        <MeasuredPhoto analyzedPhoto={analyzedPhoto} measurements={measurements} />
         {eyeShape && (
           <ShapeSummary
             subject={formatSubject(client, isArtist)}

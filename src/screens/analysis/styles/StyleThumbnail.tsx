@@ -1,11 +1,12 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import { EyeIllustration } from '../../../components/lashes/EyeIllustration';
 import { EyePhoto } from '../../../components/lashes/EyePhoto';
+import type { useMediaUri } from '../../../hooks/useMediaUri';
 import type { Eye, LashDesign, Photo } from '../../../types/api.generated';
 
 export interface AnalyzedPhoto {
   photo: Photo;
-  /** null while the photo loads. */
-  uri: string | null;
+  image: ReturnType<typeof useMediaUri>;
   eyes: Eye[];
 }
 
@@ -16,17 +17,29 @@ interface StyleThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A set on one of the person's own eyes. */
-export function StyleThumbnail({ analyzedPhoto, ...eyePhotoProps }: StyleThumbnailProps) {
-  const { photo, uri, eyes } = analyzedPhoto;
+/** A set on one of the person's own eyes, or on the vector eye when the photo is unavailable. */
+export function StyleThumbnail({ analyzedPhoto, design, aspectRatio, style }: StyleThumbnailProps) {
+  const { photo, image, eyes } = analyzedPhoto;
+  if (image.hasFailed) {
+    return (
+      <EyeIllustration
+        design={design}
+        hasBrow={false}
+        detail="thumbnail"
+        style={[style, { aspectRatio }]}
+      />
+    );
+  }
   return (
     <EyePhoto
-      uri={uri}
+      uri={image.uri ?? null}
       photoSize={photo}
       eyes={eyes}
       side="left"
+      design={design}
       detail="thumbnail"
-      {...eyePhotoProps}
+      aspectRatio={aspectRatio}
+      style={style}
     />
   );
 }
