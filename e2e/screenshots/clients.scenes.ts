@@ -56,6 +56,7 @@ scene('clients', async ({ page, artist, capture }) => {
     await getButton(page, section).click();
     await capture(`client-detail-${section.toLowerCase()}`);
   }
+  await getButton(page, 'Overview').click();
   await getButton(page, 'Delete client').click();
   await capture('client-delete');
   await getButton(page, 'Cancel').click();

@@ -17,6 +17,7 @@ export interface ServerChanges {
   changes?: RecordsByCollection;
   deletions?: RecordReference[];
   cursor?: number;
+  hasMore?: boolean;
 }
 
 export type SessionEndReason = 'signedOut' | 'expired';

@@ -17,5 +17,6 @@ export function selectSyncStatus(state: RootState): SyncStatus {
   if (state.sync.hasStorageError) return 'failed';
   if (!selectIsOnline(state)) return 'offline';
   if (state.sync.syncError) return 'failed';
-  return selectUnsentEditCount(state) > 0 || state.sync.cursor === null ? 'syncing' : 'idle';
+  const isPulling = state.sync.cursor === null || state.sync.hasMorePages;
+  return isPulling || selectUnsentEditCount(state) > 0 ? 'syncing' : 'idle';
 }

@@ -78,6 +78,7 @@ export function ClientChooser({
           extraData={selectedClientId}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={mineRow || null}
           ListFooterComponent={addRow || null}

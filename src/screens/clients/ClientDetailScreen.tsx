@@ -5,6 +5,8 @@ import { ChipRow } from '../../components/ChipRow';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -47,18 +49,11 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
     <Screen>
       <ScreenHeader
         actions={
-          <>
-            <IconButton
-              icon="trash-can-outline"
-              accessibilityLabel="Delete client"
-              onPress={async () => (await deleteClient(client)) && navigation.goBack()}
-            />
-            <IconButton
-              icon="pencil-outline"
-              accessibilityLabel="Edit client"
-              onPress={() => navigation.navigate('ClientForm', { clientId })}
-            />
-          </>
+          <IconButton
+            icon="pencil-outline"
+            accessibilityLabel="Edit client"
+            onPress={() => navigation.navigate('ClientForm', { clientId })}
+          />
         }
       />
       <ScreenScrollView contentContainerStyle={styles.content}>
@@ -74,7 +69,18 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
           ))}
         </ChipRow>
         {section === 'overview' ? (
-          <ClientOverview client={client} records={records} />
+          <>
+            <ClientOverview client={client} records={records} />
+            <ListCard>
+              <ListRow
+                icon="trash-can-outline"
+                title="Delete client"
+                isDestructive
+                trailing={null}
+                onPress={async () => (await deleteClient(client)) && navigation.goBack()}
+              />
+            </ListCard>
+          </>
         ) : (
           <ClientSection key={section} clientId={clientId} name={section} records={records} />
         )}

@@ -14,6 +14,12 @@ interface ClientHeaderProps {
 
 /** A longer name gets the smaller heading, so that it wraps less beside the buttons. */
 const MAX_TITLE_LENGTH = 11;
+/** A longer name takes the whole row, and the contact details move under it. */
+const MAX_INLINE_NAME_LENGTH = 18;
+
+function createMailtoUrl(email: string): string {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}
 
 export function ClientHeader({ client }: ClientHeaderProps) {
   const { sharing } = useDeviceServices();
@@ -29,43 +35,56 @@ export function ClientHeader({ client }: ClientHeaderProps) {
     }
   }
 
+  const hasLongName = name.length > MAX_INLINE_NAME_LENGTH;
+  const contactLines = [email, phone].filter(Boolean).map((contact) => (
+    <AppText key={contact} variant="small" color="textSecondary" numberOfLines={1} selectable>
+      {contact}
+    </AppText>
+  ));
+  const buttons = (
+    <View style={styles.buttons}>
+      {!!phone && (
+        <IconButton
+          icon="phone-outline"
+          accessibilityLabel={`Call ${name}`}
+          onPress={() => openOrCopy(`tel:${getDialString(phone)}`, phone)}
+        />
+      )}
+      {!!email && (
+        <IconButton
+          icon="email-outline"
+          accessibilityLabel={`E-mail ${name}`}
+          onPress={() => openOrCopy(createMailtoUrl(email), email)}
+        />
+      )}
+    </View>
+  );
+
   return (
     <View style={styles.header}>
-      <ClientAvatar client={client} size={68} />
-      <View style={styles.texts}>
-        <AppText variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
-          {name}
-        </AppText>
-        {[email, phone].filter(Boolean).map((contact) => (
-          <AppText key={contact} variant="small" color="textSecondary" numberOfLines={1} selectable>
-            {contact}
+      <View style={styles.row}>
+        <ClientAvatar client={client} size={68} />
+        <View style={styles.texts}>
+          <AppText variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+            {name}
           </AppText>
-        ))}
+          {!hasLongName && contactLines}
+        </View>
+        {!hasLongName && buttons}
       </View>
-      <View style={styles.buttons}>
-        {!!phone && (
-          <IconButton
-            icon="phone-outline"
-            accessibilityLabel={`Call ${name}`}
-            onPress={() => openOrCopy(`tel:${getDialString(phone)}`, phone)}
-          />
-        )}
-        {!!email && (
-          <IconButton
-            icon="email-outline"
-            accessibilityLabel={`E-mail ${name}`}
-            onPress={() =>
-              openOrCopy(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`, email)
-            }
-          />
-        )}
-      </View>
+      {hasLongName && contactLines.length > 0 && (
+        <View style={styles.row}>
+          <View style={styles.texts}>{contactLines}</View>
+          {buttons}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -14,7 +14,8 @@ import { createMapSource, describeDesign } from '../../utils/lashDesign';
 import { EYE_SHAPE_LABELS } from '../../utils/lashLabels';
 
 interface OverviewTilesProps {
-  clientId: string;
+  /** With it, a missing map or analysis is offered instead of left out. */
+  clientId?: string;
   map: LashMap | undefined;
   analysis: Analysis | undefined;
 }
@@ -94,14 +95,12 @@ function AnalysisTile({ analysis }: { analysis: Analysis }) {
   );
 }
 
-/** The client's last map and last analysis, or a way to make each. */
 export function OverviewTiles({ clientId, map, analysis }: OverviewTilesProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
-      {map ? (
-        <MapTile map={map} />
-      ) : (
+      {map && <MapTile map={map} />}
+      {!map && !!clientId && (
         <AddTile
           icon="vector-curve"
           title="Make a map"
@@ -109,9 +108,8 @@ export function OverviewTiles({ clientId, map, analysis }: OverviewTilesProps) {
           onPress={() => navigation.navigate('MapEditor', { clientId, analysisId: analysis?.id })}
         />
       )}
-      {analysis ? (
-        <AnalysisTile analysis={analysis} />
-      ) : (
+      {analysis && <AnalysisTile analysis={analysis} />}
+      {!analysis && !!clientId && (
         <AddTile
           icon="eye-outline"
           title="Analyse their eyes"

@@ -8,6 +8,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useBottomInset } from '../../components/useBottomClearance';
 import { sizes, spacing } from '../../config/theme';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateRecord } from '../../store';
@@ -27,6 +28,7 @@ export function ClientStep({ session }: ClientStepProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const paddingBottom = useBottomInset();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   async function changeClient(clientId: string | null) {
@@ -47,14 +49,11 @@ export function ClientStep({ session }: ClientStepProps) {
 
   if (!client) {
     return (
-      <View style={styles.chooser}>
+      <View style={[styles.chooser, { paddingBottom }]}>
         <AppText variant="heading" role="heading">
           Who is this for?
         </AppText>
-        <ClientChooser
-          isMineAllowed={false}
-          onSelect={(clientId) => saveProgress({ clientId, currentStep: 'client' })}
-        />
+        <ClientChooser isMineAllowed={false} onSelect={(clientId) => saveProgress({ clientId })} />
       </View>
     );
   }

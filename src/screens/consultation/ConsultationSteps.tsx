@@ -45,13 +45,13 @@ export function ConsultationSteps({ session }: ConsultationStepsProps) {
   }
 
   function finishAnalysis({ styleId }: DesignSource, result: Analysis) {
-    // Another style starts a new look. The previous look stays with the client.
-    const lookId = styleId === progress.styleId ? progress.lookId : null;
+    // Another style starts a new look and map. The previous ones stay with the client.
+    const resets = styleId === progress.styleId ? {} : { lookId: null, mapId: null };
     const { id: analysisId, answers } = result;
-    saveProgress({ analysisId, answers, styleId, lookId, currentStep: 'try-on' });
+    saveProgress({ ...resets, analysisId, answers, styleId, currentStep: 'try-on' });
   }
 
-  /** look is still the look from before savedLook was saved. */
+  /** mapSource is still the one from before savedLook was saved. */
   function finishTryOn(savedLook: Look) {
     const isSameDesign =
       getDesignKey(savedLook.drawing?.design) === getDesignKey(mapSource?.design);
@@ -92,7 +92,7 @@ export function ConsultationSteps({ session }: ConsultationStepsProps) {
     ),
     map: (
       <MapEditor
-        key={getDesignKey(mapSource?.design)}
+        key={map?.id ?? getDesignKey(mapSource?.design)}
         mapId={map?.id}
         clientId={client?.id}
         analysisId={analysis?.id}

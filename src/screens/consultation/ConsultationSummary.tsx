@@ -14,7 +14,7 @@ interface ConsultationSummaryProps {
 }
 
 export function ConsultationSummary({ session, title, message }: ConsultationSummaryProps) {
-  const { client, appointment, look, map, analysis } = session;
+  const { appointment, look, map, analysis } = session;
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
       <View style={styles.texts}>
@@ -25,7 +25,7 @@ export function ConsultationSummary({ session, title, message }: ConsultationSum
       </View>
       {appointment && <ClientAppointments appointments={[appointment]} />}
       {look && <LookComparison look={look} />}
-      {client && <OverviewTiles clientId={client.id} map={map} analysis={analysis} />}
+      <OverviewTiles map={map} analysis={analysis} />
     </ScreenScrollView>
   );
 }

@@ -4,6 +4,7 @@ import { setCatalogue } from './catalogueSlice';
 
 interface SyncState {
   cursor: number | null;
+  hasMorePages: boolean;
   isNetworkConnected: boolean;
   isServerReachable: boolean;
   /** Whether the catalogue and the user were fetched since the session was opened. */
@@ -14,6 +15,7 @@ interface SyncState {
 
 const initialState: SyncState = {
   cursor: null,
+  hasMorePages: false,
   isNetworkConnected: true,
   isServerReachable: true,
   isReferenceDataFresh: false,
@@ -43,6 +45,7 @@ export const syncSlice = createSlice({
     builder
       .addCase(applyServerChanges, (state, { payload }) => {
         state.cursor = payload.cursor ?? state.cursor;
+        state.hasMorePages = payload.hasMore ?? state.hasMorePages;
       })
       .addCase(setCatalogue, (state) => {
         state.isReferenceDataFresh = true;

@@ -1,0 +1,51 @@
+import { InMemoryState } from '../../../dev/inMemoryApi/state';
+import {
+  createDuplicateFinder,
+  getDialString,
+  searchClients,
+  sortClientsByName,
+} from './clientMatching';
+
+const state = new InMemoryState();
+const clients = [
+  { name: 'Zoë O’Brien', phone: '+44 (0)7700 900418' },
+  { name: 'émilie Durand', email: 'emilie@example.com' },
+  { name: '田中 美咲', phone: '０９０-１２３４-５６７８' },
+  { name: 'Ana Ruiz' },
+].map((fields) => state.addRecord('clients', fields));
+
+test.each([
+  ['07700 900418', '07700900418'],
+  ['+44 (0)7700 900-418', '+447700900418'],
+  ['(+1) 415.555.0100 ext. 12', '+14155550100'],
+  ['٠٥٠ ١٢٣ ٤٥٦٧', '0501234567'],
+])('dials %s as %s', (phone, expected) => {
+  expect(getDialString(phone)).toBe(expected);
+});
+
+test.each([
+  ['obrien zoe', ['Zoë O’Brien']],
+  ['07700 900418', ['Zoë O’Brien']],
+  ['07700', ['Zoë O’Brien']],
+  ['EMILIE@', ['émilie Durand']],
+  ['美咲', ['田中 美咲']],
+  ['090-1234', ['田中 美咲']],
+  ['nobody 4', []],
+])('the search "%s" finds %j', (query, expectedNames) => {
+  expect(searchClients(clients, query).map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test('sorts names without regard to case or accents', () => {
+  expect(sortClientsByName(clients).map(({ name }) => name[0])).toEqual(['A', 'é', 'Z', '田']);
+});
+
+test.each([
+  [{ email: ' Emilie@Example.com ' }, 'e-mail address'],
+  [{ phone: '07700900418' }, 'phone number'],
+  [{ name: 'ruiz  ANA' }, 'name'],
+  [{ name: 'Ana Ruiz Soler' }, undefined],
+  [{}, undefined],
+])('the likely duplicate of %j is by %s', (fields, expectedLabel) => {
+  const duplicate = createDuplicateFinder(clients)({ name: '', email: '', phone: '', ...fields });
+  expect(duplicate?.fieldLabel).toBe(expectedLabel);
+});
