@@ -31,7 +31,15 @@ async function analysePortrait(account: TestAccount, portraitIndex: number) {
 
 /** The crop may extend up to CROP_PADDING pixels beyond the image. */
 async function cropImage(jpeg: Buffer, { x, y, width, height }: Rect): Promise<Buffer> {
-  const paddedImage = await sharp(jpeg).extend(CROP_PADDING).toBuffer();
+  const paddedImage = await sharp(jpeg)
+    .extend({
+      top: CROP_PADDING,
+      right: CROP_PADDING,
+      bottom: CROP_PADDING,
+      left: CROP_PADDING,
+      extendWith: 'mirror',
+    })
+    .toBuffer();
   return sharp(paddedImage)
     .extract({
       left: Math.round(x + CROP_PADDING),

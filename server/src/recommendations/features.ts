@@ -1,7 +1,9 @@
 import { type EyeTraits, hasTrait, type Trait } from './traits';
 
-/** In display order: the traits that change the styling come before the neutral ones. */
-const FEATURE_LABELS: [Trait, string][] = [
+type FeatureLabels = [Trait, string][];
+
+/** The traits that change the styling, in display order. */
+const DISTINCTIVE_LABELS: FeatureLabels = [
   ['monolid', 'Monolid'],
   ['hooded', 'Hooded lid'],
   ['deep-set', 'Deep-set'],
@@ -13,15 +15,24 @@ const FEATURE_LABELS: [Trait, string][] = [
   ['narrow', 'Slender opening'],
   ['lowBrow', 'Low brow'],
   ['highBrow', 'High brow'],
+];
+
+const NEUTRAL_LABELS: FeatureLabels = [
   ['almond', 'Almond outline'],
   ['visibleCrease', 'Visible crease'],
   ['neutralTilt', 'Neutral tilt'],
   ['evenSpacing', 'Even spacing'],
 ];
 
-/** Returns a chip label for each clear trait other than the primary shape. */
+const CHIPS_PER_ROW = 3;
+
+/** Returns a chip for each distinctive trait beside the shape. Neutral traits fill up one row. */
 export function listFeatures(traits: EyeTraits): string[] {
-  return FEATURE_LABELS.filter(
-    ([trait]) => trait !== traits.eyeShape && hasTrait(traits, trait),
-  ).map(([, label]) => label);
+  const listLabels = (labels: FeatureLabels) =>
+    labels
+      .filter(([trait]) => trait !== traits.eyeShape && hasTrait(traits, trait))
+      .map(([, label]) => label);
+  const distinctiveLabels = listLabels(DISTINCTIVE_LABELS);
+  const freeChipCount = Math.max(0, CHIPS_PER_ROW - distinctiveLabels.length);
+  return [...distinctiveLabels, ...listLabels(NEUTRAL_LABELS).slice(0, freeChipCount)];
 }

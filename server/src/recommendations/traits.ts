@@ -68,6 +68,7 @@ export function deriveTraits(
   );
 
   // Overruling a shape is no evidence of its opposite, so the measured score still counts.
+  // EPSILON keeps a score of exactly 0.5 from counting as both present and absent.
   function scoreAbsence(shapes: EyeShape[], isMeasured: boolean): number {
     const scores = shapes.flatMap((shape) => [shapeScores[shape], measuredScores[shape]]);
     return isMeasured ? Math.max(0, 1 - Math.max(...scores) - Number.EPSILON) : 0;

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { ChipRow } from '../../../components/ChipRow';
 import { FeatureTag } from '../../../components/FeatureTag';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../config/theme';
@@ -35,11 +34,11 @@ export function ShapeSummary({ subject, eyeShape, features, onCorrect }: ShapeSu
           style={styles.editButton}
         />
       </View>
-      <ChipRow>
+      <View style={styles.tags}>
         {features.map((feature) => (
           <FeatureTag key={feature} label={feature} />
         ))}
-      </ChipRow>
+      </View>
     </View>
   );
 }
@@ -48,5 +47,6 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   sentence: { flex: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   editButton: { marginRight: -spacing.sm },
 });
