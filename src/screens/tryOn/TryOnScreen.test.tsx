@@ -3,101 +3,45 @@ import {
   IDENTITY_TRANSFORM,
   IDENTITY_TRANSFORMS,
 } from '@lashline/lash-geometry';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestDeviceServices } from '../../../dev/device/testDeviceServices';
-import { createInMemoryApi, type InMemoryApi } from '../../../dev/inMemoryApi';
 import { addFixedAnalysis } from '../../../dev/inMemoryApi/fixedAnalysis';
-import { createZones } from '../../../dev/inMemoryApi/fixedCatalogue';
 import { fillField, openScreen, pressControl, renderApp } from '../../../tests/renderApp';
-import type { Look, Photo } from '../../types/api.generated';
+import {
+  addLook,
+  addMap,
+  createAccount,
+  openAnalysedPhoto,
+  openEditor,
+  PHOTO_SIZE,
+  saveLook,
+  startGesture,
+  submitLook,
+  type Account,
+} from '../../../tests/tryOnHelpers';
+import { navigationRef } from '../../navigation/navigationRef';
 import { createId } from '../../utils/createId';
-import type { TryOnParams } from './useTryOnInputs';
 
-const PHOTO_SIZE = { width: 1200, height: 1600 };
-const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 520 };
-const SAVED_TRANSFORM = {
-  left: { ...IDENTITY_TRANSFORM, x: 12, scale: 1.2 },
-  right: IDENTITY_TRANSFORM,
-};
-
-let api: InMemoryApi;
-let photo: Photo;
+let account: Account;
 
 beforeEach(() => {
-  api = createInMemoryApi();
-  photo = api.state.addRecord('photos', { mediaId: createId(), ...PHOTO_SIZE });
+  account = createAccount();
 });
-
-async function openEditor(params: TryOnParams, services = createTestDeviceServices()) {
-  await renderApp({ api, services });
-  await openScreen('TryOn', params);
-  await fireEventAsync(await screen.findByTestId('try-on-stage'), 'layout', {
-    nativeEvent: { layout: STAGE_LAYOUT },
-  });
-  await screen.findByLabelText(/^Photo with/);
-}
-
-function openAnalysedPhoto(services = createTestDeviceServices()) {
-  return openEditor({ analysisId: addFixedAnalysis(api.state, photo).id }, services);
-}
-
-function addLook(fields: Partial<Look> = {}): Look {
-  const design = {
-    zones: createZones([9, 12, 15]),
-    rightEyeZones: null,
-    texture: 'wet',
-    method: 'extensions',
-  } as const;
-  return api.state.addRecord('looks', {
-    name: 'Wedding',
-    photoId: photo.id,
-    renderMediaId: createId(),
-    transform: SAVED_TRANSFORM,
-    drawing: { eyes: createDefaultEyes(PHOTO_SIZE), design, seed: 42 },
-    ...fields,
-  });
-}
-
-/** Presses a button of the open save sheet, and returns the look that reached the server. */
-async function submitLook(label = 'Save'): Promise<Look | undefined> {
-  const previousLooks = api.state.listRecords('looks');
-  const findWrittenLook = () =>
-    api.state.listRecords('looks').find((look) => !previousLooks.includes(look));
-  await pressControl(label);
-  await waitFor(() => expect(findWrittenLook()).toBeDefined());
-  return findWrittenLook();
-}
-
-async function saveLook(label?: string) {
-  await pressControl('Save look');
-  return submitLook(label);
-}
-
-async function startGesture(testId: string, update: Record<string, number>) {
-  const gesture = createGestureController(testId);
-  await act(async () => {
-    gesture.begin();
-    gesture.activate();
-    gesture.update(update);
-  });
-  return { endGesture: () => act(async () => gesture.end()) };
-}
 
 describe('fitting', () => {
   it('opens with the best match, drawn with its personal zones', async () => {
-    const analysis = addFixedAnalysis(api.state, photo);
-    await openEditor({ photoId: photo.id });
+    const analysis = addFixedAnalysis(account.api.state, account.photo);
+    await openEditor(account, { photoId: account.photo.id });
 
     expect(screen.getByLabelText('Cat-eye, Best match')).toBeChecked();
-    expect((await saveLook())?.drawing).toMatchObject({
+    expect((await saveLook(account))?.drawing).toMatchObject({
       eyes: analysis.eyes,
       design: { zones: analysis.recommendations[0]?.zones },
     });
   });
 
   it('moves the lashes during a drag without a React render', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     const lashes = screen.getByTestId('lashes-left');
     const renderedProps = lashes.props;
     await startGesture('fit-drag', { translationX: 20, translationY: 0 });
@@ -111,7 +55,7 @@ describe('fitting', () => {
   });
 
   it('commits simultaneous gestures once, when the last one ends', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     const drag = await startGesture('fit-drag', { translationX: 20, translationY: 0 });
     const pinch = await startGesture('fit-pinch', { scale: 1.5 });
     await pinch.endGesture();
@@ -124,30 +68,30 @@ describe('fitting', () => {
   });
 
   it('turns only the selected eye', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Right');
     await (await startGesture('fit-turn', { rotation: Math.PI / 18 })).endGesture();
     await waitFor(() => expect(screen.getByLabelText('Undo')).toBeEnabled());
 
-    expect((await saveLook())?.transform).toEqual({
+    expect((await saveLook(account))?.transform).toEqual({
       left: IDENTITY_TRANSFORM,
       right: { ...IDENTITY_TRANSFORM, rotation: expect.closeTo(10) },
     });
   });
 
   it('mirrors only the selected eye', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Left');
     await pressControl('Mirror');
 
-    expect((await saveLook())?.transform).toMatchObject({
+    expect((await saveLook(account))?.transform).toMatchObject({
       left: { mirror: true },
       right: { mirror: false },
     });
   });
 
   it('reports the fit after each nudge', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Fine-tune the fit');
     await pressControl('Move up');
     await pressControl('Make larger');
@@ -156,14 +100,14 @@ describe('fitting', () => {
   });
 
   it("resets a reopened look to the photo's own fit", async () => {
-    await openEditor({ lookId: addLook().id });
+    await openEditor(account, { lookId: addLook(account).id });
     await pressControl('Reset');
 
-    expect((await saveLook('Save changes'))?.transform).toEqual(IDENTITY_TRANSFORMS);
+    expect((await saveLook(account, 'Save changes'))?.transform).toEqual(IDENTITY_TRANSFORMS);
   });
 
   it('asks before discarding a changed fit', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Mirror');
     await pressControl('Back');
 
@@ -171,14 +115,14 @@ describe('fitting', () => {
   });
 
   it('starts from default eyes when the photo has no analysis', async () => {
-    await openEditor({ photoId: photo.id });
+    await openEditor(account, { photoId: account.photo.id });
 
     expect(screen.getByText('Drag and pinch the lashes onto the eyes')).toBeOnTheScreen();
-    expect((await saveLook())?.drawing?.eyes).toEqual(createDefaultEyes(PHOTO_SIZE));
+    expect((await saveLook(account))?.drawing?.eyes).toEqual(createDefaultEyes(PHOTO_SIZE));
   });
 
   it('moves the comparison divider by an accessibility action', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Compare before and after');
     const slider = screen.getByLabelText('Before and after');
     await fireEventAsync(slider, 'accessibilityAction', {
@@ -189,25 +133,25 @@ describe('fitting', () => {
   });
 
   it('keeps one eye of a photo fitted by hand', async () => {
-    await openEditor({ photoId: photo.id });
+    await openEditor(account, { photoId: account.photo.id });
     await pressControl('Left');
     await pressControl('More actions');
     await pressControl('Keep only the left eye');
 
-    expect((await saveLook())?.drawing?.eyes).toMatchObject([{ side: 'left' }]);
+    expect((await saveLook(account))?.drawing?.eyes).toMatchObject([{ side: 'left' }]);
   });
 });
 
 describe('saving', () => {
   it('saves a named look to the chosen client', async () => {
-    const client = api.state.addRecord('clients', { name: 'Priya Nair' });
-    await openAnalysedPhoto();
+    const client = account.api.state.addRecord('clients', { name: 'Priya Nair' });
+    await openAnalysedPhoto(account);
     await pressControl('Save look');
     await fillField('Name', ' Party set ');
     await pressControl('Save to, Mine');
     await pressControl(/Priya Nair/);
 
-    expect(await submitLook()).toMatchObject({
+    expect(await submitLook(account)).toMatchObject({
       name: 'Party set',
       clientId: client.id,
       styleId: 'cat-eye',
@@ -215,14 +159,14 @@ describe('saving', () => {
   });
 
   it('offers to save a starred look as a favourite', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Add this look to favourites');
 
-    expect((await submitLook())?.favourite).toBe(true);
+    expect((await submitLook(account))?.favourite).toBe(true);
   });
 
   it('refuses a blank name', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Save look');
     await fillField('Name', '  ');
     await pressControl('Save');
@@ -231,7 +175,7 @@ describe('saving', () => {
   });
 
   it('asks before discarding a typed name', async () => {
-    await openAnalysedPhoto();
+    await openAnalysedPhoto(account);
     await pressControl('Save look');
     await fillField('Name', 'Party set');
     await pressControl('Close');
@@ -241,6 +185,7 @@ describe('saving', () => {
 
   it('keeps the typed name when the picture cannot be rendered', async () => {
     await openAnalysedPhoto(
+      account,
       createTestDeviceServices({ captureView: () => Promise.reject(new Error('no view')) }),
     );
     await pressControl('Save look');
@@ -252,17 +197,12 @@ describe('saving', () => {
   });
 
   it('links a look to the saved map that it was drawn from', async () => {
-    const map = api.state.addRecord('maps', {
-      name: 'My map',
-      eyeShape: 'almond',
-      method: 'clusters',
-      zones: createZones([10, 12, 14]),
-    });
-    await openAnalysedPhoto();
+    const map = addMap(account, [10, 12, 14]);
+    await openAnalysedPhoto(account);
     await pressControl('Show my maps');
     await pressControl(/^My map,/);
 
-    expect(await saveLook()).toMatchObject({
+    expect(await saveLook(account)).toMatchObject({
       mapId: map.id,
       styleId: null,
       drawing: { design: { zones: map.zones } },
@@ -270,16 +210,11 @@ describe('saving', () => {
   });
 
   it('reopens a look unchanged after its map has changed', async () => {
-    const map = api.state.addRecord('maps', {
-      name: 'My map',
-      eyeShape: 'almond',
-      method: 'extensions',
-      zones: createZones([6, 6, 6]),
-    });
-    const { id, drawing, transform } = addLook({ mapId: map.id });
-    await openEditor({ lookId: id });
+    const map = addMap(account, [6, 6, 6]);
+    const { id, drawing, transform } = addLook(account, { mapId: map.id });
+    await openEditor(account, { lookId: id });
 
-    expect(await saveLook('Save changes')).toMatchObject({
+    expect(await saveLook(account, 'Save changes')).toMatchObject({
       id,
       name: 'Wedding',
       drawing,
@@ -288,16 +223,42 @@ describe('saving', () => {
   });
 
   it('keeps the saved look when another style is saved as a new one', async () => {
-    await openEditor({ lookId: addLook().id });
+    await openEditor(account, { lookId: addLook(account).id });
     await pressControl(/^Squirrel,/);
-    await saveLook('Save as a new look');
+    await saveLook(account, 'Save as a new look');
 
-    expect(api.state.listRecords('looks').map(({ name }) => name)).toEqual(['Wedding', 'Squirrel']);
+    expect(account.api.state.listRecords('looks').map(({ name }) => name)).toEqual([
+      'Wedding',
+      'Squirrel',
+    ]);
+  });
+
+  it('passes the saved look on to booking', async () => {
+    await openAnalysedPhoto(account);
+    const look = await saveLook(account);
+    await pressControl('Book this look');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Booking',
+      params: { lookId: look?.id },
+    });
+  });
+
+  it('passes the chosen style on to the map editor', async () => {
+    await openAnalysedPhoto(account);
+    await pressControl(/^Squirrel,/);
+    await pressControl('More actions');
+    await pressControl('Make map');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'MapEditor',
+      params: { source: { styleId: 'squirrel' } },
+    });
   });
 
   it('shares the rendered picture', async () => {
     const services = createTestDeviceServices();
-    await openAnalysedPhoto(services);
+    await openAnalysedPhoto(account, services);
     await pressControl('More actions');
     await pressControl('Share picture');
 
@@ -307,7 +268,7 @@ describe('saving', () => {
 
 describe('without a photo', () => {
   it('explores the styles on the vector eye', async () => {
-    await renderApp({ api });
+    await renderApp({ api: account.api });
     await openScreen('TryOn');
     await pressControl(/^Squirrel,/);
 
@@ -315,7 +276,7 @@ describe('without a photo', () => {
   });
 
   it('says that a deleted look is gone', async () => {
-    await renderApp({ api });
+    await renderApp({ api: account.api });
     await openScreen('TryOn', { lookId: createId() });
 
     expect(await screen.findByText('This look is no longer here')).toBeOnTheScreen();
