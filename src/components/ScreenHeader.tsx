@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
@@ -24,6 +24,8 @@ export function ScreenHeader({
   isOverPhoto = false,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
+  // Both sides grow equally, which centres the title; a long title stops at the actions.
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -39,7 +41,20 @@ export function ScreenHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View
+        style={[
+          styles.side,
+          styles.trailingSide,
+          { minWidth: Math.max(actionsWidth, sizes.touchTarget) },
+        ]}
+      >
+        <View
+          style={styles.actions}
+          onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
+      </View>
     </View>
   );
 }
@@ -52,7 +67,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: spacing.sm,
   },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
-  actions: { justifyContent: 'flex-end', gap: spacing.sm },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget, flexDirection: 'row' },
+  trailingSide: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { PhotoLabel } from '../../components/PhotoLabel';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, radii, sizes, spacing } from '../../config/theme';
@@ -14,7 +20,7 @@ interface TileCarouselProps<Item> {
 
 export const TILE_SIZE = { width: 148, height: 120 };
 
-/** A row of captioned pictures that scrolls to the screen edges. */
+/** A row of captioned pictures that scrolls to the screen edges. Each is drawn as it nears view. */
 export function TileCarousel<Item extends { id: string }>({
   items,
   getLabel,
@@ -22,27 +28,35 @@ export function TileCarousel<Item extends { id: string }>({
   renderPicture,
   onSelect,
 }: TileCarouselProps<Item>) {
+  const windowWidth = useWindowDimensions().width;
+  const countTiles = (offset: number) => Math.ceil((offset + windowWidth) / TILE_SIZE.width);
+  const [pictureCount, setPictureCount] = useState(countTiles(0));
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    setPictureCount(Math.max(pictureCount, countTiles(nativeEvent.contentOffset.x) + 1));
+  }
+
   return (
-    <FlatList
+    <ScrollView
       horizontal
-      data={items}
-      initialNumToRender={3}
-      maxToRenderPerBatch={2}
-      windowSize={3}
+      onScroll={handleScroll}
+      scrollEventThrottle={50}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}
-      renderItem={({ item }) => (
+    >
+      {items.map((item, index) => (
         <ScalePressable
+          key={item.id}
           accessibilityLabel={getAccessibilityLabel(item)}
           onPress={() => onSelect(item)}
           style={styles.tile}
         >
-          {renderPicture(item)}
+          {index < pictureCount && renderPicture(item)}
           <PhotoLabel label={getLabel(item)} style={styles.label} />
         </ScalePressable>
-      )}
-    />
+      ))}
+    </ScrollView>
   );
 }
 

@@ -56,9 +56,9 @@ export function LibraryCard({
         onPress={onPress}
         onLongPress={onDelete}
         accessibilityActions={onDelete && DELETE_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && onDelete?.()
-        }
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') onDelete?.();
+        }}
         style={[styles.card, isHorizontal && styles.horizontal]}
       >
         {picture}
