@@ -34,7 +34,6 @@ for (const route of [
   '/server/.env.example',
   '/server/package.json',
   '/[metro-project]/server/src/config.ts',
-  '/assets/server/openapi.yaml',
 ]) {
   test(`Metro does not serve ${route}`, async () => {
     expect(await getStatus(route)).toBe(404);

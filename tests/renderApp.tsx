@@ -16,8 +16,8 @@ interface RenderAppOptions {
   isSignedIn?: boolean;
 }
 
-/** The tab navigator updates its state on a 32 ms timer after each switch. */
-const TAB_TRANSITION_MS = 60;
+/** The tab navigator updates its state on a 32 ms timer after mounting and after each switch. */
+const TAB_TRANSITION_MS = 35;
 
 function runTimers(durationMs: number): Promise<void> {
   return act(() => new Promise<void>((resolve) => setTimeout(resolve, durationMs)));
@@ -33,7 +33,7 @@ export async function renderApp({
   await renderAsync(<App services={services} apiAdapter={api.adapter} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   // The in-memory API and storage answer in microtasks, which all run before this macrotask.
-  await runTimers(0);
+  await runTimers(TAB_TRANSITION_MS);
   return { api, services };
 }
 
