@@ -73,7 +73,7 @@ function StudioContent() {
     return (
       <ErrorState
         message={syncError ?? OFFLINE_MESSAGE}
-        detail="Your studio hasn’t loaded on this phone yet."
+        detail="Your studio hasn’t loaded yet."
         onRetry={() => dispatch(synchronize())}
       />
     );
