@@ -20,6 +20,8 @@ export interface DeviceState {
   cameraPhotoUrl: string | null;
   calendarEvents: DeviceCalendarEvent[];
   scheduledNotifications: ScheduledNotification[];
+  /** Setting it taps that notification. */
+  tappedNotification: ScheduledNotification | null;
   sharedItems: SharedItem[];
   clipboardText: string;
   sessionToken: string | null;
@@ -40,6 +42,7 @@ const INITIAL_STATE: DeviceState = {
   cameraPhotoUrl: null,
   calendarEvents: [],
   scheduledNotifications: [],
+  tappedNotification: null,
   sharedItems: [],
   clipboardText: '',
   sessionToken: null,

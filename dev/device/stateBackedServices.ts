@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import type {
   DeviceCalendarService,
   DeviceServices,
+  NotificationService,
   PermissionService,
   SharingService,
 } from '../../src/services/device/DeviceServices';
@@ -45,6 +46,21 @@ function createCalendarService(store: DeviceStateStore): DeviceCalendarService {
   };
 }
 
+function createNotificationService(store: DeviceStateStore): NotificationService {
+  return {
+    ...createPermissionService(store, 'notificationPermission'),
+    setScheduledNotifications: async (scheduledNotifications) =>
+      store.setState({ scheduledNotifications }),
+    subscribeToTaps: (listener) =>
+      store.subscribe(() => {
+        const { tappedNotification } = store.getState();
+        if (!tappedNotification) return;
+        store.setState({ tappedNotification: null });
+        listener(tappedNotification.appointmentId);
+      }),
+  };
+}
+
 function createSharingService({ getState, setState }: DeviceStateStore): SharingService {
   async function recordItem(item: SharedItem) {
     setState({ sharedItems: [...getState().sharedItems, item] });
@@ -64,11 +80,7 @@ export function createStateBackedServices(store: DeviceStateStore) {
   return {
     calendar: createCalendarService(store),
     sharing: createSharingService(store),
-    notifications: {
-      ...createPermissionService(store, 'notificationPermission'),
-      setScheduledNotifications: async (scheduledNotifications) =>
-        setState({ scheduledNotifications }),
-    },
+    notifications: createNotificationService(store),
     sessionToken: {
       load: async () => getState().sessionToken,
       save: async (sessionToken) => setState({ sessionToken }),

@@ -40,6 +40,7 @@ export function listReminders(
     .slice(0, MAX_REMINDER_COUNT)
     .map(({ appointment, minutes, timestamp }) => ({
       id: `${appointment.id}-${minutes}`,
+      appointmentId: appointment.id,
       timestamp,
       ...describeReminder(appointment, minutes, timeZone),
     }));

@@ -10,6 +10,7 @@ import {
   useUser,
 } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
+import { navigationRef } from '../../navigation/navigationRef';
 import { synchronize } from '../../store';
 import { selectNamedAppointments, selectPreferences } from '../../store/connectionSelectors';
 import { exportAppointments, syncCalendars } from '../../store/thunks/calendarSync';
@@ -55,6 +56,13 @@ export function BackgroundTasks() {
   useEffect(() => {
     void updateReminders();
   }, [updateReminders, appointments, preferences, isArtist]);
+
+  useEffect(() => {
+    if (!isSyncActive) return;
+    return notifications.subscribeToTaps((appointmentId) =>
+      navigationRef.navigate('Appointment', { appointmentId }),
+    );
+  }, [notifications, isSyncActive]);
 
   useEffect(() => {
     if (isSyncActive) void dispatch(exportAppointments(calendar));

@@ -58,7 +58,7 @@ export function CalendarConnectionsScreen() {
         <DeviceCalendarCard />
         <OtherPhones />
         <AppText variant="small" color="textTertiary" align="center">
-          Lashline keeps only the times of your events, never their titles or guests.
+          Lashline keeps the times of your events, and nothing else.
         </AppText>
       </>
     );

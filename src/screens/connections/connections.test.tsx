@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { createTestDeviceServices } from '../../../dev/device/testDeviceServices';
 import { ApiRefusal, createInMemoryApi } from '../../../dev/inMemoryApi';
 import { openScreen, pressControl, renderApp } from '../../../tests/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
 import type { DeviceServices } from '../../services/device/DeviceServices';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/dateTime';
 
@@ -174,6 +175,15 @@ describe('reminders', () => {
         START_TIME - 30 * MINUTE_MS,
       ]),
     );
+  });
+
+  it('open their appointment when tapped', async () => {
+    const app = await renderAppWithReminders();
+    await act(async () => app.device.setState({ tappedNotification: app.listReminders()[0] }));
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Appointment',
+      params: { appointmentId: app.api.state.listRecords('appointments')[0]?.id },
+    });
   });
 
   it('are cancelled when they are switched off', async () => {

@@ -62,6 +62,7 @@ export interface SharingService {
 
 export interface ScheduledNotification {
   id: string;
+  appointmentId: string;
   title: string;
   body: string;
   timestamp: number;
@@ -70,6 +71,8 @@ export interface ScheduledNotification {
 export interface NotificationService extends PermissionService {
   /** Replaces all scheduled notifications. */
   setScheduledNotifications(notifications: ScheduledNotification[]): Promise<void>;
+  /** Also reports the tap that started the app. Returns the function that unsubscribes. */
+  subscribeToTaps(listener: (appointmentId: string) => void): () => void;
 }
 
 export interface AppleCredential {
