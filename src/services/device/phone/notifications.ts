@@ -2,6 +2,7 @@ import notifee, {
   AndroidImportance,
   type Event,
   EventType,
+  type Notification,
   TriggerType,
 } from 'react-native-notify-kit';
 import { colors } from '../../../config/theme';
