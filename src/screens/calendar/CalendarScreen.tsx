@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { TabHeader } from '../../components/TabHeader';
-import { useBottomClearance } from '../../components/useBottomClearance';
+import { useBottomInset } from '../../components/useBottomClearance';
 import { WeekNavigator } from '../../components/WeekNavigator';
 import { sizes, spacing } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
@@ -25,7 +25,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
   const currentTime = useNow();
   const isLoading = useIsFirstSyncPending();
   const hasHours = !!useAvailability()?.weekly.length;
-  const paddingBottom = useBottomClearance() - spacing.sm;
+  const paddingBottom = useBottomInset() + sizes.tabBar + spacing.sm;
   const today = getLocalDate(currentTime, timeZone);
   const [chosenDate, setChosenDate] = useState<string>();
   const [daySheet, setDaySheet] = useState({ date: today, isVisible: false });

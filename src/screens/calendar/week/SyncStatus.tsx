@@ -7,7 +7,7 @@ import { sizes, spacing } from '../../../config/theme';
 import { useCalendarConnections } from '../../../hooks/useCalendars';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import type { CalendarConnections } from '../../../types/api.generated';
-import { formatRelativeDay, formatTime, getLocalDate, getToday } from '../../../utils/dateTime';
+import { formatDate, formatTime, getLocalDate, getToday } from '../../../utils/dateTime';
 
 function describeConnections(connections: CalendarConnections | null, timeZone: string): string {
   if (!connections) return 'Calendars';
@@ -16,10 +16,11 @@ function describeConnections(connections: CalendarConnections | null, timeZone: 
   const [name, syncedAt] =
     google.status === 'connected'
       ? ['Google Calendar', google.lastSyncedAt]
-      : ['Phone calendar', devices[0]?.lastSyncedAt];
+      : ['Calendar', devices[0]?.lastSyncedAt];
   if (!syncedAt) return google.status === 'connected' ? `${name} connected` : 'Connect a calendar';
-  const isToday = getLocalDate(syncedAt, timeZone) === getToday(timeZone);
-  return `${name} synced ${(isToday ? formatTime : formatRelativeDay)(syncedAt, timeZone)}`;
+  const date = getLocalDate(syncedAt, timeZone);
+  const isToday = date === getToday(timeZone);
+  return `${name} synced ${isToday ? formatTime(syncedAt, timeZone) : formatDate(date, 'D MMM')}`;
 }
 
 export function SyncStatus() {
