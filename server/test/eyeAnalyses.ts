@@ -2,8 +2,8 @@ import { createDefaultEyes } from '@lashline/lash-geometry';
 import type { EyeMeasurements, EyeShape, ShapeScores } from '../src/types/api.generated';
 import type { EyeAnalysis } from '../src/types/eyeAnalyzer';
 
-const FAINT_SCORES: ShapeScores = {
-  almond: 0.1,
+const AVERAGE_SCORES: ShapeScores = {
+  almond: 0.9,
   round: 0.1,
   hooded: 0.1,
   monolid: 0,
@@ -33,7 +33,7 @@ export function createEyeAnalysis(
   return {
     eyes: createDefaultEyes({ width: 600, height: 800 }),
     detectedEyeShape,
-    shapeScores: { ...FAINT_SCORES, [detectedEyeShape]: 0.85, ...shapeScores },
+    shapeScores: { ...AVERAGE_SCORES, [detectedEyeShape]: 0.85, ...shapeScores },
     measurements: { ...AVERAGE_MEASUREMENTS, ...measurements },
     photoQualityWarnings: [],
   };

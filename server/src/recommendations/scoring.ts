@@ -8,6 +8,7 @@ import { PRIMARY_SHAPE_EMPHASIS, WEIGHTS } from './weights';
 export interface Contribution {
   factor: Factor;
   attribute: Attribute;
+  attributeValue: number;
   value: number;
   /** Whether the factor and the attribute are both clear enough to be stated in a sentence. */
   isClear: boolean;
@@ -28,6 +29,7 @@ export function listContributions(
       (Object.entries(WEIGHTS[factor]) as [Attribute, number][]).map(([attribute, weight]) => ({
         factor,
         attribute,
+        attributeValue: profile[attribute],
         value: weight * getEmphasis(factor) * factorScores[factor] * profile[attribute],
         isClear:
           factorScores[factor] >= PRESENT_SCORE &&

@@ -72,6 +72,15 @@ describe('reasons', () => {
     expect(fit?.reason).toContain('11\u00a0mm');
   });
 
+  test('a wing that fitting removed is not given as a reason', () => {
+    const traits = deriveTraits(createEyeAnalysis('close-set', { downturned: 0.6 }));
+
+    const fits = listStyleFits(traits, {}).filter(({ styleId }) => styleId === 'wispy');
+
+    expect(fits).toHaveLength(1);
+    expect(joinSentences(fits)).not.toMatch(/\bwing|outwards|sweep/i);
+  });
+
   test('an unsuitable style is explained by its drawback', () => {
     const fits = listStyleFits(deriveTraits(createEyeAnalysis('downturned')), {});
 
@@ -93,7 +102,11 @@ describe('stated traits', () => {
   test('chips list the clear traits other than the shape', () => {
     const eyes = createEyeAnalysis('hooded', { upturned: 0.6 }, { lidType: 'hooded' });
 
-    expect(listFeatures(deriveTraits(eyes))).toEqual(['Lifted corners', 'Even spacing']);
+    expect(listFeatures(deriveTraits(eyes))).toEqual([
+      'Lifted corners',
+      'Almond outline',
+      'Even spacing',
+    ]);
   });
 
   test('nothing is said about tilt or spacing for one eye', () => {

@@ -1,6 +1,7 @@
 import type { ConsultationAnswers, StyleFit } from '../types/api.generated';
 import { fitZones } from './fitting/fitZones';
 import { type RankedStyle, rankStyles, RECOMMENDATION_COUNT } from './ranking';
+import { measureStyle } from './styleProfile';
 import type { EyeTraits } from './traits';
 import { listCautions } from './wording/cautions';
 import { type Benefit, fillTemplate, listBenefits, listDrawbacks } from './wording/explanations';
@@ -28,8 +29,9 @@ export function listStyleFits(traits: EyeTraits, answers: ConsultationAnswers): 
   return rankStyles(traits, answers).map((rankedStyle, rankIndex) => {
     const { style, score, isSuitable, contributions } = rankedStyle;
     const { zones, fitNotes } = fitZones(style.zones, { traits, answers });
-    const formatBenefit = ({ template }: Benefit) => fillTemplate(template, zones, style.texture);
-    const benefits = listBenefits(contributions);
+    const design = { zones, texture: style.texture, method: answers.method ?? 'extensions' };
+    const formatBenefit = ({ template }: Benefit) => fillTemplate(template, design);
+    const benefits = listBenefits(contributions, measureStyle({ ...style, zones }));
     const drawbacks = listDrawbacks(contributions);
 
     let benefit: Benefit | undefined;

@@ -76,6 +76,8 @@ export function deriveTraits(
 
   const { apertureRatio, browGapMm, canthalTiltDegrees, lidType, spacingRatio } = measurements;
   const isRound = shapeScores.round >= PRESENT_SCORE && eyeShape !== 'almond';
+  // An almond outline needs no correcting, so beside another shape it counts the least it can.
+  const maxAlmondScore = eyeShape === 'almond' ? 1 : PRESENT_SCORE;
   // A smile narrows any eye.
   const canBeNarrow = !isRound && !photoQualityWarnings.includes('smile');
   return {
@@ -83,7 +85,7 @@ export function deriveTraits(
     browGapMm,
     scores: {
       ...shapeScores,
-      almond: isRound ? 0 : shapeScores.almond,
+      almond: isRound ? 0 : Math.min(shapeScores.almond, maxAlmondScore),
       visibleCrease: scoreAbsence(['hooded', 'monolid', 'deep-set'], lidType === 'crease'),
       neutralTilt: scoreAbsence(['upturned', 'downturned'], canthalTiltDegrees !== null),
       evenSpacing: scoreAbsence(['close-set', 'wide-set'], spacingRatio !== null),

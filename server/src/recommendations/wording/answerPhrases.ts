@@ -2,7 +2,7 @@ import type { PhraseTable } from './phrases';
 
 export const ANSWER_PHRASES: PhraseTable = {
   prefersSubtle: {
-    subtle: { benefits: ['{fibres} keep the whole look soft and subtle.'] },
+    subtle: { benefits: ['Soft and subtle, with nothing that shouts.'] },
     bold: { drawback: 'A bold set, far from the subtle look in mind.' },
   },
   prefersMedium: {

@@ -12,9 +12,12 @@ const CAUTIONS: [Trait, string][] = [
   ['lowBrow', 'Avoid going longer than this map: the tips could touch the brow.'],
 ];
 
+const GENERAL_CAUTION = 'Avoid going over 2–3 mm past the natural lashes: the weight strains them.';
+
 /** Returns the cautions for the wearer's traits, the most pronounced trait first. */
 export function listCautions(traits: EyeTraits): string[] {
-  return CAUTIONS.filter(([trait]) => hasTrait(traits, trait))
+  const cautions = CAUTIONS.filter(([trait]) => hasTrait(traits, trait))
     .sort(([first], [second]) => traits.scores[second] - traits.scores[first])
     .map(([, caution]) => caution);
+  return cautions.length > 0 ? cautions : [GENERAL_CAUTION];
 }

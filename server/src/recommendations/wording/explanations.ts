@@ -1,22 +1,25 @@
-import type { Texture, Zone } from '../../types/api.generated';
+import type { LashDesign, LashMethod, Texture } from '../../types/api.generated';
 import type { Contribution } from '../scoring';
+import type { StyleProfile } from '../styleProfile';
 import { getPeakZone } from '../zoneStatistics';
 import { ANSWER_PHRASES } from './answerPhrases';
 import type { Phrases } from './phrases';
 import { TRAIT_PHRASES } from './traitPhrases';
 
-const FIBRE_NAMES: Record<Texture, string> = {
-  classic: 'Fine single lashes',
-  hybrid: 'Light, mixed fans',
-  volume: 'Full, dense fans',
-  wispy: 'Feathery spikes',
-  wet: 'Slim, glossy fans',
+const FIBRE_NAMES: Record<Texture, Record<LashMethod, string>> = {
+  classic: { extensions: 'Fine single lashes', clusters: 'Light clusters' },
+  hybrid: { extensions: 'Light, mixed fans', clusters: 'Soft clusters' },
+  volume: { extensions: 'Full, dense fans', clusters: 'Dense clusters' },
+  wispy: { extensions: 'Feathery spikes', clusters: 'Spiky clusters' },
+  wet: { extensions: 'Slim, glossy fans', clusters: 'Glossy clusters' },
 };
 
 /** A smaller penalty is not worth a warning. */
 const MAX_DRAWBACK_VALUE = -0.15;
+/** Fitting can remove what a style is known for, such as its wing on a downturned eye. */
+const MIN_FITTED_ATTRIBUTE_VALUE = 0.15;
 /** Each alternative wording counts this much less, so another clear contribution can win. */
-const ALTERNATIVE_DISCOUNT = 0.6;
+const ALTERNATIVE_DISCOUNT = 0.75;
 
 /** One way of stating a positive contribution. */
 export interface Benefit {
@@ -29,10 +32,15 @@ function findPhrases({ factor, attribute, isClear }: Contribution): Phrases {
   return (isClear && (TRAIT_PHRASES[factor] ?? ANSWER_PHRASES[factor])?.[attribute]) || {};
 }
 
-/** Returns the statements in the style's favour, strongest first. */
-export function listBenefits(contributions: Contribution[]): Benefit[] {
+/** Returns the statements in the style's favour that still hold after fitting, strongest first. */
+export function listBenefits(
+  contributions: Contribution[],
+  fittedProfile: StyleProfile,
+): Benefit[] {
+  const holdsAfterFitting = ({ attribute, attributeValue }: Contribution) =>
+    fittedProfile[attribute] * Math.sign(attributeValue) >= MIN_FITTED_ATTRIBUTE_VALUE;
   return contributions
-    .filter(({ value }) => value > 0)
+    .filter((contribution) => contribution.value > 0 && holdsAfterFitting(contribution))
     .flatMap((contribution) =>
       (findPhrases(contribution).benefits ?? []).map((template, alternativeIndex) => ({
         contribution,
@@ -55,12 +63,15 @@ export function isTraitBenefit({ contribution }: Benefit): boolean {
   return contribution.factor in TRAIT_PHRASES;
 }
 
-export function fillTemplate(template: string, zones: Zone[], texture: Texture): string {
+export function fillTemplate(
+  template: string,
+  { zones, texture, method }: Omit<LashDesign, 'rightEyeZones'>,
+): string {
   const { lengthMm, curl } = getPeakZone(zones);
   const article = [8, 11, 18].includes(lengthMm) ? 'An' : 'A';
   return template
     .replace('A {length}', `${article} {length}`)
     .replace('{length}', `${lengthMm}\u00a0mm`)
     .replace('{curl}', curl)
-    .replace('{fibres}', FIBRE_NAMES[texture]);
+    .replace('{fibres}', FIBRE_NAMES[texture][method]);
 }

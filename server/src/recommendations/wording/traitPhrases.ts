@@ -24,7 +24,7 @@ export const TRAIT_PHRASES: PhraseTable = {
     },
     evenness: {
       benefits: [
-        'An almond eye needs no correcting, so this just traces it.',
+        'Traces the almond outline and lets its shape do the work.',
         'Even lengths define the almond shape without changing it.',
       ],
     },
@@ -141,7 +141,7 @@ export const TRAIT_PHRASES: PhraseTable = {
   'deep-set': {
     centrePeak: {
       benefits: [
-        'A {length} centre brings deep-set eyes forward, into the light.',
+        'A {length} centre brings deep-set eyes into the light.',
         'Length over the iris draws deep-set eyes out from the brow.',
         'A bright, open middle offsets the shadow of deep-set eyes.',
       ],
