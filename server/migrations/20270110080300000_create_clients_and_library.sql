@@ -48,6 +48,7 @@ CREATE TABLE lash_maps (
   right_eye_zones jsonb,
   method text NOT NULL,
   texture text NOT NULL,
+  overlay_asset text NOT NULL DEFAULT 'standard',
   favourite boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now(),
   updated_at timestamptz NOT NULL DEFAULT now(),

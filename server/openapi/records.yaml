@@ -553,6 +553,7 @@ schemas:
         rightEyeZones,
         method,
         texture,
+        overlayAsset,
         favourite,
       ]
     properties:
@@ -570,6 +571,7 @@ schemas:
           - { type: 'null' }
       method: { $ref: ./common.yaml#/schemas/LashMethod }
       texture: { $ref: ./common.yaml#/schemas/Texture }
+      overlayAsset: { type: string, maxLength: 40 }
       favourite: { type: boolean }
   LashMapInput:
     type: object
@@ -585,6 +587,7 @@ schemas:
           - { type: 'null' }
       method: { $ref: ./common.yaml#/schemas/LashMethod }
       texture: { $ref: ./common.yaml#/schemas/Texture }
+      overlayAsset: { type: string, maxLength: 40 }
       favourite: { type: boolean }
       updatedAt: { type: string, format: date-time }
       mutationId: { type: string, format: uuid }

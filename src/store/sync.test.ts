@@ -129,6 +129,18 @@ describe('the queue', () => {
     expect(api.state.listRecords('looks')).toMatchObject([{ mapId: null }]);
   });
 
+  test('deletes a map that only an unsent edit gave to the deleted client', async () => {
+    const { api, client, device } = await setUpDevice();
+    const map = api.state.addRecord('maps', MAP_FIELDS);
+    await device.synchronize();
+    device.dispatch(updateRecord('maps', map.id, { clientId: client.id }));
+
+    device.dispatch(deleteRecord('clients', client.id));
+    await device.synchronize();
+
+    expect(api.state.listRecords('maps')).toEqual([]);
+  });
+
   test("discards a deleted client's queued edits and their image files", async () => {
     const { client, device, saveLook, listWrites } = await setUpDevice();
     await saveLook({ clientId: client.id });

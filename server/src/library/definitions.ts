@@ -66,6 +66,7 @@ export const mapDefinition: RecordDefinition<LashMapInput, LashMap> = {
       rightEyeZones: input.rightEyeZones ?? null,
       method: input.method,
       texture: input.texture ?? 'classic',
+      overlayAsset: input.overlayAsset ?? 'standard',
       favourite: input.favourite ?? false,
     };
   },

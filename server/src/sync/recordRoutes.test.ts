@@ -33,6 +33,11 @@ describe('fields', () => {
     });
   });
 
+  test("stores a map's overlay preset, which defaults to standard", async () => {
+    const maps = [await createMap(artist, { overlayAsset: 'manga' }), await createMap(artist)];
+    expect(maps.map(({ overlayAsset }) => overlayAsset)).toEqual(['manga', 'standard']);
+  });
+
   test('stores a name in any script and a phone number as written', async () => {
     const fields = { name: 'ليلى 田中 O’Brien', phone: '+44 (0)7700 900-418 ext. 2' };
     expect(await createClient(artist, fields)).toMatchObject(fields);

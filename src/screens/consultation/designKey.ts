@@ -5,5 +5,5 @@ export function getDesignKey(design: LashDesign | undefined): string {
   if (!design) return '';
   const zones = [...design.zones, ...(design.rightEyeZones ?? [])];
   const zoneKeys = zones.map(({ lengthMm, curl, thicknessMm }) => [lengthMm, curl, thicknessMm]);
-  return [design.method, design.texture, ...zoneKeys].join('/');
+  return [design.method, design.texture, design.overlayAsset, ...zoneKeys].join('/');
 }
