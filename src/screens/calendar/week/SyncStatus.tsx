@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingRight: spacing.sm },
 });
