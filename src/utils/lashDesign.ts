@@ -1,6 +1,17 @@
+import type { OverlayPreset } from '@lashline/lash-geometry';
 import type { LashDesign, LashMap, Zone } from '../types/api.generated';
 import type { DesignSource } from '../types/navigation';
 import { METHOD_LABELS, TEXTURE_LABELS } from './lashLabels';
+
+/** The values of overlayAsset, which the renderer draws on top of an extension set's texture. */
+export const EFFECTS: { value: OverlayPreset; label: string }[] = [
+  { value: 'standard', label: 'None' },
+  { value: 'fox', label: 'Fox' },
+  { value: 'eyeliner', label: 'Eyeliner' },
+  { value: 'kim-k', label: 'Kim K' },
+  { value: 'manga', label: 'Manga' },
+  { value: 'mega-volume', label: 'Mega volume' },
+];
 
 /** Returns "7–15 mm", or "10 mm" when all zones have one length. */
 export function formatLengthRange(zones: Zone[]): string {
@@ -20,15 +31,18 @@ export function describeDesign(design: { zones: Zone[]; rightEyeZones?: Zone[] |
 }
 
 /** Copies the fields that a map stores. */
-export function pickMapDesign({ zones, rightEyeZones, texture, method }: LashDesign): LashDesign {
-  return { zones, rightEyeZones, texture, method };
+export function pickMapDesign(design: LashDesign): LashDesign {
+  const { zones, rightEyeZones, texture, method, overlayAsset = 'standard' } = design;
+  return { zones, rightEyeZones, texture, method, overlayAsset };
 }
 
 export function createMapSource(map: LashMap): DesignSource {
   return { name: map.name, mapId: map.id, design: pickMapDesign(map) };
 }
 
-/** Returns "Volume extensions" or "Wispy clusters". */
-export function describeSetType({ texture, method }: LashDesign): string {
-  return `${TEXTURE_LABELS[texture]} ${METHOD_LABELS[method].toLowerCase()}`;
+/** Returns "Volume extensions", "Wispy extensions · Manga" or "Clusters". */
+export function describeSetType({ texture, method, overlayAsset }: LashDesign): string {
+  if (method === 'clusters') return METHOD_LABELS.clusters;
+  const effect = EFFECTS.find(({ value }) => value === overlayAsset && value !== 'standard');
+  return [`${TEXTURE_LABELS[texture]} extensions`, effect?.label].filter(Boolean).join(' · ');
 }

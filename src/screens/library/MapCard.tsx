@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { ZoneDiagram } from '../../components/lashes/ZoneDiagram';
@@ -16,18 +15,13 @@ interface MapCardProps extends CardOptions {
 export function MapCard({ map, ...options }: MapCardProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { zones, rightEyeZones, texture, method } = map;
-  const design = useMemo(
-    () => ({ zones, rightEyeZones, texture, method }),
-    [zones, rightEyeZones, texture, method],
-  );
   return (
     <LibraryCard
       record={map}
       title={map.name}
-      detail={`${describeDesign(design)}\n${describeSetType(design)}`}
+      detail={`${describeDesign(map)}\n${describeSetType(map)}`}
       isHorizontal
-      picture={<ZoneDiagram design={design} variant="compact" style={styles.picture} />}
+      picture={<ZoneDiagram design={map} variant="compact" style={styles.picture} />}
       accessory={
         <FavouriteButton
           itemName={map.name}

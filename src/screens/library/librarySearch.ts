@@ -1,6 +1,7 @@
 import type { Client, Style } from '../../types/api.generated';
 import type { LibrarySection } from '../../types/navigation';
 import type { RecordMap } from '../../types/records';
+import { describeSetType } from '../../utils/lashDesign';
 import { EYE_SHAPE_LABELS } from '../../utils/lashLabels';
 import { buildSearchText, createSearchMatcher } from '../../utils/searchText';
 
@@ -49,7 +50,7 @@ export function createLibrarySearch(clients: readonly Client[], styles: readonly
       case 'looks':
         return [record.name, getName(record.styleId)];
       case 'maps':
-        return [record.name, EYE_SHAPE_LABELS[record.eyeShape], record.texture, record.method];
+        return [record.name, EYE_SHAPE_LABELS[record.eyeShape], describeSetType(record)];
       case 'analyses':
         return [
           record.eyeShape && EYE_SHAPE_LABELS[record.eyeShape],

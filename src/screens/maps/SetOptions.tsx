@@ -1,16 +1,16 @@
 import type { Dispatch } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ChipRow } from '../../components/ChipRow';
-import { ChoiceChip } from '../../components/ChoiceChip';
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { ListCard } from '../../components/ListCard';
 import { NumberStepper } from '../../components/NumberStepper';
 import { SwitchRow } from '../../components/SwitchRow';
 import { spacing } from '../../config/theme';
 import type { LashDesign, Texture } from '../../types/api.generated';
+import { EFFECTS } from '../../utils/lashDesign';
 import { TEXTURE_LABELS } from '../../utils/lashLabels';
+import { ChipField } from './ChipField';
 import type { MapDraftAction } from './mapDraft';
 import { MethodControl } from './MethodControl';
 import { ZONE_COUNTS } from './zones';
@@ -20,7 +20,10 @@ interface SetOptionsProps {
   updateDraft: Dispatch<MapDraftAction>;
 }
 
-const TEXTURES = Object.keys(TEXTURE_LABELS) as Texture[];
+const TEXTURES = (Object.keys(TEXTURE_LABELS) as Texture[]).map((value) => ({
+  value,
+  label: TEXTURE_LABELS[value],
+}));
 
 /** The settings that apply to the whole map. */
 export function SetOptions({ design, updateDraft }: SetOptionsProps) {
@@ -57,20 +60,24 @@ export function SetOptions({ design, updateDraft }: SetOptionsProps) {
           value={zones.length}
           onChange={(zoneCount) => updateDraft({ type: 'setZoneCount', zoneCount })}
         />
-        <View>
-          <AppText color="textSecondary">Texture</AppText>
-          <ChipRow isWrapped>
-            {TEXTURES.map((texture) => (
-              <ChoiceChip
-                key={texture}
-                label={TEXTURE_LABELS[texture]}
-                accessibilityLabel={`${TEXTURE_LABELS[texture]} texture`}
-                isSelected={texture === design.texture}
-                onPress={() => updateDraft({ type: 'setTexture', texture })}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        {method === 'extensions' && (
+          <>
+            <ChipField
+              label="Texture"
+              options={TEXTURES}
+              value={design.texture}
+              onChange={(texture) => updateDraft({ type: 'setFinish', changes: { texture } })}
+            />
+            <ChipField
+              label="Effect"
+              options={EFFECTS}
+              value={design.overlayAsset}
+              onChange={(overlayAsset) =>
+                updateDraft({ type: 'setFinish', changes: { overlayAsset } })
+              }
+            />
+          </>
+        )}
       </Card>
       <ListCard>
         <SwitchRow

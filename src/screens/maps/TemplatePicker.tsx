@@ -2,11 +2,10 @@ import { useState, type Dispatch } from 'react';
 import { ChipRow } from '../../components/ChipRow';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { useConfirm } from '../../components/ConfirmationAlert';
-import { useTemplates } from '../../hooks/useStore';
-import type { MapTemplate } from '../../types/api.generated';
 import { EYE_SHAPE_LABELS } from '../../utils/lashLabels';
-import type { MapDraft, MapDraftAction } from './mapDraft';
+import type { MapDraft, MapDraftAction, Template } from './mapDraft';
 import { TemplateSheet } from './TemplateSheet';
+import { useMatchingTemplates } from './useMatchingTemplates';
 
 interface TemplatePickerProps {
   draft: MapDraft;
@@ -17,11 +16,9 @@ interface TemplatePickerProps {
 export function TemplatePicker({ draft, updateDraft }: TemplatePickerProps) {
   const confirm = useConfirm();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const templates = useTemplates().filter(
-    ({ eyeShape, method }) => eyeShape === draft.eyeShape && method === draft.design.method,
-  );
+  const templates = useMatchingTemplates(draft.eyeShape, draft.design.method);
 
-  async function applyTemplate(template: MapTemplate) {
+  async function applyTemplate(template: Template) {
     const isConfirmed =
       !draft.hasCustomZones ||
       (await confirm({

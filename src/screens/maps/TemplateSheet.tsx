@@ -1,32 +1,32 @@
-import { useMemo, type Dispatch } from 'react';
+import type { Dispatch } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
-import { ChipRow } from '../../components/ChipRow';
-import { ChoiceChip } from '../../components/ChoiceChip';
 import { ZoneDiagram } from '../../components/lashes/ZoneDiagram';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useAppDispatch } from '../../hooks/useStore';
 import { synchronize } from '../../store';
-import type { MapTemplate } from '../../types/api.generated';
 import { describeDesign } from '../../utils/lashDesign';
 import { EYE_SHAPE_LABELS, EYE_SHAPES } from '../../utils/lashLabels';
-import type { MapDraft, MapDraftAction } from './mapDraft';
+import { ChipField } from './ChipField';
+import type { MapDraft, MapDraftAction, Template } from './mapDraft';
 import { MethodControl } from './MethodControl';
 
 interface TemplateSheetProps {
   isVisible: boolean;
   draft: MapDraft;
-  templates: MapTemplate[];
+  templates: Template[];
   updateDraft: Dispatch<MapDraftAction>;
-  onSelect(template: MapTemplate): void;
+  onSelect(template: Template): void;
   onClose(): void;
 }
 
-function TemplateCard({ template, onPress }: { template: MapTemplate; onPress(): void }) {
-  const design = useMemo(() => ({ ...template, rightEyeZones: null }), [template]);
+const EYE_SHAPE_OPTIONS = EYE_SHAPES.map((value) => ({ value, label: EYE_SHAPE_LABELS[value] }));
+
+function TemplateCard({ template, onPress }: { template: Template; onPress(): void }) {
+  const { design } = template;
   const description = describeDesign(design);
   return (
     <ScalePressable
@@ -60,19 +60,12 @@ export function TemplateSheet({
         method={draft.design.method}
         onChange={(method) => updateDraft({ type: 'setMethod', method })}
       />
-      <View>
-        <AppText color="textSecondary">Eye shape</AppText>
-        <ChipRow isWrapped>
-          {EYE_SHAPES.map((eyeShape) => (
-            <ChoiceChip
-              key={eyeShape}
-              label={EYE_SHAPE_LABELS[eyeShape]}
-              isSelected={eyeShape === draft.eyeShape}
-              onPress={() => updateDraft({ type: 'setEyeShape', eyeShape })}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <ChipField
+        label="Eye shape"
+        options={EYE_SHAPE_OPTIONS}
+        value={draft.eyeShape}
+        onChange={(eyeShape) => updateDraft({ type: 'setEyeShape', eyeShape })}
+      />
       {templates.length === 0 && (
         <NoticeBanner
           message="The templates have not downloaded yet. You can still set each zone yourself."

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createZones, FIXED_TEMPLATES } from '../../../dev/inMemoryApi/fixedCatalogue';
+import { createZones } from '../../../dev/inMemoryApi/fixedCatalogue';
 import type { Zone } from '../../types/api.generated';
 import { CLUSTER_SIZES_MM, countClusterPieces } from './clusters';
 import { createMapDraft, reduceMapDraft, type MapDraftAction } from './mapDraft';
@@ -14,6 +14,7 @@ function editDraft(lengthsMm: number[], ...actions: MapDraftAction[]) {
 }
 
 const CAT_EYE = [7, 8, 9, 10, 12, 14, 13];
+const template = { id: 'doll', name: 'Doll', design: editDraft([8, 10, 12]).design };
 const validLengths = fc.array(fc.integer({ min: 6, max: 18 }), { minLength: 3, maxLength: 10 });
 
 test('a new map has seven zones', () => {
@@ -84,20 +85,17 @@ test('an edit without a position changes every zone', () => {
 });
 
 test('editing a copied template leaves the template unchanged', () => {
-  const template = FIXED_TEMPLATES[0]!;
-  const expectedLengths = getLengths(template.zones);
-
   editDraft(
     CAT_EYE,
     { type: 'applyTemplate', template },
     { type: 'editZone', side: 'left', position: 0, changes: { lengthMm: 18 } },
   );
 
-  expect(getLengths(template.zones)).toEqual(expectedLengths);
+  expect(getLengths(template.design.zones)).toEqual([8, 10, 12]);
 });
 
 test('a template keeps the name of a map that has one', () => {
-  const draft = editDraft(CAT_EYE, { type: 'applyTemplate', template: FIXED_TEMPLATES[0]! });
+  const draft = editDraft(CAT_EYE, { type: 'applyTemplate', template });
 
   expect(draft.name).toBe('Bridal');
 });

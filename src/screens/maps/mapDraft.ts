@@ -1,15 +1,13 @@
-import type {
-  EyeShape,
-  EyeSide,
-  LashDesign,
-  LashMethod,
-  MapTemplate,
-  Texture,
-  Zone,
-} from '../../types/api.generated';
+import type { EyeShape, EyeSide, LashDesign, LashMethod, Zone } from '../../types/api.generated';
 import { pickMapDesign } from '../../utils/lashDesign';
 import { roundToClusterSize } from './clusters';
 import { resampleZones, ZONE_COUNTS } from './zones';
+
+export interface Template {
+  id: string;
+  name: string;
+  design: LashDesign;
+}
 
 export interface MapDraft {
   name: string;
@@ -23,17 +21,17 @@ export interface MapDraft {
   /** True while the zones hold work that no template can restore. */
   hasCustomZones: boolean;
   /** The template that the zones were last copied from. */
-  template?: MapTemplate;
+  template?: Template;
 }
 
 export type ZoneChanges = Partial<Omit<Zone, 'index'>>;
 
 export type MapDraftAction =
-  | { type: 'applyTemplate'; template: MapTemplate }
+  | { type: 'applyTemplate'; template: Template }
   | { type: 'setEyeShape'; eyeShape: EyeShape }
   | { type: 'setMethod'; method: LashMethod }
   | { type: 'setZoneCount'; zoneCount: number }
-  | { type: 'setTexture'; texture: Texture }
+  | { type: 'setFinish'; changes: Partial<Pick<LashDesign, 'texture' | 'overlayAsset'>> }
   | { type: 'setSeparateEyes'; hasSeparateEyes: boolean }
   /** Without position, changes apply to every zone of that eye. */
   | { type: 'editZone'; side: EyeSide; position?: number; changes: ZoneChanges };
@@ -68,7 +66,7 @@ function reshapeDraft(draft: MapDraft, method: LashMethod, zoneCount: number): M
   }
   const { zones, rightEyeZones } = draft.baseDesign;
   const design = {
-    texture: draft.design.texture,
+    ...draft.design,
     method,
     zones: reshapeZones(zones),
     rightEyeZones: rightEyeZones && reshapeZones(rightEyeZones),
@@ -88,7 +86,7 @@ export function reduceMapDraft(draft: MapDraft, action: MapDraftAction): MapDraf
       const { template } = action;
       const hasOwnName = draft.name !== (draft.template?.name ?? DEFAULT_MAP_NAME);
       return {
-        ...replaceDesign(draft, pickMapDesign({ ...template, rightEyeZones: null })),
+        ...replaceDesign(draft, template.design),
         name: hasOwnName ? draft.name : template.name,
         hasCustomZones: false,
         template,
@@ -105,8 +103,8 @@ export function reduceMapDraft(draft: MapDraft, action: MapDraftAction): MapDraf
     }
     case 'setZoneCount':
       return reshapeDraft(draft, design.method, action.zoneCount);
-    case 'setTexture':
-      return { ...draft, design: { ...design, texture: action.texture } };
+    case 'setFinish':
+      return { ...draft, design: { ...design, ...action.changes } };
     case 'setSeparateEyes':
       return replaceDesign(draft, { rightEyeZones: action.hasSeparateEyes ? design.zones : null });
     case 'editZone': {

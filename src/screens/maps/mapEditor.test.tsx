@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createInMemoryApi, type InMemoryApi } from '../../../dev/inMemoryApi';
 import { addFixedAnalysis } from '../../../dev/inMemoryApi/fixedAnalysis';
+import { FIXED_STYLES } from '../../../dev/inMemoryApi/fixedCatalogue';
 import { addMap, addPhoto } from '../../../tests/libraryRecords';
 import { fillField, openScreen, pressControl, renderApp } from '../../../tests/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
+import { createStyleSource } from '../../utils/designSource';
 import type { MapEditorParams } from './useMapEditor';
 
 let api: InMemoryApi;
@@ -81,6 +83,16 @@ test('a template asks before it replaces edited zones', async () => {
   await pressControl('Cancel');
 
   expect(screen.getByLabelText('Length')).toHaveDisplayValue('9');
+});
+
+test('a map made from a style keeps the style’s effect through a change of zone count', async () => {
+  await openEditor({ source: createStyleSource({ ...FIXED_STYLES[0]!, overlayAsset: 'manga' }) });
+
+  await pressControl('Increase zones');
+  await pressControl('Save map');
+  await pressControl('Save');
+
+  expect(await waitForMaps(1)).toMatchObject([{ overlayAsset: 'manga' }]);
 });
 
 test('a cluster map lists the pieces for both eyes', async () => {
