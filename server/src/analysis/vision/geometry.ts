@@ -26,6 +26,10 @@ export function getDirectionRadians(from: Point, to: Point): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
 }
 
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
 /** Returns a frame whose unit is `size` pixels, turned clockwise by `angleRadians`. */
 export function createFrame(origin: Point, size: number, angleRadians: number): Frame {
   const xAxis = { x: size * Math.cos(angleRadians), y: size * Math.sin(angleRadians) };

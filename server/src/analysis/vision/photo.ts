@@ -15,6 +15,8 @@ export interface Photo {
 }
 
 const MAX_SAMPLES_PER_AXIS = 3;
+const TARGET_MEAN_VALUE = 0.45;
+const MAX_EXPOSURE_GAIN = 4;
 
 /** Clamping to the edge instead would shrink the contour of an eye that fills the photo. */
 function getBorderColor(pixels: Uint8Array, width: number): Color {
@@ -48,29 +50,9 @@ export function isInsidePhoto({ width, height }: Photo, { x, y }: Point): boolea
   return x >= 0 && y >= 0 && x < width && y < height;
 }
 
-/** Adds the bilinearly interpolated colour at (x, y) to `sum`. */
-function addColor(photo: Photo, x: number, y: number, sum: Float64Array): void {
-  const { pixels, width, height, fillColor } = photo;
-  if (!(x >= 0.5 && y >= 0.5 && x < width - 0.5 && y < height - 0.5)) {
-    for (let channel = 0; channel < 3; channel += 1) sum[channel]! += fillColor[channel]!;
-    return;
-  }
-  const column = Math.floor(x - 0.5);
-  const row = Math.floor(y - 0.5);
-  const rightWeight = x - 0.5 - column;
-  const bottomWeight = y - 0.5 - row;
-  for (let channel = 0; channel < 3; channel += 1) {
-    const top = (row * width + column) * 3 + channel;
-    const bottom = top + width * 3;
-    const topValue = pixels[top]! + (pixels[top + 3]! - pixels[top]!) * rightWeight;
-    const bottomValue = pixels[bottom]! + (pixels[bottom + 3]! - pixels[bottom]!) * rightWeight;
-    sum[channel]! += topValue + (bottomValue - topValue) * bottomWeight;
-  }
-}
-
 /**
- * Resamples the square from -0.5 to 0.5 of `region` as planar RGB from 0 to 1, `size` pixels
- * on each side. A reduction averages up to `maxSamplesPerAxis` squared samples per pixel.
+ * Resamples the square from -0.5 to 0.5 of `region` as planar RGB from 0 to 1, `size` pixels on
+ * each side. A reduction averages up to `maxSamplesPerAxis` squared bilinear samples per pixel.
  */
 export function sampleRegion(
   photo: Photo,
@@ -78,42 +60,51 @@ export function sampleRegion(
   size: number,
   maxSamplesPerAxis = MAX_SAMPLES_PER_AXIS,
 ): Float32Array {
-  const sampleCount = clampValue(Math.round(getFrameSize(region) / size), 1, maxSamplesPerAxis);
-  const step = 1 / (size * sampleCount);
-  const { x: startX, y: startY } = mapToPhoto(region, { x: step / 2 - 0.5, y: step / 2 - 0.5 });
+  const { pixels, width, height, fillColor } = photo;
   const { xAxis, yAxis } = region;
-  const planes = new Float32Array(3 * size * size);
-  const sum = new Float64Array(3);
+  const reduction = getFrameSize(region) / size;
+  const samplesPerAxis = clampValue(Math.round(Math.sqrt(reduction)), 1, maxSamplesPerAxis);
+  const step = 1 / (size * samplesPerAxis);
+  const firstSample = mapToPhoto(region, { x: step / 2 - 0.5, y: step / 2 - 0.5 });
+  const sampleWeight = 1 / (255 * samplesPerAxis ** 2);
+  const planeLength = size * size;
+  const planes = new Float32Array(3 * planeLength);
 
-  for (let index = 0; index < size * size; index += 1) {
-    sum[0] = sum[1] = sum[2] = 0;
-    const firstColumn = (index % size) * sampleCount;
-    const firstRow = Math.floor(index / size) * sampleCount;
-    for (let row = firstRow; row < firstRow + sampleCount; row += 1) {
-      for (let column = firstColumn; column < firstColumn + sampleCount; column += 1) {
-        const x = startX + (column * xAxis.x + row * yAxis.x) * step;
-        const y = startY + (column * xAxis.y + row * yAxis.y) * step;
-        addColor(photo, x, y, sum);
+  for (let row = 0; row < size * samplesPerAxis; row += 1) {
+    const rowOffset = Math.floor(row / samplesPerAxis) * size;
+    for (let column = 0; column < size * samplesPerAxis; column += 1) {
+      // Pixel centres are at half-integer coordinates.
+      const x = firstSample.x + (column * xAxis.x + row * yAxis.x) * step - 0.5;
+      const y = firstSample.y + (column * xAxis.y + row * yAxis.y) * step - 0.5;
+      const isInside = x >= 0 && y >= 0 && x < width - 1 && y < height - 1;
+      const left = Math.trunc(x);
+      const top = Math.trunc(y);
+      const outputIndex = rowOffset + Math.trunc(column / samplesPerAxis);
+
+      for (let channel = 0; channel < 3; channel += 1) {
+        let value = fillColor[channel]!;
+        if (isInside) {
+          const upper = (top * width + left) * 3 + channel;
+          const lower = upper + width * 3;
+          const upperValue = pixels[upper]! + (pixels[upper + 3]! - pixels[upper]!) * (x - left);
+          const lowerValue = pixels[lower]! + (pixels[lower + 3]! - pixels[lower]!) * (x - left);
+          value = upperValue + (lowerValue - upperValue) * (y - top);
+        }
+        planes[channel * planeLength + outputIndex]! += value * sampleWeight;
       }
-    }
-    for (let channel = 0; channel < 3; channel += 1) {
-      planes[channel * size * size + index] = sum[channel]! / (255 * sampleCount ** 2);
     }
   }
   return planes;
 }
 
-const lumaColorSum = new Float64Array(3);
-
-/** Returns luma from 0 to 255 at a point that is given in the coordinates of `frame`. */
-export function sampleLuma(photo: Photo, frame: Frame, point: Point): number {
-  const { x, y } = mapToPhoto(frame, point);
-  lumaColorSum.fill(0);
-  addColor(photo, x, y, lumaColorSum);
-  return 0.299 * lumaColorSum[0]! + 0.587 * lumaColorSum[1]! + 0.114 * lumaColorSum[2]!;
-}
-
-/** Differences of this value do not depend on exposure. The offset limits noise in shadows. */
-export function toLogLuma(luma: number): number {
-  return Math.log(luma + 8);
+/** Brightens dark planes in place, so that the landmarks depend less on exposure and skin tone. */
+export function normalizeExposure(planes: Float32Array): Float32Array {
+  let sum = 0;
+  for (let index = 0; index < planes.length; index += 1) sum += planes[index]!;
+  const gain = Math.min((TARGET_MEAN_VALUE * planes.length) / sum, MAX_EXPOSURE_GAIN);
+  if (gain <= 1) return planes;
+  for (let index = 0; index < planes.length; index += 1) {
+    planes[index] = Math.min(1, planes[index]! * gain);
+  }
+  return planes;
 }

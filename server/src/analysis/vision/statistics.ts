@@ -6,10 +6,8 @@ export function getMean(values: number[]): number {
   return getSum(values) / values.length;
 }
 
-export function getMedian(values: number[]): number {
-  const sortedValues = values.toSorted((first, second) => first - second);
-  const middle = (values.length - 1) / 2;
-  return (sortedValues[Math.floor(middle)]! + sortedValues[Math.ceil(middle)]!) / 2;
+export function getDotProduct(first: number[], second: number[]): number {
+  return first.reduce((sum, value, index) => sum + value * second[index]!, 0);
 }
 
 export function clampValue(value: number, minimum: number, maximum: number): number {
@@ -34,4 +32,8 @@ export function findMaximum<Item>(items: Item[], getScore: (item: Item) => numbe
     (best, item) => (best === undefined || getScore(item) > getScore(best) ? item : best),
     undefined,
   );
+}
+
+export function roundValue(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
 }

@@ -1,6 +1,6 @@
 import type { EyeSide } from '../../../types/api.generated';
-import { getDistance, mapToPhoto } from '../geometry';
-import type { Photo } from '../photo';
+import { createFrame, getDistance, mapToPhoto } from '../geometry';
+import { isInsidePhoto, type Photo } from '../photo';
 import { findMaximum } from '../statistics';
 import {
   averagePredictions,
@@ -12,20 +12,23 @@ import {
   getEyeWidth,
   predictCrops,
 } from './eyeLandmarks';
-import { isOpenEye } from './eyeValidity';
+import { hasDarkIris, isFeatureless, isOpenEye } from './eyeValidity';
 import type { Networks } from './networks';
+import { getMeanSpread, type SearchResult } from './searchResult';
 
-/** Where an eye may be, in fractions of the photo's width. */
+/** Where a right eye's corners may be, in photo widths from the photo's centre. */
 const SEEDS = [
-  { centerX: 0.5, eyeWidth: 0.42 },
-  { centerX: 0.27, eyeWidth: 0.22 },
-  { centerX: 0.73, eyeWidth: 0.22 },
-  { centerX: 0.5, eyeWidth: 0.65 },
+  { outerX: -0.21, innerX: 0.21 },
+  { outerX: -0.34, innerX: -0.12 },
+  { outerX: 0.12, innerX: 0.34 },
+  { outerX: -0.33, innerX: 0.33 },
 ];
 const REGION_SIZE_IN_EYE_WIDTHS = 2.5;
 const MAX_ITERATION_COUNT = 5;
 const CONVERGED_MOVEMENT = 0.06;
 const EYE_DISTANCE_IN_EYE_WIDTHS = 2.3;
+/** Without a face around it, a nostril or an ear can pass the check for an eye of a face. */
+const MAX_SPREAD = 0.036;
 
 function swapSide({ side, outerCorner, innerCorner }: EyeCorners): EyeCorners {
   return {
@@ -35,7 +38,7 @@ function swapSide({ side, outerCorner, innerCorner }: EyeCorners): EyeCorners {
   };
 }
 
-function getOtherEyeCorners(eye: EyeCorners): EyeCorners {
+function estimateOtherEye(eye: EyeCorners): EyeCorners {
   const frame = getEyeFrame(eye);
   return swapSide({
     side: eye.side,
@@ -44,54 +47,68 @@ function getOtherEyeCorners(eye: EyeCorners): EyeCorners {
   });
 }
 
-/** Crops again from the network's own corners until they stop moving. */
+/** Crops again from the network's own corners until they stop moving, then checks the result. */
 async function trackEye(networks: Networks, photo: Photo, seed: EyeCorners) {
+  if (isFeatureless(photo, seed)) return undefined;
+  const predictEye = async (corners: EyeCorners, cropCount: number) => {
+    const region = getEyeRegion(corners, REGION_SIZE_IN_EYE_WIDTHS);
+    const predictions = await predictCrops(networks, photo, region, CROPS.slice(0, cropCount));
+    return averagePredictions(seed.side, predictions);
+  };
+
   let corners = seed;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const region = getEyeRegion(corners, REGION_SIZE_IN_EYE_WIDTHS);
-    const next = averagePredictions(
-      seed.side,
-      await predictCrops(networks, photo, region, CROPS.slice(0, 1)),
-    );
+    const estimate = await predictEye(corners, 1);
     const movement = Math.max(
-      getDistance(next.outerCorner, corners.outerCorner),
-      getDistance(next.innerCorner, corners.innerCorner),
+      getDistance(estimate.outerCorner, corners.outerCorner),
+      getDistance(estimate.innerCorner, corners.innerCorner),
     );
-    corners = next;
-    if (movement < CONVERGED_MOVEMENT * getEyeWidth(next)) break;
+    const hasConverged = movement < CONVERGED_MOVEMENT * getEyeWidth(estimate);
+    if ((iteration > 0 || hasConverged) && !hasDarkIris(photo, estimate)) return undefined;
+    corners = estimate;
+    if (hasConverged) break;
   }
-  const region = getEyeRegion(corners, REGION_SIZE_IN_EYE_WIDTHS);
-  const eye = averagePredictions(seed.side, await predictCrops(networks, photo, region, CROPS));
+  const eye = await predictEye(corners, CROPS.length);
   return isOpenEye(photo, eye) ? eye : undefined;
 }
 
-/** Finds one or two eyes in a photo without a whole face. */
-export async function findCloseUpEyes(
+async function trackOtherEye(networks: Networks, photo: Photo, eye: EyeLandmarks) {
+  const seed = estimateOtherEye(eye);
+  return isInsidePhoto(photo, seed.innerCorner) ? trackEye(networks, photo, seed) : undefined;
+}
+
+/** `eye` was fitted as a right eye. A second eye, `eyeSide` or the better fit decides its side. */
+async function resolveEyes(networks: Networks, photo: Photo, eye: EyeLandmarks, eyeSide?: EyeSide) {
+  const leftEye = await trackOtherEye(networks, photo, eye);
+  if (leftEye) return [eye, leftEye];
+
+  const swappedEye = await trackEye(networks, photo, swapSide(eye));
+  const rightEye = swappedEye && (await trackOtherEye(networks, photo, swappedEye));
+  if (rightEye) return [rightEye, swappedEye];
+
+  const fits = swappedEye ? [eye, swappedEye] : [eye];
+  const requestedFit = fits.find(({ side }) => side === eyeSide);
+  return [requestedFit ?? findMaximum(fits, (fit) => -fit.contourSpread)!];
+}
+
+/** Finds one or two eyes, with a roll near `angleRadians`, in a photo without a whole face. */
+export async function searchCloseUp(
   networks: Networks,
   photo: Photo,
+  angleRadians: number,
   eyeSide?: EyeSide,
-): Promise<EyeLandmarks[]> {
-  for (const { centerX, eyeWidth } of SEEDS) {
-    const getCorner = (offset: number) => ({
-      x: (centerX + offset * eyeWidth) * photo.width,
-      y: photo.height / 2,
-    });
-    const seed = {
+): Promise<SearchResult | undefined> {
+  const viewWidth = Math.abs(Math.cos(angleRadians)) > 0.5 ? photo.width : photo.height;
+  const view = createFrame({ x: photo.width / 2, y: photo.height / 2 }, viewWidth, angleRadians);
+  for (const { outerX, innerX } of SEEDS) {
+    const eye = await trackEye(networks, photo, {
       side: 'right',
-      outerCorner: getCorner(-0.5),
-      innerCorner: getCorner(0.5),
-    } as const;
-    const firstEye = await trackEye(networks, photo, seed);
-    if (!firstEye) continue;
-
-    const swappedEye = await trackEye(networks, photo, swapSide(firstEye));
-    const candidates = swappedEye ? [firstEye, swappedEye] : [firstEye];
-    for (const eye of candidates) {
-      const otherEye = await trackEye(networks, photo, getOtherEyeCorners(eye));
-      if (otherEye) return [eye, otherEye];
-    }
-    const requestedEye = candidates.find(({ side }) => side === eyeSide);
-    return [requestedEye ?? findMaximum(candidates, (eye) => -eye.contourSpread)!];
+      outerCorner: mapToPhoto(view, { x: outerX, y: 0 }),
+      innerCorner: mapToPhoto(view, { x: innerX, y: 0 }),
+    });
+    if (!eye) continue;
+    const eyes = await resolveEyes(networks, photo, eye, eyeSide);
+    if (getMeanSpread(eyes) <= MAX_SPREAD) return { eyes };
   }
-  return [];
+  return undefined;
 }

@@ -8,7 +8,7 @@ import {
   type Point,
   subtractPoints,
 } from '../geometry';
-import { type Photo, sampleRegion } from '../photo';
+import { normalizeExposure, type Photo, sampleRegion } from '../photo';
 import { getMean } from '../statistics';
 import { decodeLandmarks, IRIS_INPUT_SIZE, type Networks } from './networks';
 
@@ -19,24 +19,21 @@ export interface EyeCorners {
   innerCorner: Point;
 }
 
-/** Photo pixels. Lines run from the outer to the inner corner, and the lids include both. */
+/** Photo pixels. The lids run from the outer to the inner corner, and include both. */
 export interface EyeLandmarks extends EyeCorners {
   upperLid: Point[];
   lowerLid: Point[];
-  lowerBrow: Point[];
   irisCenter: Point;
   irisDiameter: number;
   /** How far the crops' predictions are from their mean, in eye widths. */
   contourSpread: number;
   irisSpread: number;
-  points: Point[];
 }
 
 const OUTER_CORNER_INDEX = 0;
 const INNER_CORNER_INDEX = 8;
 const UPPER_LID_INDICES = [0, 9, 10, 11, 12, 13, 14, 15, 8];
 const LOWER_LID_INDICES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
-const LOWER_BROW_INDICES = [50, 51, 52, 53];
 const CONTOUR_INDICES = Array.from({ length: 16 }, (_, index) => index);
 const IRIS_CENTER_INDEX = 71;
 const IRIS_EDGE_INDICES = [72, 74] as const;
@@ -52,6 +49,12 @@ export const CROPS = [
 
 export function getEyeWidth({ outerCorner, innerCorner }: EyeCorners): number {
   return getDistance(outerCorner, innerCorner);
+}
+
+/** The largest opening between the lids, in eye widths. */
+export function getAperture(eye: EyeLandmarks): number {
+  const openings = eye.upperLid.map((point, index) => getDistance(point, eye.lowerLid[index]!));
+  return Math.max(...openings) / getEyeWidth(eye);
 }
 
 /** In this frame the outer corner is (0, 0), the inner corner is (1, 0), and y points up. */
@@ -84,7 +87,8 @@ export async function predictCrops(
   const predictions: Point[][] = [];
   for (const crop of crops) {
     const cropRegion = composeFrames(region, crop);
-    const { landmarks } = await networks.runIris(sampleRegion(photo, cropRegion, IRIS_INPUT_SIZE));
+    const planes = normalizeExposure(sampleRegion(photo, cropRegion, IRIS_INPUT_SIZE));
+    const { landmarks } = await networks.runIris(planes);
     predictions.push(decodeLandmarks(landmarks, cropRegion, IRIS_INPUT_SIZE));
   }
   return predictions;
@@ -105,11 +109,9 @@ export function averagePredictions(side: EyeSide, predictions: Point[][]): EyeLa
     ...corners,
     upperLid: UPPER_LID_INDICES.map(getPoint),
     lowerLid: LOWER_LID_INDICES.map(getPoint),
-    lowerBrow: LOWER_BROW_INDICES.map(getPoint),
     irisCenter: getPoint(IRIS_CENTER_INDEX),
     irisDiameter: getDistance(getPoint(IRIS_EDGE_INDICES[0]), getPoint(IRIS_EDGE_INDICES[1])),
     contourSpread: getMean(CONTOUR_INDICES.map(getSpread)),
     irisSpread: getSpread(IRIS_CENTER_INDEX),
-    points: predictions[0]!.map((_, index) => getPoint(index)),
   };
 }

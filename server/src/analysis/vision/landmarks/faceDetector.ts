@@ -50,7 +50,7 @@ function decodeGrid(grid: AnchorGrid, region: Frame): FaceDetection[] {
   );
 }
 
-export function isSameFace(first: Frame, second: Frame): boolean {
+function isSameFace(first: Frame, second: Frame): boolean {
   const size = Math.max(getFrameSize(first), getFrameSize(second));
   return getDistance(first.origin, second.origin) < SAME_FACE_DISTANCE * size;
 }
@@ -61,7 +61,7 @@ export async function detectFaces(
   photo: Photo,
   region: Frame,
 ): Promise<FaceDetection[]> {
-  const planes = sampleRegion({ ...photo, fillColor: [0, 0, 0] }, region, DETECTOR_INPUT_SIZE, 2);
+  const planes = sampleRegion({ ...photo, fillColor: [0, 0, 0] }, region, DETECTOR_INPUT_SIZE, 1);
   for (let index = 0; index < planes.length; index += 1) planes[index] = planes[index]! * 2 - 1;
   const { fineLogits, fineBoxes, coarseLogits, coarseBoxes } = await networks.runDetector(planes);
 

@@ -6,73 +6,93 @@ import {
   getDirectionRadians,
   mapToFrame,
 } from '../geometry';
-import { isInsidePhoto, type Photo, sampleRegion } from '../photo';
+import { isInsidePhoto, normalizeExposure, type Photo, sampleRegion } from '../photo';
+import { getMean } from '../statistics';
 import { decodeLandmarks, type Landmark, MESH_INPUT_SIZE, type Networks } from './networks';
 
-export interface FaceMesh {
-  landmarks: Landmark[];
-  probability: number;
-}
-
-/** Indices into MediaPipe's 468-point mesh. Sides are the wearer's. */
-export const MESH_INDICES = {
-  noseTip: 1,
-  foreheadTop: 10,
-  upperLipInner: 13,
-  lowerLipInner: 14,
-  chin: 152,
-  right: { outerCorner: 33, innerCorner: 133, mouthCorner: 61, lowerBrow: [46, 53, 52, 65, 55] },
-  left: {
-    outerCorner: 263,
-    innerCorner: 362,
-    mouthCorner: 291,
-    lowerBrow: [276, 283, 282, 295, 285],
-  },
+/** Indices into MediaPipe's 468-point mesh. A point on the midline is in both halves. */
+const MESH_INDICES = {
+  foreheadTop: { right: 10, left: 10 },
+  noseBase: { right: 2, left: 2 },
+  upperLip: { right: 13, left: 13 },
+  lowerLip: { right: 14, left: 14 },
+  mouthCorner: { right: 61, left: 291 },
+  faceEdge: { right: 234, left: 454 },
+  outerCorner: { right: 33, left: 263 },
+  innerCorner: { right: 133, left: 362 },
+  upperLid: { right: 159, left: 386 },
+  lowerLid: { right: 145, left: 374 },
+  outerLowerBrow: { right: 52, left: 282 },
+  innerLowerBrow: { right: 65, left: 295 },
+  browRidge: { right: 66, left: 296 },
 };
 
-const REGION_SIZE_IN_FACE_SIZES = 1.5;
+export type MeshPointName = keyof typeof MESH_INDICES;
+export type HalfFace = Record<MeshPointName, Landmark>;
+/** The halves are named from the wearer's view. */
+export type FaceMesh = Record<EyeSide, HalfFace>;
+
+const REGION_SIZE = 1.5;
+const REGION = createFrame({ x: 0, y: 0 }, REGION_SIZE, 0);
+const MIRRORED_REGION = { ...REGION, xAxis: { x: -REGION_SIZE, y: 0 } };
 const MIN_FACE_PROBABILITY = 0.5;
 
-export function getMeshEyeCorners({ landmarks }: FaceMesh, side: EyeSide) {
-  const { outerCorner, innerCorner } = MESH_INDICES[side];
-  return { side, outerCorner: landmarks[outerCorner]!, innerCorner: landmarks[innerCorner]! };
+export function averageLandmarks(landmarks: Landmark[]): Landmark {
+  const getAxisMean = (axis: keyof Landmark) => getMean(landmarks.map((point) => point[axis]));
+  return { x: getAxisMean('x'), y: getAxisMean('y'), z: getAxisMean('z') };
 }
 
 /** Returns the square around the mesh that is turned to the line through the eyes. */
-export function getMeshBox(mesh: FaceMesh): Frame {
-  const rollRadians = getDirectionRadians(
-    getMeshEyeCorners(mesh, 'right').outerCorner,
-    getMeshEyeCorners(mesh, 'left').outerCorner,
-  );
+function getMeshBox(landmarks: Landmark[]): Frame {
+  const { right, left } = MESH_INDICES.outerCorner;
+  const rollRadians = getDirectionRadians(landmarks[right]!, landmarks[left]!);
   const levelFrame = createFrame({ x: 0, y: 0 }, 1, rollRadians);
-  const points = mesh.landmarks.map((landmark) => mapToFrame(levelFrame, landmark));
+  const points = landmarks.map((landmark) => mapToFrame(levelFrame, landmark));
   const xValues = points.map(({ x }) => x);
   const yValues = points.map(({ y }) => y);
-  const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
-  const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
-  const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
-  return composeFrames(levelFrame, createFrame(center, Math.max(right - left, bottom - top), 0));
+  const [minX, maxX] = [Math.min(...xValues), Math.max(...xValues)];
+  const [minY, maxY] = [Math.min(...yValues), Math.max(...yValues)];
+  const center = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  return composeFrames(levelFrame, createFrame(center, Math.max(maxX - minX, maxY - minY), 0));
 }
 
-async function predictMesh(networks: Networks, photo: Photo, box: Frame): Promise<FaceMesh> {
-  const region = composeFrames(box, createFrame({ x: 0, y: 0 }, REGION_SIZE_IN_FACE_SIZES, 0));
-  const output = await networks.runMesh(sampleRegion(photo, region, MESH_INPUT_SIZE, 2));
+async function predictMesh(networks: Networks, photo: Photo, region: Frame) {
+  const planes = normalizeExposure(sampleRegion(photo, region, MESH_INPUT_SIZE, 1));
+  const { landmarks, probability } = await networks.runMesh(planes);
   return {
-    landmarks: decodeLandmarks(output.landmarks, region, MESH_INPUT_SIZE),
-    probability: output.probability[0]!,
+    landmarks: decodeLandmarks(landmarks, region, MESH_INPUT_SIZE),
+    probability: probability[0]!,
   };
 }
 
-/** Resolves to null when `box` holds no face, or when the nose or mouth is cut off. */
+/**
+ * Resolves to null when `box` holds no face, or when the mouth is cut off. The network is not
+ * symmetric, so the result is its mean over the face and the mirrored face.
+ */
 export async function fitFaceMesh(
   networks: Networks,
   photo: Photo,
   box: Frame,
 ): Promise<FaceMesh | null> {
-  const coarseMesh = await predictMesh(networks, photo, box);
-  const mesh = await predictMesh(networks, photo, getMeshBox(coarseMesh));
-  const isWholeFace = [MESH_INDICES.noseTip, MESH_INDICES.upperLipInner].every((index) =>
-    isInsidePhoto(photo, mesh.landmarks[index]!),
-  );
-  return mesh.probability >= MIN_FACE_PROBABILITY && isWholeFace ? mesh : null;
+  const coarse = await predictMesh(networks, photo, composeFrames(box, REGION));
+  const meshBox = getMeshBox(coarse.landmarks);
+  const direct = await predictMesh(networks, photo, composeFrames(meshBox, REGION));
+  const mouth = direct.landmarks[MESH_INDICES.upperLip.right]!;
+  if (direct.probability < MIN_FACE_PROBABILITY || !isInsidePhoto(photo, mouth)) return null;
+
+  const mirrored = await predictMesh(networks, photo, composeFrames(meshBox, MIRRORED_REGION));
+  const getHalfFace = (side: EyeSide, otherSide: EyeSide): HalfFace =>
+    Object.fromEntries(
+      Object.entries(MESH_INDICES).map(([name, indices]) => [
+        name,
+        averageLandmarks([
+          direct.landmarks[indices[side]]!,
+          mirrored.landmarks[indices[otherSide]]!,
+        ]),
+      ]),
+    ) as HalfFace;
+  return {
+    right: getHalfFace('right', 'left'),
+    left: getHalfFace('left', 'right'),
+  };
 }

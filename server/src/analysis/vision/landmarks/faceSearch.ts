@@ -1,68 +1,66 @@
 import type { EyeSide } from '../../../types/api.generated';
 import { createFrame } from '../geometry';
-import type { Photo } from '../photo';
-import { findMaximum, getSum } from '../statistics';
-import {
-  averagePredictions,
-  CROPS,
-  type EyeLandmarks,
-  getEyeRegion,
-  predictCrops,
-} from './eyeLandmarks';
-import { isOpenEye } from './eyeValidity';
+import { isInsidePhoto, type Photo } from '../photo';
+import { averagePredictions, CROPS, getEyeRegion, predictCrops } from './eyeLandmarks';
+import { isOpenEye, isOpenSecondEye } from './eyeValidity';
 import { detectFaces } from './faceDetector';
-import { type FaceMesh, fitFaceMesh, getMeshEyeCorners } from './faceMesh';
+import { type FaceMesh, fitFaceMesh } from './faceMesh';
 import type { Networks } from './networks';
+import type { SearchResult } from './searchResult';
 
-export interface Face {
-  mesh: FaceMesh;
-  /** The open eyes only. */
-  eyes: EyeLandmarks[];
-  isConfident: boolean;
-}
-
-const SEARCH_VIEWS = [
-  { angleDegrees: 0, padding: 1 },
-  { angleDegrees: 180, padding: 1 },
-  { angleDegrees: 90, padding: 1 },
-  { angleDegrees: 270, padding: 1 },
-  // The detector misses a face that fills the photo.
-  { angleDegrees: 0, padding: 2 },
-];
 const REGION_SIZE_IN_MESH_EYE_WIDTHS = 2.3;
-const CONFIDENT_DETECTOR_PROBABILITY = 0.8;
-const CONFIDENT_MESH_PROBABILITY = 0.9;
-const MISSING_EYE_SPREAD = 0.06;
+const REGION_SIZE_IN_EYE_WIDTHS = 2.4;
+const MAX_DETECTION_COUNT = 3;
 
+/**
+ * Crops around the mesh's corners, then around the corners that this gave. The second round makes
+ * the result less dependent on the mesh. The spreads are those of the first round.
+ */
 async function fitEye(networks: Networks, photo: Photo, mesh: FaceMesh, side: EyeSide) {
-  const region = getEyeRegion(getMeshEyeCorners(mesh, side), REGION_SIZE_IN_MESH_EYE_WIDTHS);
-  return averagePredictions(side, await predictCrops(networks, photo, region, CROPS));
+  const meshRegion = getEyeRegion({ ...mesh[side], side }, REGION_SIZE_IN_MESH_EYE_WIDTHS);
+  const firstPredictions = await predictCrops(networks, photo, meshRegion, CROPS);
+  const first = averagePredictions(side, firstPredictions);
+  const region = getEyeRegion(first, REGION_SIZE_IN_EYE_WIDTHS);
+  const secondPredictions = await predictCrops(networks, photo, region, CROPS.slice(1));
+  const refined = averagePredictions(side, [...firstPredictions, ...secondPredictions]);
+  return { first, refined: { ...refined, contourSpread: first.contourSpread } };
 }
 
-function getTotalSpread({ eyes }: Face): number {
-  return getSum(eyes.map((eye) => eye.contourSpread)) + (2 - eyes.length) * MISSING_EYE_SPREAD;
+async function fitOpenEyes(networks: Networks, photo: Photo, mesh: FaceMesh) {
+  const fits = [
+    await fitEye(networks, photo, mesh, 'right'),
+    await fitEye(networks, photo, mesh, 'left'),
+  ];
+  const openEye = fits.find(({ first }) => isOpenEye(photo, first))?.first;
+  if (!openEye) return [];
+  return fits
+    .filter(({ first }) => isOpenSecondEye(photo, first, openEye))
+    .map(({ refined }) => refined);
 }
 
-/** Finds the largest face, at any rotation. */
-export async function findFace(networks: Networks, photo: Photo): Promise<Face | undefined> {
+/** Finds the largest face whose roll is near `angleRadians`. `padding` enlarges the view. */
+export async function searchFace(
+  networks: Networks,
+  photo: Photo,
+  angleRadians: number,
+  padding = 1,
+): Promise<SearchResult | undefined> {
   const center = { x: photo.width / 2, y: photo.height / 2 };
-  const faces: Face[] = [];
-  for (const { angleDegrees, padding } of SEARCH_VIEWS) {
-    const size = Math.max(photo.width, photo.height) * padding;
-    const view = createFrame(center, size, (angleDegrees * Math.PI) / 180);
-    const [detection] = await detectFaces(networks, photo, view);
-    const mesh = detection && (await fitFaceMesh(networks, photo, detection.box));
+  const view = createFrame(center, Math.max(photo.width, photo.height) * padding, angleRadians);
+  const detections = await detectFaces(networks, photo, view);
+  for (const { box, probability } of detections.slice(0, MAX_DETECTION_COUNT)) {
+    const mesh = await fitFaceMesh(networks, photo, box);
     if (!mesh) continue;
 
-    const eyes = [
-      await fitEye(networks, photo, mesh, 'right'),
-      await fitEye(networks, photo, mesh, 'left'),
-    ].filter((eye) => isOpenEye(photo, eye));
-    const isConfident =
-      detection.probability >= CONFIDENT_DETECTOR_PROBABILITY &&
-      mesh.probability >= CONFIDENT_MESH_PROBABILITY;
-    faces.push({ mesh, eyes, isConfident });
-    if (isConfident) break;
+    const eyes = await fitOpenEyes(networks, photo, mesh);
+    const isWholeFace = [mesh.right, mesh.left].every((half) =>
+      isInsidePhoto(photo, half.outerCorner),
+    );
+    return {
+      eyes,
+      mesh: isWholeFace ? mesh : undefined,
+      faceProbability: probability,
+    };
   }
-  return findMaximum(faces, (face) => -getTotalSpread(face));
+  return undefined;
 }

@@ -1,0 +1,42 @@
+import { composeFrames, createFrame, type Point } from './geometry';
+import { type EyeCorners, getEyeFrame } from './landmarks/eyeLandmarks';
+import { type Photo, sampleRegion } from './photo';
+import { clampValue } from './statistics';
+
+/** Returns luma from 0 to 255 at a point in the eye's frame. */
+export type LumaSampler = (point: Point) => number;
+
+const PATCH_CENTER = { x: 0.5, y: 0.2 };
+const PATCH_SIZE_IN_EYE_WIDTHS = 1.2;
+
+/** Resamples an eye and its lid to `sizePixels` squared, whatever their size in the photo. */
+export function createLumaSampler(photo: Photo, eye: EyeCorners, sizePixels: number): LumaSampler {
+  const region = composeFrames(
+    getEyeFrame(eye),
+    createFrame(PATCH_CENTER, PATCH_SIZE_IN_EYE_WIDTHS, 0),
+  );
+  const planes = sampleRegion(photo, region, sizePixels);
+  const planeLength = sizePixels ** 2;
+  const getLuma = (index: number) =>
+    255 *
+    (0.299 * planes[index]! +
+      0.587 * planes[planeLength + index]! +
+      0.114 * planes[2 * planeLength + index]!);
+  const toPatchPixels = (offset: number) =>
+    clampValue((offset / PATCH_SIZE_IN_EYE_WIDTHS + 0.5) * sizePixels - 0.5, 0, sizePixels - 2);
+
+  return (point) => {
+    const x = toPatchPixels(point.x - PATCH_CENTER.x);
+    const y = toPatchPixels(point.y - PATCH_CENTER.y);
+    const getRowLuma = (row: number) => {
+      const index = row * sizePixels + Math.floor(x);
+      return getLuma(index) * (1 - (x % 1)) + getLuma(index + 1) * (x % 1);
+    };
+    return getRowLuma(Math.floor(y)) * (1 - (y % 1)) + getRowLuma(Math.floor(y) + 1) * (y % 1);
+  };
+}
+
+/** Differences of this value do not depend on exposure. The offset limits noise in shadows. */
+export function toLogLuma(luma: number): number {
+  return Math.log(luma + 8);
+}

@@ -1,0 +1,61 @@
+import { interpolatePolyline, mapToFrame } from '../geometry';
+import { type EyeLandmarks, getEyeFrame } from '../landmarks/eyeLandmarks';
+import { type LumaSampler, toLogLuma } from '../lumaSampler';
+import { clampValue, createRange, getDotProduct, getSum } from '../statistics';
+
+/** The skin above the lash line, straightened so that the lash line is one row. */
+export interface LidStrip {
+  /** The lash line's y in the eye's frame, per column. */
+  lashLine: number[];
+  /** Smoothed log luma, as [column][row]. */
+  values: number[][];
+}
+
+/** x of each column in the eye's frame, from the outer to the inner corner. */
+export const COLUMN_POSITIONS = createRange(0, 1, 41);
+/** The height of each row above the lash line, in eye widths. */
+export const ROW_HEIGHTS = createRange(-0.06, 0.38, 45);
+export const ROW_SPACING = 0.01;
+
+const ROW_SMOOTHING_SIGMA = 1.3;
+const COLUMN_SMOOTHING_SIGMA = 1;
+
+function smoothValues(values: number[], sigma: number): number[] {
+  const offsets = [-3, -2, -1, 0, 1, 2, 3];
+  const weights = offsets.map((offset) => Math.exp(-(offset ** 2) / (2 * sigma ** 2)));
+  const weightSum = getSum(weights);
+  return values.map((_, index) => {
+    const window = offsets.map(
+      (offset) => values[clampValue(index + offset, 0, values.length - 1)]!,
+    );
+    return getDotProduct(window, weights) / weightSum;
+  });
+}
+
+function transposeGrid(grid: number[][]): number[][] {
+  return grid[0]!.map((_, index) => grid.map((line) => line[index]!));
+}
+
+export function sampleLidStrip(sampleLuma: LumaSampler, eye: EyeLandmarks): LidStrip {
+  const frame = getEyeFrame(eye);
+  const upperLid = eye.upperLid.map((point) => mapToFrame(frame, point));
+  const lashLine = COLUMN_POSITIONS.map((x) => interpolatePolyline(upperLid, x));
+  const rows = ROW_HEIGHTS.map((height) =>
+    COLUMN_POSITIONS.map((x, column) =>
+      toLogLuma(sampleLuma({ x, y: lashLine[column]! + height })),
+    ),
+  );
+  const columns = transposeGrid(rows.map((row) => smoothValues(row, COLUMN_SMOOTHING_SIGMA)));
+  return { lashLine, values: columns.map((column) => smoothValues(column, ROW_SMOOTHING_SIGMA)) };
+}
+
+/** `curvature` is vertical, and positive on a dark line. */
+export function getDerivatives({ values }: LidStrip, column: number, row: number) {
+  const getValue = (columnOffset: number, rowOffset: number) =>
+    values[clampValue(column + columnOffset, 0, values.length - 1)]![row + rowOffset]!;
+  return {
+    upward: (getValue(0, 1) - getValue(0, -1)) / 2,
+    inward: (getValue(1, 0) - getValue(-1, 0)) / 2,
+    curvature: getValue(0, 1) + getValue(0, -1) - 2 * getValue(0, 0),
+  };
+}
