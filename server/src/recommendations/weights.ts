@@ -8,37 +8,17 @@ export const PRIMARY_SHAPE_EMPHASIS = 1.6;
  * Every weight of the ranking. A row is a factor, and each entry says how much that factor
  * rewards (+) or penalises (-) one attribute of a style's map.
  */
+// prettier-ignore
 export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   // Outline
   almond: { outerWeight: 0.45, centrePeak: 0.6, evenness: 0.5, archPeak: 0.25 },
-  round: {
-    outerWeight: 0.95,
-    centrePeak: -0.55,
-    spikes: 0.35,
-    lift: -0.25,
-    length: -0.45,
-    archPeak: 0.4,
-  },
+  round: { outerWeight: 0.95, centrePeak: -0.55, spikes: 0.35, lift: -0.25, length: -0.45, archPeak: 0.4 },
   narrow: { centrePeak: 0.6, lift: 0.15, density: -0.35 },
 
   // Lid
   visibleCrease: { spikes: 0.12, density: 0.15 },
-  hooded: {
-    centrePeak: 0.8,
-    archPeak: 0.85,
-    lift: 0.3,
-    spikes: 0.2,
-    density: -0.15,
-    evenness: -0.55,
-  },
-  monolid: {
-    lift: 0.65,
-    length: 0.2,
-    outerWeight: 0.4,
-    centrePeak: 0.65,
-    archPeak: 0.35,
-    evenness: -0.4,
-  },
+  hooded: { centrePeak: 0.8, archPeak: 0.85, lift: 0.3, spikes: 0.2, density: -0.15, evenness: -0.55 },
+  monolid: { lift: 0.65, length: 0.2, outerWeight: 0.4, centrePeak: 0.65, archPeak: 0.35, evenness: -0.4 },
   'deep-set': { centrePeak: 0.95, spikes: 0.15, length: 0.2, density: -0.3 },
 
   // Tilt
@@ -53,7 +33,7 @@ export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
 
   // Brow
   lowBrow: { length: -0.5, density: -0.3 },
-  highBrow: { length: 0.25, lift: 0.3 },
+  highBrow: { length: 0.15, lift: 0.45 },
 
   // Answers
   noIntensityPreference: { medium: 0.05, bold: -1.05 },
