@@ -37,7 +37,7 @@ scene('consultation', async ({ page, artist, capture }) => {
   await capture('consultation-2-photo');
   await getStepTab(page, 'Try-on').click();
   await capture('consultation-4-try-on-again');
-  await getStepTab(page, 'Map').click();
+  await getButton(page, 'Next: map').click();
   await getButton(page, 'Next: book').click();
   await chooseFirstFreeTime(page);
   await capture('consultation-6-book');

@@ -12,11 +12,22 @@ interface ConsultationMenuProps {
 }
 
 export function ConsultationMenu({ session }: ConsultationMenuProps) {
-  const { progress, appointment, saveProgress } = session;
+  const { progress, step, appointment, saveProgress } = session;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [isVisible, setIsVisible] = useState(false);
+
+  async function finishEarly() {
+    const isConfirmed =
+      step === 'book' ||
+      (await confirm({
+        title: 'Finish here?',
+        message: 'A look or a map is saved only when you tap Next on its step.',
+        confirmLabel: 'Finish',
+      }));
+    if (isConfirmed) saveProgress({ status: 'complete' });
+  }
 
   async function deleteDraft() {
     const isConfirmed = await confirm({
@@ -51,7 +62,7 @@ export function ConsultationMenu({ session }: ConsultationMenuProps) {
           {
             label: appointment ? 'Finish now' : 'Finish without booking',
             icon: 'check',
-            onPress: () => saveProgress({ status: 'complete' }),
+            onPress: finishEarly,
           },
           {
             label: 'Delete consultation',

@@ -75,6 +75,14 @@ test.each([
   expect([look.styleId, map.zones]).toEqual(['squirrel', look.drawing?.design.zones]);
 });
 
+test('does not let the step indicator skip saving the map', async () => {
+  await openDraftAtAnalysis();
+  for (const label of ['Next: try on', 'Next: map', 'Next: book', 'Step 5: Map']) {
+    await pressControl(label);
+  }
+  expect(screen.getByLabelText('Step 6: Book')).toBeDisabled();
+});
+
 test('moves the photo along when the client is corrected', async () => {
   const { api, otherClient, getConsultation } = await openDraftAtAnalysis();
   await pressControl('Step 1: Client');

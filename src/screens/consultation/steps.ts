@@ -37,11 +37,14 @@ export function isStepComplete(progress: ConsultationProgress, step: Step): bool
   return Boolean(results[step]);
 }
 
-/** A step can be opened up to the active one, and beyond it when the previous one has a result. */
+/**
+ * A step can be opened up to the active one, and beyond it when the previous one has a result.
+ * The try-on and the map can hold unsaved work, so only their own buttons lead past them.
+ */
 export function isStepAvailable(progress: ConsultationProgress, step: Step): boolean {
   if (needsPhoto(step) && !progress.photoId) return false;
   const index = STEPS.indexOf(step);
   const previousStep = STEPS[index - 1];
   if (!previousStep || index <= STEPS.indexOf(getActiveStep(progress))) return true;
-  return isStepComplete(progress, previousStep);
+  return index <= STEPS.indexOf('try-on') && isStepComplete(progress, previousStep);
 }

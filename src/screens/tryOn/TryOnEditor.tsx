@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { showToast } from '../../components/ToastBanner';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { Look } from '../../types/api.generated';
 import type { DesignSource } from '../../types/navigation';
 import { SAVE_FAILURE_MESSAGE } from './lookDetails';
@@ -20,6 +21,7 @@ function TryOnStep({
   onDone,
 }: StepProps & { inputs: PhotoTryOnInputs }) {
   const session = useTryOnSession(inputs);
+  useUnsavedChangesGuard(session.isFitUnsaved);
   const [isSaving, setIsSaving] = useState(false);
 
   async function finishStep() {
