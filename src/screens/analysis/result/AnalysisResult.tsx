@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ScreenFooter } from '../../../components/ScreenFooter';
@@ -71,10 +72,21 @@ export function AnalysisResult({
         )}
         <PhotoQualityNotice warnings={analysis.photoQualityWarnings} onRetake={onRetake} />
         <View>
-          <SectionHeader
-            title={client || isArtist ? 'Best matches' : 'Best for you'}
-            action={onShowAllStyles && { label: 'All styles', onPress: onShowAllStyles }}
-          />
+          <View style={styles.headerRow}>
+            <View style={styles.header}>
+              <SectionHeader
+                title={client || isArtist ? 'Best matches' : 'Best for you'}
+                action={onShowAllStyles && { label: 'All styles', onPress: onShowAllStyles }}
+              />
+            </View>
+            <IconButton
+              icon="tune-variant"
+              accessibilityLabel="Adjust the matches"
+              variant="plain"
+              color="accent"
+              onPress={() => setOpenSheet('questions')}
+            />
+          </View>
           <View role="radiogroup" accessibilityLabel="Recommended styles" style={styles.cards}>
             {options.length === 0 && <SkeletonBlock height={300} />}
             {options.map((option, index) => (
@@ -134,6 +146,8 @@ export function AnalysisResult({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
+  headerRow: { flexDirection: 'row', gap: spacing.xs, marginRight: -spacing.sm },
+  header: { flex: 1 },
   cards: { gap: spacing.sm },
   section: { marginTop: spacing.sm },
 });

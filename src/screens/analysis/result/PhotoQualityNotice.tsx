@@ -7,7 +7,7 @@ interface PhotoQualityNoticeProps {
 }
 
 const WARNING_TEXTS: Record<PhotoQualityWarning, string> = {
-  smile: 'A smile narrows the eyes.',
+  smile: 'A smile can skew the result.',
   pose: 'A turned head can skew the shape.',
   blur: 'Blur hides the detail of the lid.',
   dark: 'Low light can hide the crease.',
