@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '../src/screens/library/librarySearch';
 import type { LashMap, MapTemplate } from '../src/types/api.generated';
 import { expect, getButton, getText, openApp, selectTab, test, type TestAccount } from './fixtures';
 import { swipeLeft } from './support/swipe';
@@ -45,9 +46,28 @@ test('a map with separate eyes reaches the server as edited', async ({ page, diy
   expect([map?.zones[0]?.lengthMm, map?.rightEyeZones?.[0]?.lengthMm]).toEqual([7, 8.5]);
 });
 
+async function addMaps(account: TestAccount, names: string[]): Promise<void> {
+  const { items } = await account.request<{ items: MapTemplate[] }>('GET', '/templates');
+  for (const name of names) await account.addRecord('maps', { ...items[0]!, name });
+}
+
+test('scrolling reaches the maps beyond the first page', async ({ page, diyUser }) => {
+  await addMaps(diyUser, ['Oldest', ...Array<string>(PAGE_SIZE).fill('Newer')]);
+  await openApp(page, diyUser);
+  await selectTab(page, 'Library');
+  await getButton(page, 'Maps').click();
+  await getButton(page, /^Newer/)
+    .first()
+    .hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(getButton(page, /^Oldest/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
 test('a swipe and a confirmation delete a map', async ({ page, diyUser }) => {
-  const { items } = await diyUser.request<{ items: MapTemplate[] }>('GET', '/templates');
-  await diyUser.addRecord('maps', { ...items[0]!, name: 'Weekend' });
+  await addMaps(diyUser, ['Weekend']);
   await openApp(page, diyUser);
   await selectTab(page, 'Library');
   await getButton(page, 'Maps').click();

@@ -88,7 +88,7 @@ export function LibraryCard({
                 {shownName}
               </AppText>
             )}
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" style={styles.day}>
               {shownName ? `· ${day}` : day}
             </AppText>
           </View>
@@ -107,5 +107,6 @@ const styles = StyleSheet.create({
   captionWithAccessory: { paddingRight: sizes.touchTarget + spacing.xs },
   byline: { flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
+  day: { flexShrink: 0 },
   accessory: { position: 'absolute', right: spacing.xs, bottom: 6 },
 });
