@@ -92,3 +92,16 @@ test('shows a rejected edit with its reason and the typed note', async () => {
   expect(await screen.findByText('That name is not allowed.')).toBeOnTheScreen();
   expect(screen.getByText('Your note: Sensitive to tape')).toBeOnTheScreen();
 });
+
+test('returns to Welcome when a save is answered with 401', async () => {
+  const { api, clientId } = await renderWithClient();
+  api.handlers['PUT /clients/{id}'] = () => {
+    throw new ApiRefusal(401, 'unauthorized', 'Please sign in again.');
+  };
+  await openScreen('ClientForm', { clientId });
+  await fillField('Notes', 'Sensitive to tape');
+
+  await pressControl('Save client');
+
+  expect(await screen.findByLabelText('Create account')).toBeOnTheScreen();
+});
