@@ -1,65 +1,16 @@
 import { AxiosError } from 'axios';
-import { HeadlessDevice } from '../../dev/headlessDevice/HeadlessDevice';
-import { ApiRefusal, createInMemoryApi, TEST_TOKEN } from '../../dev/inMemoryApi';
-import { createZones } from '../../dev/inMemoryApi/fixedCatalogue';
+import { MAP_FIELDS, setUpDevice } from '../../tests/setUpDevice';
 import { getErrorMessage } from '../services/api/errors';
 import {
   deleteRecord,
-  endSession,
-  saveMedia,
-  savePhoto,
   saveRecord,
   selectEdits,
   selectLostEdits,
   updateRecord,
   waitUntilUploaded,
-  writeOnline,
 } from '.';
-import { selectRejectedEdits, selectSyncStatus } from './syncStatus';
+import { selectRejectedEdits } from './syncStatus';
 import { discardRejectedEdit, restoreLostEdit, retryRejectedEdits } from './thunks/problems';
-
-const IMAGE = { uri: 'data:image/jpeg;base64,AAAA', width: 1200, height: 1600 };
-const TRANSFORM = { x: 0, y: 0, scale: 1, rotation: 0, mirror: false };
-const MAP_FIELDS = {
-  name: 'Doll',
-  eyeShape: 'round',
-  method: 'extensions',
-  zones: createZones([8, 9, 10]),
-} as const;
-
-/** A signed-in device, offline, that has pulled one client. */
-async function setUpDevice() {
-  const api = createInMemoryApi();
-  const client = api.state.addRecord('clients', { name: 'Priya', notes: 'stored' });
-  const device = new HeadlessDevice({ apiUrl: 'http://api.test', apiAdapter: api.adapter });
-  await device.signIn({ token: TEST_TOKEN, user: api.state.user });
-  await device.synchronize();
-
-  async function saveLook(fields: { clientId?: string; mapId?: string }) {
-    const photoId = (await device.dispatch(savePhoto(IMAGE))).id;
-    const renderMediaId = await device.dispatch(saveMedia(IMAGE));
-    const transform = { left: TRANSFORM, right: TRANSFORM };
-    return device.dispatch(saveRecord('looks', { ...fields, photoId, renderMediaId, transform }));
-  }
-
-  return {
-    api,
-    client,
-    device,
-    saveLook,
-    editNotes: (notes: string) => device.dispatch(updateRecord('clients', client.id, { notes })),
-    getLocalNotes: () => device.listRecords('clients').map(({ notes }) => notes),
-    getServerNotes: () => api.state.listRecords('clients').map(({ notes }) => notes),
-    listWrites: () => api.requests.map(({ route }) => route).filter((route) => !/^GET/.test(route)),
-    refuseClientEdits(status: number, message = 'Refused.') {
-      const handler = api.handlers['PUT /clients/{id}'];
-      api.handlers['PUT /clients/{id}'] = () => {
-        throw new ApiRefusal(status, 'refused', message);
-      };
-      return () => (api.handlers['PUT /clients/{id}'] = handler);
-    },
-  };
-}
 
 describe('the queue', () => {
   test('sends records after those that they refer to, and images before their records', async () => {
@@ -217,97 +168,6 @@ describe('a lost edit', () => {
     device.dispatch(restoreLostEdit(selectLostEdits(device.state)[0]!));
 
     expect([getLocalNotes(), selectLostEdits(device.state)]).toEqual([['older'], []]);
-  });
-});
-
-describe('the session', () => {
-  async function setUpExpiredSession() {
-    const setup = await setUpDevice();
-    const acceptEdits = setup.refuseClientEdits(401);
-    setup.editNotes('unsent');
-    await setup.device.synchronize();
-    acceptEdits();
-    return setup;
-  }
-
-  test('is restored without a request, with the cache, the catalogue and the queue', async () => {
-    const { api, device, editNotes, getLocalNotes } = await setUpDevice();
-    const { catalogue } = device.state;
-    editNotes('unsent');
-    await device.waitUntilSaved();
-    api.isOffline = true;
-
-    await device.restart();
-
-    expect(device.state).toMatchObject({ session: { status: 'signedIn' }, catalogue });
-    expect(getLocalNotes()).toEqual(['unsent']);
-  });
-
-  test("ends on a 401 and sends the queue at that user's next sign-in", async () => {
-    const { api, device, getServerNotes } = await setUpExpiredSession();
-    expect(device.state.session.status).toBe('expired');
-
-    await device.restart();
-    await device.signIn({ token: 'new-token', user: api.state.user });
-    await device.synchronize();
-
-    expect(getServerNotes()).toEqual(['unsent']);
-  });
-
-  test("of another user has none of the first user's records or edits", async () => {
-    const { device } = await setUpExpiredSession();
-    await device.signIn({ token: 'other-token', user: createInMemoryApi().state.user });
-    expect([device.listRecords('clients'), selectEdits(device.state)]).toEqual([[], []]);
-  });
-
-  test("of the next user does not receive the previous user's late response", async () => {
-    const { api, client, device } = await setUpDevice();
-    api.handlers['PUT /clients/{id}'] = async () => {
-      await device.dispatch(endSession({ wipeData: true }));
-      await device.signIn({ token: 'other-token', user: createInMemoryApi().state.user });
-      return client;
-    };
-
-    const write = device.dispatch(
-      writeOnline('clients', async (http) => (await http.put(`/clients/${client.id}`)).data),
-    );
-
-    await expect(write).rejects.toThrow('The session ended');
-    expect(device.listRecords('clients')).toEqual([]);
-  });
-
-  test('leaves no record or image on the phone after a sign-out', async () => {
-    const { api, device, saveLook } = await setUpDevice();
-    await saveLook({});
-
-    await device.dispatch(endSession({ wipeData: true }));
-
-    const storedText = [...device.databases.values()].flatMap((values) => [...values]).join();
-    expect(storedText).not.toContain(api.state.user.id);
-    expect(device.files.size).toBe(0);
-  });
-});
-
-describe('storage', () => {
-  test('receives nothing from an empty pull', async () => {
-    const { device } = await setUpDevice();
-    const { writtenCharacterCount } = device;
-    await device.synchronize();
-    expect(device.writtenCharacterCount).toBe(writtenCharacterCount);
-  });
-
-  test('reports a failed write, and repeats it with the next one', async () => {
-    const { device, editNotes, getLocalNotes } = await setUpDevice();
-    device.isStorageFull = true;
-    editNotes('unsaved');
-    await expect(device.waitUntilSaved()).rejects.toThrow('full');
-    expect(selectSyncStatus(device.state)).toBe('failed');
-
-    device.isStorageFull = false;
-    await device.waitUntilSaved();
-    await device.restart();
-
-    expect(getLocalNotes()).toEqual(['unsaved']);
   });
 });
 
