@@ -17,7 +17,7 @@ interface RenderAppOptions {
 }
 
 /** The tab navigator updates its state on a 32 ms timer after mounting and after each switch. */
-const TAB_TRANSITION_MS = 35;
+const TAB_TRANSITION_MS = 60;
 
 function runTimers(durationMs: number): Promise<void> {
   return act(() => new Promise<void>((resolve) => setTimeout(resolve, durationMs)));
