@@ -16,16 +16,25 @@ import {
   updateAppleRefreshToken,
 } from './queries';
 
+interface Profile {
+  displayName: string;
+  role: Role;
+}
+
+function requireProfile({ displayName, role }: Partial<Profile>): Profile {
+  if (!role || !displayName) {
+    throw new HttpError(422, 'role_required', 'Tell us your name and how you use Lashline.');
+  }
+  return { displayName: displayName.trim(), role };
+}
+
 /** An address is never linked to a password account, because sign-up does not verify it. */
 async function createAppleUser(
   transaction: Transaction,
   identity: AppleIdentity,
-  { displayName, role }: { displayName?: string; role?: Role },
+  { displayName, role }: Profile,
 ): Promise<User> {
-  if (!role || !displayName) {
-    throw new HttpError(422, 'role_required', 'Tell us your name and how you use Lashline.');
-  }
-  const user = await insertAppleUser(transaction, identity, displayName.trim(), role);
+  const user = await insertAppleUser(transaction, identity, displayName, role);
   if (!user) {
     const message = 'That address already has an account. Sign in with your password.';
     throw new HttpError(409, 'email_taken', message);
@@ -59,14 +68,16 @@ export function createAppleRouter(dependencies: Dependencies): Router {
     await limitRequestsByAddress(getClientAddress(request));
     const identity = await apple.verifyIdentityToken(identityToken, nonce);
 
-    // A refusal rolls back and keeps the nonce, so the request can be repeated with a role.
+    const existingUser = await selectAppleUser(pool, identity.subject);
+    // The code and the nonce are still unused here, so the request can be repeated with a role.
+    const profile = existingUser ?? requireProfile(request.body);
+    // The exchange precedes the transaction, so that a slow answer holds no database connection.
+    const refreshToken = await apple.exchangeAuthorizationCode(authorizationCode);
+    const encryptedToken = await encryptText(refreshToken, config.secretKey);
+
     const session = await runTransaction(pool, async (transaction) => {
       if (!(await consumeNonce(transaction, nonce))) throw createAppleRefusalError();
-      const user =
-        (await selectAppleUser(transaction, identity.subject)) ??
-        (await createAppleUser(transaction, identity, request.body));
-      const refreshToken = await apple.exchangeAuthorizationCode(authorizationCode);
-      const encryptedToken = await encryptText(refreshToken, config.secretKey);
+      const user = existingUser ?? (await createAppleUser(transaction, identity, profile));
       await updateAppleRefreshToken(transaction, user.id, encryptedToken);
       return { token: await insertSession(transaction, user.id), user };
     });
