@@ -6,5 +6,7 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 120_000,
     maxWorkers: 2,
+    // No test mocks a module, so the files of a worker can share one import of the server.
+    isolate: false,
   },
 });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fixedEyeAnalyzer } from '../test/eyeAnalyses';
 import { createWallImage, uploadImage } from '../test/images';
 import { setUpTestServer } from '../test/setUpTestServer';
 import { startTestServer, TEST_PASSWORD } from '../test/testServer';
@@ -48,7 +49,7 @@ test('requests and jobs recover after PostgreSQL drops every connection', async 
 });
 
 test('stopping the server lets a running request finish', async () => {
-  const stoppingServer = await startTestServer();
+  const stoppingServer = await startTestServer({ eyeAnalyzer: fixedEyeAnalyzer });
   const { api } = await stoppingServer.signUp();
   const lockHolder = await stoppingServer.pool.connect();
   await lockHolder.query('BEGIN; LOCK TABLE users');

@@ -1,6 +1,6 @@
 import { createDefaultEyes } from '@lashline/lash-geometry';
 import type { EyeMeasurements, EyeShape, ShapeScores } from '../src/types/api.generated';
-import type { EyeAnalysis } from '../src/types/eyeAnalyzer';
+import type { EyeAnalysis, EyeAnalyzer } from '../src/types/eyeAnalyzer';
 
 const AVERAGE_SCORES: ShapeScores = {
   almond: 0.9,
@@ -38,3 +38,9 @@ export function createEyeAnalysis(
     photoQualityWarnings: [],
   };
 }
+
+/** Finds average eyes in every photo, without loading the model. */
+export const fixedEyeAnalyzer: EyeAnalyzer = {
+  analyzePhoto: async () => createEyeAnalysis(),
+  close: async () => {},
+};

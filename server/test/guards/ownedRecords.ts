@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
-import { createPortraitImage, uploadImage } from '../images';
+import { uploadImage } from '../images';
 import type { TestAccount } from '../testServer';
 import { createSampleFields, type RecordIds } from './sampleRequests';
-
-const portrait = await createPortraitImage();
 
 /** Gives the account one record of every kind, through the API. */
 export async function createOwnedRecords(account: TestAccount): Promise<RecordIds> {
   const ids: RecordIds = {
-    mediaId: (await uploadImage(account, portrait)).mediaId,
+    mediaId: (await uploadImage(account)).mediaId,
     clientId: randomUUID(),
     photoId: randomUUID(),
     mapId: randomUUID(),

@@ -4,12 +4,13 @@ import { createPortraitImage, createWallImage } from '../../../test/images';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { createOpenStudio, type OpenStudio } from '../../../test/visitors';
 import { listWaitingJobs, runWaitingJobs } from '../../../test/waitingJobs';
+import { createEyeAnalyzerPool } from '../../analysis/vision/eyeAnalyzerPool';
 import { DAY_MS } from '../../booking/timeZone';
 import { getMediaFilePath } from '../../media/files';
 import type { PublicAnalysis } from '../../types/api.generated';
 import { selectVisitorAnalysisByToken } from './queries';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ eyeAnalyzer: createEyeAnalyzerPool(1) });
 const portrait = await createPortraitImage();
 
 function postPhoto({ slug }: OpenStudio, image = portrait) {
