@@ -1,4 +1,4 @@
-import { enqueueCalendarWrite } from '../calendars/enqueue';
+import { enqueueCalendarWrites } from '../calendars/enqueue';
 import type { Transaction } from '../database/transaction';
 import type { Appointment } from '../types/api.generated';
 import {
@@ -16,7 +16,7 @@ export async function deleteAppointment(transaction: Transaction, appointment: A
     await changeAppointment(transaction, appointment, { status: 'cancelled' });
   }
   await deleteAppointmentRow(transaction, appointment);
-  await enqueueCalendarWrite(transaction, appointment);
+  await enqueueCalendarWrites(transaction, appointment.ownerId, [appointment.id]);
 }
 
 /**
@@ -28,15 +28,14 @@ export async function deleteClientAppointments(
   ownerId: string,
   clientId: string,
 ): Promise<void> {
-  for (const appointment of await selectClientAppointments(transaction, ownerId, clientId)) {
-    if (Date.parse(appointment.start) > Date.now()) {
-      await deleteAppointment(transaction, appointment);
-    } else {
-      // The job rewrites the calendar event without the client's name.
-      await enqueueCalendarWrite(transaction, appointment);
-    }
+  const appointments = await selectClientAppointments(transaction, ownerId, clientId);
+  for (const appointment of appointments.filter(({ start }) => Date.parse(start) > Date.now())) {
+    await deleteAppointment(transaction, appointment);
   }
   await anonymizeClientAppointments(transaction, ownerId, clientId);
+  // The jobs rewrite the remaining calendar events without the client's name.
+  const appointmentIds = appointments.map(({ id }) => id);
+  await enqueueCalendarWrites(transaction, ownerId, appointmentIds);
 }
 
 /** Cancels every upcoming appointment. Call it before deleting the account. */

@@ -1,7 +1,7 @@
 // Every function here runs inside runOwnerTransaction. The owner's row lock serialises bookings,
 // so a slot that was checked is still free when the row is written.
 import { randomUUID } from 'node:crypto';
-import { enqueueCalendarWrite } from '../calendars/enqueue';
+import { enqueueCalendarWrites } from '../calendars/enqueue';
 import type { Transaction } from '../database/transaction';
 import { enqueueAppointmentEmails } from '../email/appointmentEmails';
 import { requireFound } from '../http/HttpError';
@@ -40,7 +40,7 @@ async function enqueueAnnouncements(
 ): Promise<void> {
   const emailKind = chooseEmailKind(previous, next);
   if (emailKind) await enqueueAppointmentEmails(transaction, next.id, emailKind);
-  await enqueueCalendarWrite(transaction, next);
+  await enqueueCalendarWrites(transaction, next.ownerId, [next.id]);
 }
 
 /**
@@ -53,7 +53,9 @@ export async function bookAppointment(
   request: AppointmentInput,
   visitor?: Visitor,
 ): Promise<Appointment> {
-  const { id = randomUUID(), serviceId } = request;
+  const { serviceId } = request;
+  // The Google event's id is derived from this id, and must be lowercase.
+  const id = request.id?.toLowerCase() ?? randomUUID();
   const existingAppointment = await selectAppointment(transaction, ownerId, id);
   if (existingAppointment) return existingAppointment;
 

@@ -1,4 +1,5 @@
-import type { Queryable } from '../database/query';
+import sql from 'sql-template-tag';
+import { executeStatement, type Queryable } from '../database/query';
 import type { Transaction } from '../database/transaction';
 import { enqueueJob } from '../jobs/enqueue';
 import { deleteGoogleConnection, selectActiveGoogleConnection } from './connectionQueries';
@@ -9,19 +10,21 @@ function getQueueName(ownerId: string): string {
 }
 
 /**
- * Brings the appointment's Google event up to date, if the owner is connected. Call it in the
- * transaction that creates, changes, cancels or deletes the appointment.
+ * Brings the appointments' Google events up to date, if the owner is connected. Call it in the
+ * transaction that creates, changes, cancels or deletes them.
  */
-export async function enqueueCalendarWrite(
+export async function enqueueCalendarWrites(
   transaction: Queryable,
-  { id, ownerId }: { id: string; ownerId: string },
+  ownerId: string,
+  appointmentIds: string[],
 ): Promise<void> {
   if (!(await selectActiveGoogleConnection(transaction, ownerId))) return;
-  await enqueueJob(
+  await executeStatement(
     transaction,
-    'write_google_event',
-    { ownerId, appointmentId: id },
-    { jobKey: `write_google_event:${id}`, queueName: getQueueName(ownerId) },
+    sql`SELECT graphile_worker.add_job(
+          'write_google_event', json_build_object('ownerId', ${ownerId}::text, 'appointmentId', id),
+          job_key => 'write_google_event:' || id, queue_name => ${getQueueName(ownerId)})
+        FROM unnest(${appointmentIds}::text[]) AS id`,
   );
 }
 

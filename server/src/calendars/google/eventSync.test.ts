@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { connectGoogleAccount } from '../../../dev/google/testAccount';
 import { createBookableStudio } from '../../../test/bookableStudio';
@@ -43,6 +44,15 @@ describe('writing events', () => {
     expect(await studio.listAppointments()).toMatchObject([
       { externalEventIds: { google: event?.id } },
     ]);
+  });
+
+  test('a booking with an uppercase id appears', async () => {
+    const { studio, google } = await server.createConnectedStudio();
+
+    await studio.bookAsArtist(START, { id: randomUUID().toUpperCase() });
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toHaveLength(1);
   });
 
   test('a reschedule moves the same event', async () => {

@@ -2,7 +2,7 @@ import { runOwnerTransaction } from '../../database/transaction';
 import { decryptText } from '../../security/encryption';
 import type { Dependencies } from '../../types/dependencies';
 import { type GoogleConnection, selectActiveGoogleConnection } from '../connectionQueries';
-import { enqueueCalendarWrite, enqueueGoogleExport } from '../enqueue';
+import { enqueueCalendarWrites, enqueueGoogleExport } from '../enqueue';
 import {
   clearGoogleEventIds,
   selectExportedAppointment,
@@ -39,7 +39,7 @@ export function exportGoogleEvents(dependencies: Dependencies, ownerId: string):
       ...(await selectFutureAppointmentIds(pool, ownerId)),
       ...(await listExportedAppointmentIds(client, ownerId)),
     ]);
-    for (const id of appointmentIds) await enqueueCalendarWrite(pool, { id, ownerId });
+    await enqueueCalendarWrites(pool, ownerId, [...appointmentIds]);
   });
 }
 
