@@ -10,6 +10,7 @@ CREATE TABLE media (
 
 CREATE FUNCTION enqueue_media_file_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+  PERFORM graphile_worker.remove_job('delete_unreferenced_media:' || OLD.id);
   PERFORM graphile_worker.add_job('delete_media_files', json_build_object('mediaId', OLD.id));
   RETURN NULL;
 END $$;

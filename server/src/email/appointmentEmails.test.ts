@@ -130,6 +130,26 @@ test('a deleted account’s clients still get their cancellation', async () => {
   expect(await deliverSubjectPrefixes(studio.clientEmail)).toEqual(['Cancelled', 'Confirmed']);
 });
 
+test('a deleted account’s cancellation has no link to its studio', async () => {
+  const studio = await createOpenStudio(server);
+  await studio.bookAsArtist(getFutureStart(10));
+
+  await studio.api.delete('/account').expect(204);
+
+  const texts = (await deliverMails(studio.clientEmail)).map(({ text }) => text);
+  expect(texts.join()).not.toContain(studio.slug);
+});
+
+test('a cancellation links to the studio', async () => {
+  const studio = await createOpenStudio(server);
+  const { id } = await studio.bookAsArtist(getFutureStart(10));
+
+  await studio.patchAppointment(id, { status: 'cancelled' }).expect(200);
+
+  const texts = (await deliverMails(studio.clientEmail)).map(({ text }) => text);
+  expect(texts.join()).toContain(`/book/${studio.slug}`);
+});
+
 describe('when the mail service refuses the client’s address', () => {
   async function bookWithFailedMail() {
     const studio = await createOpenStudio(server);

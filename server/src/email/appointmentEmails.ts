@@ -2,7 +2,7 @@ import { DAY_MS } from '../booking/timeZone';
 import { checkCalendarConnected } from '../calendars/connectionQueries';
 import type { Transaction } from '../database/transaction';
 import { requireFound } from '../http/HttpError';
-import { enqueueJob } from '../jobs/enqueue';
+import { enqueueJob, removeJob } from '../jobs/enqueue';
 import { deleteFailedEmailLogs, insertEmailLog, selectAppointmentDetails } from './queries';
 import type { AppointmentDetails, EmailKind, Party } from './types';
 
@@ -29,16 +29,18 @@ async function enqueueEmail(
   });
 }
 
-/** The job key replaces the reminder of the previous start time. */
+/** Replaces the appointment's waiting reminder. One that is cancelled or too near gets none. */
 async function scheduleReminder(transaction: Transaction, appointment: AppointmentDetails) {
-  const { id, ownerId, start } = appointment;
+  const { id, ownerId, start, status } = appointment;
+  const jobKey = `remind_client:${id}`;
   const runAt = new Date(Date.parse(start) - DAY_MS);
-  if (runAt.getTime() <= Date.now()) return;
+  if (status === 'cancelled' || runAt.getTime() <= Date.now())
+    return removeJob(transaction, jobKey);
   await enqueueJob(
     transaction,
     'remind_client',
     { ownerId, appointmentId: id, start },
-    { runAt, jobKey: `remind_client:${id}` },
+    { runAt, jobKey },
   );
 }
 
@@ -54,7 +56,7 @@ export async function enqueueAppointmentEmails(
   const appointment = requireFound(await selectAppointmentDetails(transaction, appointmentId));
   await enqueueEmail(transaction, appointment, 'client', kind);
   await enqueueEmail(transaction, appointment, 'artist', kind);
-  if (kind !== 'cancel') await scheduleReminder(transaction, appointment);
+  await scheduleReminder(transaction, appointment);
 }
 
 /** Enqueues the reminder only if the appointment is still confirmed for `start`, in the future. */

@@ -1,5 +1,6 @@
 import { runOwnerTransaction } from '../database/transaction';
 import type { JobDefinitions } from '../jobs/jobDefinitions';
+import { selectStudio } from '../studio/queries';
 import type { EmailLog } from '../types/api.generated';
 import type { Dependencies } from '../types/dependencies';
 import { enqueueReminderEmail } from './appointmentEmails';
@@ -27,13 +28,19 @@ export function createEmailJobs(dependencies: Dependencies): JobDefinitions {
     );
   }
 
+  /** The studio's link may have changed since the mail was queued, or gone with the account. */
+  async function refreshStudioSlug(email: AppointmentEmail): Promise<AppointmentEmail> {
+    const studio = await selectStudio(pool, email.appointment.ownerId, config.publicUrl);
+    return { ...email, appointment: { ...email.appointment, slug: studio?.slug ?? null } };
+  }
+
   /**
    * Throwing makes the queue retry with backoff. The last failure completes the job instead, so
    * that its payload, which holds personal data, is deleted.
    */
   async function sendEmail(email: AppointmentEmail, attempts: number) {
     try {
-      await mailTransport.sendMail(composeAppointmentEmail(config, email));
+      await mailTransport.sendMail(composeAppointmentEmail(config, await refreshStudioSlug(email)));
     } catch (error) {
       const isLastAttempt = attempts >= MAX_SEND_ATTEMPTS;
       await recordAttempt(email, isLastAttempt ? 'failed' : 'queued', attempts);

@@ -7,7 +7,7 @@ type TaskName = keyof GraphileWorker.Tasks;
 interface JobOptions {
   maxAttempts?: number;
   runAt?: Date;
-  /** A new job replaces a waiting one with the same key. */
+  /** A new job replaces a waiting one with the same key, and removeJob removes it. */
   jobKey?: string;
   /** Jobs of one queue run one at a time. */
   queueName?: string;
@@ -27,4 +27,8 @@ export async function enqueueJob<Name extends TaskName>(
           max_attempts => ${maxAttempts}, run_at => ${runAt},
           job_key => ${jobKey}, queue_name => ${queueName})`,
   );
+}
+
+export async function removeJob(database: Queryable, jobKey: string): Promise<void> {
+  await executeStatement(database, sql`SELECT graphile_worker.remove_job(${jobKey})`);
 }

@@ -33,7 +33,9 @@ export async function storeImage(
 
     await writeMediaFiles(config, media.mediaId, image);
     const runAt = new Date(Date.now() + UNREFERENCED_MEDIA_LIFETIME_MS);
-    await enqueueJob(transaction, 'delete_unreferenced_media', { mediaId }, { runAt });
+    // A trigger removes the job by this key when the row is deleted earlier.
+    const jobKey = `delete_unreferenced_media:${media.mediaId}`;
+    await enqueueJob(transaction, 'delete_unreferenced_media', { mediaId }, { runAt, jobKey });
     return media;
   });
 }
