@@ -85,10 +85,12 @@ paths:
         - name: from
           in: query
           required: false
+          allowReserved: true
           schema: { type: string, format: date-time }
         - name: to
           in: query
           required: false
+          allowReserved: true
           schema: { type: string, format: date-time }
       responses:
         '200':

@@ -31,7 +31,7 @@ export function createAccountPageRouter({ pool }: Dependencies): Router {
   };
 
   const resetPassword: ResetHandler = async (request, response) => {
-    const password = String(request.body?.password ?? '');
+    const password = typeof request.body?.password === 'string' ? request.body.password : '';
     if (password.length < MIN_PASSWORD_LENGTH || password.length > MAX_PASSWORD_LENGTH) {
       const error = `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`;
       return sendResetForm(response.status(400), error);

@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { getOwnerId } from '../http/authentication';
 import type { Handler } from '../http/handler';
+import { requireFound } from '../http/HttpError';
 import type { Dependencies } from '../types/dependencies';
 import { createAppleRouter } from './apple/routes';
 import { deleteAccountData } from './deletion';
@@ -18,9 +19,8 @@ export function createAccountRouter(dependencies: Dependencies): Router {
 
   const updateAccount: Handler<'updateAccount'> = async (request, response) => {
     const { displayName, role } = request.body;
-    response.json(
-      await updateUser(pool, getOwnerId(request), { displayName: displayName?.trim(), role }),
-    );
+    const changes = { displayName: displayName?.trim(), role };
+    response.json(requireFound(await updateUser(pool, getOwnerId(request), changes)));
   };
 
   const deleteAccount: Handler<'deleteAccount'> = async (request, response) => {

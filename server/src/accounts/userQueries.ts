@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
-import { executeStatement, type Queryable, queryOptionalRow, queryRow } from '../database/query';
+import { executeStatement, type Queryable, queryOptionalRow } from '../database/query';
+import { requireFound } from '../http/HttpError';
 import type { Role, User } from '../types/api.generated';
 
 export const USER_COLUMNS = sql`id, email, role, display_name, created_at`;
@@ -25,8 +26,10 @@ export function insertPasswordUser(
   );
 }
 
-export function selectUser(database: Queryable, userId: string): Promise<User> {
-  return queryRow(database, sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId}`);
+/** Throws 404 when the account was deleted after the request was authenticated. */
+export async function selectUser(database: Queryable, userId: string): Promise<User> {
+  const query = sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId}`;
+  return requireFound(await queryOptionalRow<User>(database, query));
 }
 
 export function selectCredentialsByEmail(
@@ -43,8 +46,8 @@ export function updateUser(
   database: Queryable,
   userId: string,
   { displayName, role }: { displayName?: string; role?: Role },
-): Promise<User> {
-  return queryRow(
+): Promise<User | undefined> {
+  return queryOptionalRow(
     database,
     sql`UPDATE users
         SET display_name = COALESCE(${displayName}, display_name), role = COALESCE(${role}, role)
@@ -78,6 +81,8 @@ const TABLES_DELETED_FIRST = [
 ];
 
 export async function deleteUser(database: Queryable, userId: string): Promise<void> {
+  // Unlike the owner's usual lock, this one also blocks inserts, such as a visitor's upload.
+  await executeStatement(database, sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
   for (const table of TABLES_DELETED_FIRST) {
     await executeStatement(database, sql`DELETE FROM ${raw(table)} WHERE owner_id = ${userId}`);
   }

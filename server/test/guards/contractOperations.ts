@@ -19,7 +19,8 @@ interface OperationObject {
 export interface RequestField {
   location: 'path' | 'query' | 'body';
   name: string;
-  isId: boolean;
+  /** The JSON Schema format of the value, or of an array's items. */
+  format?: string;
   isText: boolean;
 }
 
@@ -36,8 +37,8 @@ function describeField(
   name: string,
   { type, format, items }: Schema,
 ): RequestField {
-  const isId = (items?.format ?? format) === 'uuid';
-  return { location, name, isId, isText: [type].flat().includes('string') && !format };
+  const isText = [type].flat().includes('string') && !format;
+  return { location, name, format: items?.format ?? format, isText };
 }
 
 function listFields({ parameters = [], requestBody }: OperationObject): RequestField[] {

@@ -31,7 +31,9 @@ describe.each(operations.filter(({ isPrivate }) => isPrivate))('$method $path', 
     expect(response.status).toBe(401);
   });
 
-  const idFields = operation.fields.filter(({ isId, name }) => isId && name !== 'mutationId');
+  const idFields = operation.fields.filter(
+    ({ format, name }) => format === 'uuid' && name !== 'mutationId',
+  );
 
   test.each(idFields)("refuses another owner's $name in the $location", async (field) => {
     const foreignId = getIdForField(operation, field, foreignIds);

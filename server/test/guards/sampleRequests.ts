@@ -73,6 +73,7 @@ export function createSampleFields(
       acceptingBookings: true,
       updatedAt,
     },
+    listBusyBlocks: { from: updatedAt, to: updatedAt },
     listOwnSlots: { serviceId, from: today, to: today },
     createAppointment: {
       id: randomUUID(),

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { executeStatement, type Queryable, queryOptionalRow, queryRow } from '../../database/query';
+import { executeStatement, type Queryable, queryOptionalRow } from '../../database/query';
 import { generateToken, hashToken } from '../../security/tokens';
 import type { Role, User } from '../../types/api.generated';
 import { USER_COLUMNS } from '../userQueries';
@@ -62,9 +62,9 @@ export async function selectAppleRefreshToken(
   database: Queryable,
   userId: string,
 ): Promise<string | null> {
-  const { encryptedToken } = await queryRow<{ encryptedToken: string | null }>(
+  const user = await queryOptionalRow<{ encryptedToken: string | null }>(
     database,
     sql`SELECT encrypted_apple_refresh_token AS encrypted_token FROM users WHERE id = ${userId}`,
   );
-  return encryptedToken;
+  return user?.encryptedToken ?? null;
 }

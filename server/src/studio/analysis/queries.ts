@@ -6,6 +6,7 @@ import {
   queryRow,
   toJsonb,
 } from '../../database/query';
+import type { Transaction } from '../../database/transaction';
 import { hashToken } from '../../security/tokens';
 import type { Analysis, Media } from '../../types/api.generated';
 import type { EyeAnalysis } from '../../types/eyeAnalyzer';
@@ -29,6 +30,14 @@ function selectVisitorAnalysisWhere(database: Queryable, condition: Sql) {
 
 export function selectVisitorAnalysisByToken(database: Queryable, token: string) {
   return selectVisitorAnalysisWhere(database, sql`token_hash = ${hashToken(token)}`);
+}
+
+/** Like selectVisitorAnalysisByToken, and keeps the analysis from deletion until the commit. */
+export function lockVisitorAnalysisByToken(transaction: Transaction, token: string) {
+  return selectVisitorAnalysisWhere(
+    transaction,
+    sql`token_hash = ${hashToken(token)} FOR UPDATE OF visitor_analyses`,
+  );
 }
 
 export function selectVisitorAnalysisById(database: Queryable, id: string) {

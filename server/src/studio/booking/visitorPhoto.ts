@@ -5,7 +5,7 @@ import type { Transaction } from '../../database/transaction';
 import { requireFound } from '../../http/HttpError';
 import { enqueueJob } from '../../jobs/enqueue';
 import type { Consultation } from '../../types/api.generated';
-import { deleteVisitorAnalysis, selectVisitorAnalysisByToken } from '../analysis/queries';
+import { deleteVisitorAnalysis, lockVisitorAnalysisByToken } from '../analysis/queries';
 import { insertPhoto } from './queries';
 
 /**
@@ -17,7 +17,7 @@ export async function transferVisitorPhoto(
   analysisToken: string | undefined,
   { ownerId, clientId, answers }: Pick<Consultation, 'ownerId' | 'clientId' | 'answers'>,
 ): Promise<Pick<Consultation, 'photoId' | 'analysisId'>> {
-  const source = analysisToken && (await selectVisitorAnalysisByToken(transaction, analysisToken));
+  const source = analysisToken && (await lockVisitorAnalysisByToken(transaction, analysisToken));
   if (!source || source.ownerId !== ownerId || source.status === 'failed') {
     return { photoId: null, analysisId: null };
   }
