@@ -158,6 +158,45 @@ test('a visitor books a style drawn on their own eyes', async ({ page, artist })
   ).toMatchObject({ status: 'submitted', styleId, analysisId: expect.any(String) });
 });
 
+test('a booking waits for a photo that is still uploading', async ({ page, artist }) => {
+  await page.goto((await publishStudio(artist)).studio.url);
+  await page.route('**/analyses', async (route) => {
+    await getButton(page, 'Sending photo…').waitFor();
+    await route.continue();
+  });
+  await fillConsultation(page);
+  await uploadEyePhoto(page, await loadPortrait());
+  await chooseTime(page, '10:00');
+
+  await submitBooking(page);
+
+  await expect(getConfirmation(page)).toBeVisible();
+  const [appointment] = await listAppointments(artist);
+  expect(
+    await artist.request<Consultation>('GET', `/consultations/${appointment?.consultationId}`),
+  ).toMatchObject({ photoId: expect.any(String) });
+});
+
+test('a photo lost during the booking is reported, and a second tap books', async ({
+  page,
+  artist,
+}) => {
+  await page.goto((await publishStudio(artist)).studio.url);
+  await page.route('**/analyses', async (route) => {
+    await getButton(page, 'Sending photo…').waitFor();
+    await route.abort();
+  });
+  await fillConsultation(page);
+  await uploadEyePhoto(page, await createWallPhoto());
+  await chooseTime(page, '10:00');
+
+  await submitBooking(page);
+  await expect(getText(page, 'Your photo wasn’t sent.')).toBeVisible();
+  await submitBooking(page);
+
+  await expect(getConfirmation(page)).toBeVisible();
+});
+
 test('a failed analysis does not block the booking', async ({ page, artist }) => {
   await page.goto((await publishStudio(artist)).studio.url);
   await fillConsultation(page);

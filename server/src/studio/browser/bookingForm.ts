@@ -31,7 +31,7 @@ export function setUpBookingForm(form: HTMLFormElement): void {
           id: bookingId,
           serviceId: findCheckedInput('serviceId')?.value,
           start,
-          analysisToken: photoAnalysis.getToken(),
+          analysisToken: await photoAnalysis.waitForToken(),
         });
         location.replace(`/booking/${token}`);
       } catch (error) {

@@ -51,24 +51,53 @@ export function createPhotoAnalysis(apiUrl: string) {
   const photoButton = getElement('#photo-button');
   const errorText = getElement('#photo-error');
   let token: string | undefined;
+  let upload: Promise<PublicAnalysis> | undefined;
+
+  async function sendPhoto(file: File): Promise<PublicAnalysis> {
+    const photo = await downscalePhoto(file);
+    getElement<HTMLImageElement>('#photo-preview').src = URL.createObjectURL(photo);
+    const uploaded = await uploadPhoto(apiUrl, photo);
+    token = uploaded.token;
+    return uploaded;
+  }
+
+  function showFailure(error: unknown) {
+    const hadFocus = document.activeElement === getElement('#photo-status');
+    const message = `${getErrorMessage(error)} You can also book without a photo.`;
+    showStage('prompt');
+    errorText.textContent = message;
+    if (getElement('#consultation-fields').hidden) showFormError(message);
+    if (hadFocus) photoButton.focus();
+  }
 
   async function analysePhoto(file: File) {
     showStage('progress');
     getElement('#photo-status').focus();
     try {
-      const photo = await downscalePhoto(file);
-      getElement<HTMLImageElement>('#photo-preview').src = URL.createObjectURL(photo);
-      const uploaded = await uploadPhoto(apiUrl, photo);
-      token = uploaded.token;
-      const analysis = uploaded.status === 'pending' ? await waitForAnalysis(token) : uploaded;
+      upload = sendPhoto(file);
+      const uploaded = await upload.finally(() => (upload = undefined));
+      const analysis =
+        uploaded.status === 'pending' ? await waitForAnalysis(uploaded.token) : uploaded;
       if (analysis.error) throw new RequestError(analysis.error);
       showResult(analysis);
     } catch (error) {
-      const hadFocus = document.activeElement === getElement('#photo-status');
       token = undefined;
-      showStage('prompt');
-      errorText.textContent = `${getErrorMessage(error)} You can also book without a photo.`;
-      if (hadFocus) photoButton.focus();
+      showFailure(error);
+    }
+  }
+
+  /** Waits for a running upload, but not for its analysis. Rejects if that upload fails. */
+  async function waitForToken(): Promise<string | undefined> {
+    if (!upload) return token;
+    const button = getElement('#submit-button');
+    const label = button.textContent;
+    button.textContent = 'Sending photo…';
+    try {
+      return (await upload).token;
+    } catch {
+      throw new RequestError('Your photo wasn’t sent. Add it again, or book without it.');
+    } finally {
+      button.textContent = label;
     }
   }
 
@@ -101,5 +130,5 @@ export function createPhotoAnalysis(apiUrl: string) {
   });
   getElement('#photo-remove').addEventListener('click', removePhoto);
 
-  return { getToken: () => token };
+  return { waitForToken };
 }
