@@ -218,6 +218,38 @@
   display: grid;
 }
 
+/* On a desktop, a studio with a showcase stays in view beside the form. */
+@media (min-width: 1040px) {
+  main:has(.showcase) {
+    display: grid;
+    grid-template-columns: 1fr 528px;
+    align-items: start;
+    gap: 64px;
+    max-width: 1120px;
+    padding-top: 36px;
+  }
+  .studio-profile:has(.showcase) {
+    position: sticky;
+    top: 36px;
+    display: flex;
+    flex-direction: column;
+    max-height: calc(100dvh - 60px);
+    padding-top: 28px;
+  }
+  .studio-profile .showcase {
+    flex-wrap: wrap;
+    min-height: 200px;
+    margin-top: 24px;
+    overflow: hidden auto;
+  }
+  .studio-profile .showcase li {
+    flex: 1 0 45%;
+  }
+  .studio-profile .showcase li:first-child {
+    flex-basis: 100%;
+  }
+}
+
 @media (prefers-reduced-motion: no-preference) {
   .scan::after {
     animation: scan 1600ms linear infinite;
