@@ -1,7 +1,10 @@
-import { Calendar, type CalendarProps } from 'react-native-calendars';
-import { colors, fonts } from '../config/theme';
+import { createContext, useContext } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
+import { colors, fonts, sizes, type ColorName } from '../config/theme';
 import type { DateRange } from '../types/api.generated';
-import { addDays, countDaysBetween } from '../utils/dateTime';
+import { formatDate } from '../utils/dateTime';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 interface MonthCalendarProps {
@@ -10,52 +13,97 @@ interface MonthCalendarProps {
   onSelectDate(date: string): void;
 }
 
+interface MonthDayProps {
+  date?: DateData;
+  /** The library reports "disabled" also for the days of the neighbouring months. */
+  state?: string;
+  onPress?(date?: DateData): void;
+}
+
 const THEME: CalendarProps['theme'] = {
   calendarBackground: colors.background,
   monthTextColor: colors.textPrimary,
-  dayTextColor: colors.textPrimary,
-  todayTextColor: colors.accent,
-  textDisabledColor: colors.borderInput,
   textSectionTitleColor: colors.textSecondary,
   textMonthFontFamily: fonts.semiBold,
-  textDayFontFamily: fonts.medium,
   textDayHeaderFontFamily: fonts.regular,
+  weekVerticalMargin: 1,
 };
 
-function createMarkedDates({ from, to }: DateRange): CalendarProps['markedDates'] {
-  const dates = Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>
-    addDays(from, index),
-  );
-  return Object.fromEntries(
-    dates.map((date) => [
-      date,
-      {
-        startingDay: date === from,
-        endingDay: date === to,
-        color: colors.selected,
-        textColor: colors.onAccent,
-      },
-    ]),
+const TEXT_COLORS: Record<string, ColorName> = { today: 'accent', disabled: 'textTertiary' };
+
+/** Calendar memoizes its days, so they read changing values from a context. */
+const MonthContext = createContext<Omit<MonthCalendarProps, 'onSelectDate'>>({
+  selectedRange: null,
+});
+
+/** Replaces the library's day, which is 34 pt high. */
+function MonthDay({ date, state = '', onPress }: MonthDayProps) {
+  const { selectedRange: range, minDate = '' } = useContext(MonthContext);
+  if (!date) return null;
+  const { dateString, day } = date;
+  const isSelected = !!range && range.from <= dateString && dateString <= range.to;
+  const isDisabled = dateString < minDate;
+
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={formatDate(dateString, 'dddd D MMMM YYYY')}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress?.(date)}
+      style={({ pressed }) => [
+        styles.day,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+        isSelected && styles.selected,
+        isSelected && dateString !== range.from && styles.joinedLeft,
+        isSelected && dateString !== range.to && styles.joinedRight,
+      ]}
+    >
+      <AppText
+        font="medium"
+        color={isSelected ? 'onAccent' : TEXT_COLORS[state]}
+        maxFontSizeMultiplier={1.5}
+      >
+        {day}
+      </AppText>
+    </Pressable>
   );
 }
 
 function renderArrow(direction: 'left' | 'right') {
-  return <Icon name={`chevron-${direction}`} />;
+  return <Icon name={`chevron-${direction}`} size={24} />;
 }
 
 export function MonthCalendar({ selectedRange, minDate, onSelectDate }: MonthCalendarProps) {
   return (
-    <Calendar
-      current={selectedRange?.from ?? minDate}
-      minDate={minDate}
-      firstDay={1}
-      showSixWeeks
-      enableSwipeMonths
-      markingType="period"
-      markedDates={selectedRange ? createMarkedDates(selectedRange) : undefined}
-      theme={THEME}
-      renderArrow={renderArrow}
-      onDayPress={({ dateString }) => onSelectDate(dateString)}
-    />
+    <MonthContext value={{ selectedRange, minDate }}>
+      <Calendar
+        current={selectedRange?.from ?? minDate}
+        minDate={minDate}
+        firstDay={1}
+        showSixWeeks
+        enableSwipeMonths
+        theme={THEME}
+        dayComponent={MonthDay}
+        renderArrow={renderArrow}
+        onDayPress={({ dateString }) => onSelectDate(dateString)}
+      />
+    </MonthContext>
   );
 }
+
+const styles = StyleSheet.create({
+  day: {
+    alignSelf: 'stretch',
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.touchTarget / 2,
+  },
+  pressed: { backgroundColor: colors.surfaceRaised },
+  disabled: { opacity: 0.5 },
+  selected: { backgroundColor: colors.selected },
+  joinedLeft: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  joinedRight: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+});
