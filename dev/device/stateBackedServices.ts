@@ -69,7 +69,7 @@ function createSharingService({ getState, setState }: DeviceStateStore): Sharing
   return {
     shareLink: (url, message) => recordItem({ kind: 'link', url, message }),
     shareImage: (uri) => recordItem({ kind: 'image', uri }),
-    shareDownload: (url, _headers, fileName) => recordItem({ kind: 'download', url, fileName }),
+    shareDownload: ({ url, fileName }) => recordItem({ kind: 'download', url, fileName }),
     copyText: async (clipboardText) => setState({ clipboardText }),
   };
 }

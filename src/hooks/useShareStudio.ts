@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { showToast } from '../components/ToastBanner';
-import { getErrorMessage } from '../services/api/errors';
+import { useAsyncAction } from './useAsyncAction';
 import { useDeviceServices } from './useServices';
 import { useStudio } from './useStore';
 import { useStudioSetup } from './useStudioSetup';
@@ -11,16 +10,15 @@ export function useShareStudio(): () => Promise<void> {
   const { sharing } = useDeviceServices();
   const studio = useStudio();
   const { isComplete } = useStudioSetup();
+  const { runAction } = useAsyncAction();
 
   return async () => {
     if (!studio || !isComplete) {
       navigation.navigate('Studio');
       return;
     }
-    try {
-      await sharing.shareLink(studio.url, `Book your lashes with ${studio.displayName}`);
-    } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
-    }
+    await runAction(() =>
+      sharing.shareLink(studio.url, `Book your lashes with ${studio.displayName}`),
+    );
   };
 }

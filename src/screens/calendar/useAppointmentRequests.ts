@@ -1,42 +1,36 @@
 import type { AxiosInstance } from 'axios';
-import { useState } from 'react';
 import { showToast } from '../../components/ToastBanner';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../hooks/useStore';
 import { resendAppointmentEmails, updateAppointment } from '../../services/api/booking';
-import { getErrorMessage } from '../../services/api/errors';
 import { waitUntilUploaded, writeOnline } from '../../store';
 import type { Appointment, AppointmentChanges } from '../../types/api.generated';
 
 /** Requests that change an appointment and report their outcome in a toast. */
 export function useAppointmentRequests(appointmentId: string) {
   const dispatch = useAppDispatch();
-  const [isPending, setIsPending] = useState(false);
+  const { isRunning, runAction } = useAsyncAction();
 
-  async function sendRequest(
+  function sendRequest(
     request: (api: AxiosInstance) => Promise<Appointment>,
     successMessage: string,
-  ): Promise<void> {
-    setIsPending(true);
-    try {
+  ) {
+    return runAction(async () => {
       await dispatch(writeOnline('appointments', request));
       showToast(successMessage);
-    } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
-    } finally {
-      setIsPending(false);
-    }
+    });
   }
 
   function changeAppointment(changes: AppointmentChanges, successMessage: string) {
     return sendRequest(async (api) => {
-      await dispatch(waitUntilUploaded('looks', changes.lookId ?? null));
-      await dispatch(waitUntilUploaded('maps', changes.mapId ?? null));
+      await dispatch(waitUntilUploaded('looks', changes.lookId));
+      await dispatch(waitUntilUploaded('maps', changes.mapId));
       return updateAppointment(api, appointmentId, changes);
     }, successMessage);
   }
 
   return {
-    isPending,
+    isPending: isRunning,
     changeAppointment,
     resendEmails: () =>
       sendRequest((api) => resendAppointmentEmails(api, appointmentId), 'Sending again'),

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeviceServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../hooks/useStore';
 import { OFFLINE_MESSAGE } from '../../services/api/errors';
@@ -16,7 +17,6 @@ import { DeviceCalendarCard } from './DeviceCalendarCard';
 import { GoogleCalendarCard } from './GoogleCalendarCard';
 import { OtherPhones } from './OtherPhones';
 import { ScreenIntroduction } from './ScreenIntroduction';
-import { useConnectionAction } from './useConnectionAction';
 
 const CARD_HEIGHT = 180;
 
@@ -24,7 +24,7 @@ export function CalendarConnectionsScreen() {
   const { calendar } = useDeviceServices();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const { isRunning, runAction } = useConnectionAction();
+  const { isRunning, runAction } = useAsyncAction();
   const { calendars, preferences, loadError } = useAppSelector(selectConnections);
   const isAnyConnected =
     calendars?.google.status === 'connected' || !!preferences?.calendarConnectionId;

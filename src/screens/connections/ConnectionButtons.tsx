@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { spacing } from '../../config/theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useStore';
-import { useConnectionAction } from './useConnectionAction';
 
 interface ConnectionButtonsProps {
   calendarName: string;
@@ -19,8 +19,8 @@ export function ConnectionButtons({
   onDisconnect,
 }: ConnectionButtonsProps) {
   const confirm = useConfirm();
-  const connection = useConnectionAction();
-  const disconnection = useConnectionAction();
+  const connection = useAsyncAction();
+  const disconnection = useAsyncAction();
   const isOnline = useIsOnline();
   const connectLabel = status === 'revoked' ? 'Reconnect' : 'Connect';
 

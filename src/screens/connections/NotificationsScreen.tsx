@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePermission } from '../../hooks/usePermission';
 import { useDeviceServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -19,7 +20,6 @@ import { updatePreferences } from '../../store/thunks/preferences';
 import { DAY_MINUTES } from '../../utils/reminders';
 import { ScreenIntroduction } from './ScreenIntroduction';
 import { UpcomingReminders } from './UpcomingReminders';
-import { useConnectionAction } from './useConnectionAction';
 
 const LEAD_TIMES = [
   { minutes: 15, label: '15 min' },
@@ -34,7 +34,7 @@ export function NotificationsScreen() {
   const dispatch = useAppDispatch();
   const preferences = useAppSelector(selectPreferences);
   const { permission, requestPermission } = usePermission(notifications);
-  const { runAction } = useConnectionAction();
+  const { runAction } = useAsyncAction();
   const isAllowed = permission === 'granted' || permission === 'limited';
   const isOn = isAllowed && !!preferences?.areRemindersOn;
   const leadMinutes = preferences?.reminderLeadMinutes ?? [];

@@ -3,13 +3,13 @@ import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeviceServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { selectConnections } from '../../store/connectionSelectors';
 import { disconnectDevice } from '../../store/thunks/calendarConnections';
 import { formatDayAndTime } from '../../utils/dateTime';
-import { useConnectionAction } from './useConnectionAction';
 
 /** A replaced phone's last busy times would otherwise block bookings for good. */
 export function OtherPhones() {
@@ -17,7 +17,7 @@ export function OtherPhones() {
   const dispatch = useAppDispatch();
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
-  const { isRunning, runAction } = useConnectionAction();
+  const { isRunning, runAction } = useAsyncAction();
   const { calendars, preferences } = useAppSelector(selectConnections);
   const phones = calendars?.devices.filter(
     ({ deviceId }) => deviceId !== preferences?.calendarConnectionId,

@@ -10,8 +10,9 @@ import { colors } from '../../config/theme';
 import { useCalendarConnections } from '../../hooks/useCalendars';
 import { useIsArtist, useStudio, useUser } from '../../hooks/useStore';
 import type { CalendarConnections } from '../../types/api.generated';
+import { ExportRow } from './ExportRow';
 import { ProfileSummary } from './ProfileSummary';
-import { type AccountAction, useAccountActions } from './useAccountActions';
+import { useAccountActions } from './useAccountActions';
 
 function describeConnections({ google, devices }: CalendarConnections): string {
   if (google.status === 'revoked') return 'Google Calendar needs connecting again';
@@ -57,11 +58,11 @@ export function SettingsScreen() {
   const { navigate } = useNavigation();
   const user = useUser();
   const isArtist = useIsArtist();
-  const { runningAction, exportData, signOut, confirmDeletion } = useAccountActions();
+  const { isSigningOut, isDeleting, signOut, confirmDeletion } = useAccountActions();
 
-  const getActionProps = (action: AccountAction) => ({
-    isDisabled: runningAction !== null,
-    trailing: runningAction === action ? <ActivityIndicator color={colors.accent} /> : null,
+  const getActionProps = (isRunning: boolean) => ({
+    isDisabled: isSigningOut || isDeleting,
+    trailing: isRunning ? <ActivityIndicator color={colors.accent} /> : null,
   });
 
   return (
@@ -72,13 +73,7 @@ export function SettingsScreen() {
         {isArtist && <StudioSection />}
         <SectionHeader title="Your data" />
         <ListCard>
-          <ListRow
-            icon="tray-arrow-down"
-            title="Export everything"
-            subtitle="Every record and photo, as a ZIP file"
-            onPress={exportData}
-            {...getActionProps('export')}
-          />
+          <ExportRow />
           <ListRow icon="shield-lock-outline" title="Privacy" onPress={() => navigate('Privacy')} />
           <ListRow
             icon="script-text-outline"
@@ -91,14 +86,14 @@ export function SettingsScreen() {
             icon="logout"
             title="Sign out"
             onPress={signOut}
-            {...getActionProps('signOut')}
+            {...getActionProps(isSigningOut)}
           />
           <ListRow
             icon="trash-can-outline"
             title="Delete account"
             isDestructive
             onPress={confirmDeletion}
-            {...getActionProps('delete')}
+            {...getActionProps(isDeleting)}
           />
         </ListCard>
       </ScreenScrollView>

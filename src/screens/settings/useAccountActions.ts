@@ -1,50 +1,20 @@
-import { useState } from 'react';
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { showToast } from '../../components/ToastBanner';
-import { useApi, useDeviceServices } from '../../hooks/useServices';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useAuthorizationHeaders,
-  useIsArtist,
-  useIsOnline,
-} from '../../hooks/useStore';
-import { ACCOUNT_EXPORT_PATH, deleteAccount, logOut } from '../../services/api/accounts';
-import { getErrorMessage, OFFLINE_MESSAGE, UserFacingError } from '../../services/api/errors';
-import { endSession, selectUnsentEditCount, synchronize } from '../../store';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useApi } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector, useIsArtist } from '../../hooks/useStore';
+import { deleteAccount, logOut } from '../../services/api/accounts';
+import { endSession, selectUnsentEditCount } from '../../store';
 
-export type AccountAction = 'export' | 'signOut' | 'delete';
-
-/** Export, sign-out and deletion, with their confirmations. One runs at a time. */
+/** Sign-out and deletion, with their confirmations. */
 export function useAccountActions() {
   const api = useApi();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { apiUrl, sharing } = useDeviceServices();
-  const headers = useAuthorizationHeaders();
-  const isOnline = useIsOnline();
   const isArtist = useIsArtist();
   const unsentEditCount = useAppSelector(selectUnsentEditCount);
-  const [runningAction, setRunningAction] = useState<AccountAction | null>(null);
-
-  async function runAction(action: AccountAction, perform: () => Promise<void>) {
-    setRunningAction(action);
-    try {
-      await perform();
-    } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
-    } finally {
-      setRunningAction(null);
-    }
-  }
-
-  function exportData() {
-    return runAction('export', async () => {
-      if (!isOnline) throw new UserFacingError(OFFLINE_MESSAGE);
-      await dispatch(synchronize());
-      await sharing.shareDownload(apiUrl + ACCOUNT_EXPORT_PATH, headers, 'lashline-export.zip');
-    });
-  }
+  const signingOut = useAsyncAction();
+  const deletion = useAsyncAction();
 
   async function signOut() {
     const hasUnsentEdits = unsentEditCount > 0;
@@ -57,7 +27,7 @@ export function useAccountActions() {
         confirmLabel: 'Sign out',
       }));
     if (!isConfirmed) return;
-    await runAction('signOut', async () => {
+    await signingOut.runAction(async () => {
       // Signing out must work offline, when the server cannot be told.
       await Promise.allSettled([logOut(api)]);
       await dispatch(endSession({ wipeData: !hasUnsentEdits }));
@@ -74,12 +44,17 @@ export function useAccountActions() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await runAction('delete', async () => {
+    await deletion.runAction(async () => {
       await deleteAccount(api);
       await dispatch(endSession({ wipeData: true }));
       showToast('Your account has been deleted');
     });
   }
 
-  return { runningAction, exportData, signOut, confirmDeletion };
+  return {
+    isSigningOut: signingOut.isRunning,
+    isDeleting: deletion.isRunning,
+    signOut,
+    confirmDeletion,
+  };
 }

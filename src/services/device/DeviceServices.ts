@@ -52,11 +52,20 @@ export interface DateTimePickerProps {
   onChange(value: string): void;
 }
 
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  /** Aborting rejects the download. */
+  signal?: AbortSignal;
+  onProgress?(byteCount: number): void;
+}
+
 export interface SharingService {
   shareLink(url: string, message: string): Promise<void>;
   shareImage(uri: string): Promise<void>;
   /** Downloads a file and opens the share sheet for it. */
-  shareDownload(url: string, headers: Record<string, string>, fileName: string): Promise<void>;
+  shareDownload(request: DownloadRequest): Promise<void>;
   copyText(text: string): Promise<void>;
 }
 

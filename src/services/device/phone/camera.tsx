@@ -1,10 +1,17 @@
 import { useImperativeHandle, useMemo } from 'react';
 import { Platform, View } from 'react-native';
+import type { Image } from 'react-native-nitro-image';
 import { PERMISSIONS } from 'react-native-permissions';
 import { Camera, type Photo, useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 import type { CameraService, CameraViewProps, LocalImage } from '../DeviceServices';
 import { fitWithinPhotoLimit, JPEG_QUALITY } from '../photoLimits';
 import { createPermissionService } from './permissions';
+
+/** On iOS mirroring only sets an orientation flag. Resizing applies it to the pixels. */
+async function mirrorPixels(image: Image): Promise<Image> {
+  const mirroredImage = await image.mirrorHorizontallyAsync();
+  return mirroredImage.resizeAsync(image.width, image.height);
+}
 
 /** The front camera mirrors its preview and its photos alike, so a selfie is flipped back here. */
 async function savePhoto(photo: Photo): Promise<LocalImage> {
@@ -12,7 +19,7 @@ async function savePhoto(photo: Photo): Promise<LocalImage> {
   const { width, height } = fitWithinPhotoLimit(image.width, image.height);
   // Resizing also turns the pixels upright, which the flip relies on.
   const resizedImage = await image.resizeAsync(width, height);
-  const savedImage = photo.isMirrored ? await resizedImage.mirrorHorizontallyAsync() : resizedImage;
+  const savedImage = photo.isMirrored ? await mirrorPixels(resizedImage) : resizedImage;
   const path = await savedImage.saveToTemporaryFileAsync('jpg', JPEG_QUALITY * 100);
   return { uri: `file://${path}`, width, height };
 }

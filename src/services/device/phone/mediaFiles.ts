@@ -30,7 +30,7 @@ export const mediaFiles: MediaFileService = {
 
   async downloadFile(key, url, headers) {
     // An interrupted download leaves no partial file under the key.
-    const downloadPath = await downloadToCache(url, headers, key);
+    const downloadPath = await downloadToCache({ url, headers, fileName: key });
     await createMediaDirectory();
     await moveFile(downloadPath, getPath(key));
     return getUri(key);

@@ -18,8 +18,8 @@ export const sharing: SharingService = {
     await openShareSheet({ url: `file://${path}`, type: 'image/jpeg' });
   },
 
-  async shareDownload(url, headers, fileName) {
-    await openShareSheet({ url: `file://${await downloadToCache(url, headers, fileName)}` });
+  async shareDownload(request) {
+    await openShareSheet({ url: `file://${await downloadToCache(request)}` });
   },
 
   copyText: async (text) => Clipboard.setString(text),
