@@ -12,7 +12,7 @@ import {
 import { getApiError, getErrorMessage } from '../../services/api/errors';
 import type { AppleCredential } from '../../services/device/DeviceServices';
 import { startSession } from '../../store';
-import { ProfileForm } from '../shared/ProfileForm';
+import { AppleProfileForm } from './AppleProfileForm';
 
 interface AppleSignInButtonProps {
   requestCredential(nonce: string): Promise<AppleCredential | null>;
@@ -59,9 +59,8 @@ export function AppleSignInButton({ requestCredential }: AppleSignInButtonProps)
         onClose={() => setRequestWithoutRole(null)}
       >
         {requestWithoutRole && (
-          <ProfileForm
-            defaultValues={{ displayName: requestWithoutRole.displayName ?? '' }}
-            submitLabel="Get started"
+          <AppleProfileForm
+            displayName={requestWithoutRole.displayName}
             onSubmit={(profile) => sendRequest({ ...requestWithoutRole, ...profile })}
           />
         )}

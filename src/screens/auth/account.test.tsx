@@ -85,6 +85,16 @@ describe('Settings', () => {
     expect(screen.queryByLabelText('Clients')).not.toBeOnTheScreen();
   });
 
+  test('leaving a changed profile asks first', async () => {
+    await openSettings();
+    await pressControl(/Change name or role/);
+    await fillField('Your name', 'Maya Stone');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('signing out clears the stored token', async () => {
     const { services } = await openSettings();
 
