@@ -36,6 +36,19 @@ scene('calendar of a new artist', async ({ page, artist, capture }) => {
   await capture('availability-suggested');
 });
 
+scene('calendar and availability before the first sync', async ({ page, artist, capture }) => {
+  await page.route(/\/sync\b/, () => undefined);
+  await openApp(page, artist, { waitsForSync: false });
+  await selectTab(page, 'Calendar');
+  await capture('calendar-loading');
+  await getButton(page, 'Availability').click();
+  await capture('availability-loading');
+  await page.context().setOffline(true);
+  await capture('availability-not-loaded');
+  await getButton(page, 'Back').click();
+  await capture('calendar-not-loaded');
+});
+
 scene('calendar week', async ({ page, artist, capture }) => {
   await arrangeSampleWeek(page, artist);
   await openApp(page, artist);

@@ -1,5 +1,5 @@
 import { addTimeOff } from './timeOff';
-import { findRangesError, insertBreak, removeBreak } from './weeklyHours';
+import { findRangesError, formatRanges, insertBreak, removeBreak } from './weeklyHours';
 
 const MORNING = { start: '09:00', end: '12:30' };
 const AFTERNOON = { start: '13:30', end: '17:00' };
@@ -15,6 +15,12 @@ test('a range under two hours has no room for a break', () => {
 
 test('removing a break joins the ranges around it', () => {
   expect(removeBreak([MORNING, AFTERNOON], 0)).toEqual([WHOLE_DAY]);
+});
+
+test('a day with several breaks is summarised on two lines', () => {
+  const evening = { start: '18:00', end: '20:00' };
+
+  expect(formatRanges([MORNING, AFTERNOON, evening])).toBe('09:00–20:00\n2 breaks');
 });
 
 test('overlapping ranges are an error', () => {

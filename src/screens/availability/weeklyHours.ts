@@ -28,7 +28,11 @@ export function sortRanges<Range extends TimeRange>(ranges: Range[]): Range[] {
   return [...ranges].sort((first, second) => first.start.localeCompare(second.start));
 }
 
+/** Returns at most two lines, which is what a list row shows. */
 export function formatRanges(ranges: TimeRange[]): string {
+  if (ranges.length > 2) {
+    return `${ranges[0]?.start}–${ranges[ranges.length - 1]?.end}\n${ranges.length - 1} breaks`;
+  }
   return ranges.map(({ start, end }) => `${start}–${end}`).join('\n');
 }
 

@@ -202,6 +202,19 @@ describe('Availability', () => {
     );
   });
 
+  test('offers no suggested hours to save while the stored ones have not loaded', async () => {
+    const { api } = createStudioApi();
+    api.handlers['GET /sync'] = () => {
+      throw new ApiRefusal(503, 'unavailable', 'Try again later.');
+    };
+    await renderApp({ api });
+
+    await openScreen('Availability');
+
+    expect(screen.getByText("Your hours haven't loaded yet.")).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Save availability')).not.toBeOnTheScreen();
+  });
+
   test('a refused save shows the reason and keeps the edits', async () => {
     const { api } = createStudioApi();
     api.handlers['PUT /availability'] = () => {

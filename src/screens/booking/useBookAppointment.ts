@@ -19,9 +19,9 @@ export function useBookAppointment() {
       await dispatch(writeOnline('availability', (api) => putAvailability(api, defaults)));
     }
     await dispatch(waitUntilUploaded('clients', input.clientId));
-    await dispatch(waitUntilUploaded('looks', input.lookId ?? null));
-    await dispatch(waitUntilUploaded('maps', input.mapId ?? null));
-    await dispatch(waitUntilUploaded('consultations', input.consultationId ?? null));
+    await dispatch(waitUntilUploaded('looks', input.lookId));
+    await dispatch(waitUntilUploaded('maps', input.mapId));
+    await dispatch(waitUntilUploaded('consultations', input.consultationId));
     return dispatch(writeOnline('appointments', (api) => createAppointment(api, input)));
   };
 }

@@ -9,10 +9,11 @@ import { useBottomInset } from '../../components/useBottomClearance';
 import { WeekNavigator } from '../../components/WeekNavigator';
 import { sizes, spacing } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
-import { useAvailability, useIsFirstSyncPending } from '../../hooks/useStore';
+import { useAvailability } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TabScreenProps } from '../../types/navigation';
 import { convertTimeToMinutes, formatDate, formatTime, getLocalDate } from '../../utils/dateTime';
+import { FirstSyncGate } from '../shared/FirstSyncGate';
 import { CalendarNotice } from './week/CalendarNotice';
 import { DaySheet } from './week/DaySheet';
 import { SyncStatus } from './week/SyncStatus';
@@ -23,7 +24,6 @@ import { WeekStrip } from './week/WeekStrip';
 export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
   const timeZone = useTimeZone();
   const currentTime = useNow();
-  const isLoading = useIsFirstSyncPending();
   const hasHours = !!useAvailability()?.weekly.length;
   const paddingBottom = useBottomInset() + sizes.tabBar + spacing.sm;
   const today = getLocalDate(currentTime, timeZone);
@@ -80,30 +80,31 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
         onChangeDate={setChosenDate}
         onPressDay={(pressedDate) => setDaySheet({ date: pressedDate, isVisible: true })}
       />
-      {isLoading ? (
-        <SkeletonBlock style={styles.skeleton} />
-      ) : (
-        <WeekGrid
-          days={days}
-          timeZone={timeZone}
-          hasHours={hasHours}
-          now={{ date: today, minute: convertTimeToMinutes(formatTime(currentTime, timeZone)) }}
-          onPressTime={(pressedDate, time) =>
-            navigation.navigate('Booking', { date: pressedDate, time })
-          }
-          onPressAppointment={(appointmentId) =>
-            navigation.navigate('Appointment', { appointmentId })
-          }
-        />
-      )}
-      <View style={[styles.notice, { paddingBottom }]}>
-        {!isLoading && (
-          <CalendarNotice
+      <View style={[styles.week, { paddingBottom }]}>
+        <FirstSyncGate
+          skeleton={<SkeletonBlock style={styles.skeleton} />}
+          errorDetail="Your appointments haven't loaded yet."
+        >
+          <WeekGrid
+            days={days}
+            timeZone={timeZone}
             hasHours={hasHours}
-            isWeekEmpty={date >= today && days.every((day) => day.appointmentBlocks.length === 0)}
-            now={new Date(currentTime).toISOString()}
+            now={{ date: today, minute: convertTimeToMinutes(formatTime(currentTime, timeZone)) }}
+            onPressTime={(pressedDate, time) =>
+              navigation.navigate('Booking', { date: pressedDate, time })
+            }
+            onPressAppointment={(appointmentId) =>
+              navigation.navigate('Appointment', { appointmentId })
+            }
           />
-        )}
+          <View style={styles.notice}>
+            <CalendarNotice
+              hasHours={hasHours}
+              isWeekEmpty={date >= today && days.every((day) => day.appointmentBlocks.length === 0)}
+              now={new Date(currentTime).toISOString()}
+            />
+          </View>
+        </FirstSyncGate>
       </View>
       <DaySheet {...daySheet} onClose={() => setDaySheet({ ...daySheet, isVisible: false })} />
     </Screen>
@@ -118,6 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
   },
   todayButton: { paddingHorizontal: spacing.xs },
+  week: { flex: 1 },
   skeleton: { flex: 1, margin: sizes.screenMargin },
   notice: { paddingTop: spacing.xs, paddingHorizontal: sizes.screenMargin },
 });

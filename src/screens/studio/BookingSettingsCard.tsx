@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
-import { showToast } from '../../components/ToastBanner';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAvailabilityInput, useSaveAvailability } from '../../hooks/useSaveAvailability';
-import { getErrorMessage } from '../../services/api/errors';
 import { formatTimeZoneCity } from '../../utils/dateTime';
 import { formatCount } from '../../utils/formatCount';
 
@@ -13,19 +12,14 @@ export function BookingSettingsCard() {
   const navigation = useNavigation();
   const { acceptingBookings, weekly, timezone } = useAvailabilityInput();
   const saveAvailability = useSaveAvailability();
-  const [pendingValue, setPendingValue] = useState<boolean>();
-  const isAccepting = pendingValue ?? acceptingBookings;
+  const { isRunning, runAction } = useAsyncAction();
+  const [requestedValue, setRequestedValue] = useState(acceptingBookings);
+  const isAccepting = isRunning ? requestedValue : acceptingBookings;
   const dayCount = new Set(weekly.map(({ weekday }) => weekday)).size;
 
-  async function changeAccepting(value: boolean) {
-    setPendingValue(value);
-    try {
-      await saveAvailability({ acceptingBookings: value });
-    } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
-    } finally {
-      setPendingValue(undefined);
-    }
+  function changeAccepting(value: boolean) {
+    setRequestedValue(value);
+    return runAction(() => saveAvailability({ acceptingBookings: value }));
   }
 
   return (
@@ -34,10 +28,10 @@ export function BookingSettingsCard() {
         icon="calendar-check-outline"
         title="Accepting bookings"
         subtitle={
-          isAccepting ? 'Clients can book your free times' : 'Your page says you’re not taking any'
+          isAccepting ? 'Clients can book your free times' : "Your page says you're not taking any"
         }
         value={isAccepting}
-        isDisabled={pendingValue !== undefined}
+        isDisabled={isRunning}
         onValueChange={changeAccepting}
       />
       <ListRow

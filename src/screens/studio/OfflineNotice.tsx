@@ -9,7 +9,7 @@ export function OfflineNotice() {
       tone="warning"
       icon="wifi-off"
       title={OFFLINE_MESSAGE}
-      message="You can save changes to your studio once you’re back online."
+      message="You can save changes to your studio once you're back online."
     />
   );
 }

@@ -4,10 +4,9 @@ import QRCode from 'react-native-qrcode-svg';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
-import { showToast } from '../../components/ToastBanner';
 import { colors, radii } from '../../config/theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeviceServices } from '../../hooks/useServices';
-import { getErrorMessage } from '../../services/api/errors';
 
 interface QrCodeSheetProps {
   isVisible: boolean;
@@ -23,14 +22,13 @@ const EXPORT_SIZE_PIXELS = 1024;
 export function QrCodeSheet({ isVisible, url, onClose }: QrCodeSheetProps) {
   const { captureView, sharing } = useDeviceServices();
   const codeRef = useRef<View>(null);
+  const { runAction } = useAsyncAction();
 
-  async function shareCode() {
-    try {
+  function shareCode() {
+    return runAction(async () => {
       const { uri } = await captureView(codeRef, EXPORT_SIZE_PIXELS, EXPORT_SIZE_PIXELS);
       await sharing.shareImage(uri);
-    } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
-    }
+    });
   }
 
   return (

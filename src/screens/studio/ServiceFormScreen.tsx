@@ -17,9 +17,10 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showToast } from '../../components/ToastBanner';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAppDispatch, useRecord } from '../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { getErrorMessage } from '../../services/api/errors';
 import { putService } from '../../services/api/studio';
 import { createUpdatedAt } from '../../services/sync/collections';
 import { deleteOnline, writeOnline } from '../../store';
@@ -49,11 +50,12 @@ const serviceSchema = object({
 export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceForm'>) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const deletion = useAsyncAction();
   const isNew = !route.params?.serviceId;
   // The id is fixed, so saving again after a timeout cannot add a second service.
   const [serviceId] = useState(() => route.params?.serviceId ?? createId());
   const service = useRecord('services', serviceId);
-  const { control, handleSubmit, setError, setValue, formState } = useForm({
+  const form = useForm({
     resolver: yupResolver(serviceSchema),
     defaultValues: {
       name: service?.name ?? '',
@@ -61,26 +63,20 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
       priceText: service?.priceText ?? '',
     },
   });
+  const { control, setValue, formState } = form;
   const { field: durationField } = useController({ control, name: 'durationMin' });
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
 
-  async function writeAndLeave(write: () => Promise<unknown>, successMessage: string) {
-    try {
-      await write();
-      showToast(successMessage);
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  function finishEditing(successMessage: string) {
+    showToast(successMessage);
+    allowLeaving();
+    navigation.goBack();
   }
 
-  const submitService = handleSubmit((fields) => {
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (fields) => {
     const input = { ...fields, updatedAt: createUpdatedAt(service?.updatedAt) };
-    return writeAndLeave(
-      () => dispatch(writeOnline('services', (api) => putService(api, serviceId, input))),
-      'Service saved',
-    );
+    await dispatch(writeOnline('services', (api) => putService(api, serviceId, input)));
+    finishEditing('Service saved');
   });
 
   async function deleteService() {
@@ -91,7 +87,8 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await writeAndLeave(() => dispatch(deleteOnline('services', serviceId)), 'Service deleted');
+    const isDeleted = await deletion.runAction(() => dispatch(deleteOnline('services', serviceId)));
+    if (isDeleted) finishEditing('Service deleted');
   }
 
   function applyCommonService({ name, durationMin }: (typeof COMMON_SERVICES)[number]) {
@@ -108,6 +105,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
             <IconButton
               icon="trash-can-outline"
               accessibilityLabel="Delete service"
+              isDisabled={deletion.isRunning}
               onPress={deleteService}
             />
           )
@@ -131,7 +129,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
           control={control}
           name="priceText"
           label="Price"
-          hint="Shown as you write it, such as “£65” or “From £40”."
+          hint="Shown as you write it, such as £65 or From £40."
         />
         <Card>
           <NumberStepper
@@ -147,14 +145,8 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
         </Card>
       </ScreenScrollView>
       <ScreenFooter>
-        {!!formState.errors.root?.message && (
-          <InlineMessage message={formState.errors.root.message} />
-        )}
-        <ActionButton
-          label="Save service"
-          isLoading={formState.isSubmitting}
-          onPress={submitService}
-        />
+        {!!errorMessage && <InlineMessage message={errorMessage} />}
+        <ActionButton label="Save service" isLoading={isSubmitting} onPress={submit} />
       </ScreenFooter>
     </Screen>
   );

@@ -121,7 +121,7 @@ export function ShowcasePickerSheet({
       <AppText variant="small" color="textSecondary" aria-live="polite">
         {isFull
           ? 'That fills your showcase.'
-          : `There’s room for ${maxSelectionCount - selectedIds.length} more.`}
+          : `There's room for ${maxSelectionCount - selectedIds.length} more.`}
       </AppText>
       <FlashList
         data={looks}

@@ -10,9 +10,9 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showToast } from '../../components/ToastBanner';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useStudio, useUser } from '../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { getApiError, getErrorMessage } from '../../services/api/errors';
 import { OfflineNotice } from './OfflineNotice';
 import { slugSchema, suggestSlug } from './slug';
 import { SlugField } from './SlugField';
@@ -22,7 +22,7 @@ const createTextSchema = (maxLength: number) =>
   string().trim().defined().max(maxLength, `Use at most ${maxLength} characters.`);
 
 const detailsSchema = object({
-  displayName: createTextSchema(80).required('Enter your studio’s name.'),
+  displayName: createTextSchema(80).required("Enter your studio's name."),
   slug: slugSchema,
   bio: createTextSchema(1000),
   location: createTextSchema(200),
@@ -34,7 +34,7 @@ export function StudioDetailsScreen() {
   const studio = useStudio();
   const userName = useUser()?.displayName ?? '';
   const saveStudio = useSaveStudio();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: yupResolver(detailsSchema),
     mode: 'onChange',
     defaultValues: {
@@ -45,19 +45,15 @@ export function StudioDetailsScreen() {
       bookingPolicy: studio?.bookingPolicy ?? '',
     },
   });
+  const { control, formState } = form;
   const { field: slugField } = useController({ control, name: 'slug' });
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
 
-  const submitDetails = handleSubmit(async (details) => {
-    try {
-      await saveStudio(details);
-      showToast(studio ? 'Studio saved' : 'Your link is ready');
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      const fieldName = getApiError(error)?.field === 'slug' ? 'slug' : 'root';
-      setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
-    }
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (details) => {
+    await saveStudio(details);
+    showToast(studio ? 'Studio saved' : 'Your link is ready');
+    allowLeaving();
+    navigation.goBack();
   });
 
   return (
@@ -103,13 +99,11 @@ export function StudioDetailsScreen() {
         />
       </ScreenScrollView>
       <ScreenFooter>
-        {!!formState.errors.root?.message && (
-          <InlineMessage message={formState.errors.root.message} />
-        )}
+        {!!errorMessage && <InlineMessage message={errorMessage} />}
         <ActionButton
           label={studio ? 'Save details' : 'Publish my page'}
-          isLoading={formState.isSubmitting}
-          onPress={submitDetails}
+          isLoading={isSubmitting}
+          onPress={submit}
         />
       </ScreenFooter>
     </Screen>

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useConfirm } from '../../components/ConfirmationAlert';
-import { showToast } from '../../components/ToastBanner';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../hooks/useStore';
-import { getErrorMessage } from '../../services/api/errors';
 import { waitUntilUploaded } from '../../store';
 import type { Studio } from '../../types/api.generated';
 import { useSaveStudio } from './useSaveStudio';
@@ -14,21 +12,14 @@ export function useShowcase({ slug, showcaseLookIds }: Studio) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const saveStudio = useSaveStudio();
-  const [isSaving, setIsSaving] = useState(false);
+  const { isRunning, runAction } = useAsyncAction();
 
-  async function saveLookIds(lookIds: string[]): Promise<boolean> {
-    setIsSaving(true);
-    try {
+  function saveLookIds(lookIds: string[]): Promise<boolean> {
+    return runAction(async () => {
       const addedIds = lookIds.filter((id) => !showcaseLookIds.includes(id));
       await Promise.all(addedIds.map((id) => dispatch(waitUntilUploaded('looks', id))));
       await saveStudio({ slug, showcaseLookIds: lookIds });
-      return true;
-    } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
-      return false;
-    } finally {
-      setIsSaving(false);
-    }
+    });
   }
 
   async function addLooks(lookIds: string[]): Promise<boolean> {
@@ -44,7 +35,7 @@ export function useShowcase({ slug, showcaseLookIds }: Studio) {
   const omitLook = (lookId: string) => showcaseLookIds.filter((id) => id !== lookId);
 
   return {
-    isSaving,
+    isSaving: isRunning,
     addLooks,
     removeLook: (lookId: string) => saveLookIds(omitLook(lookId)),
     moveLookToFront: (lookId: string) => saveLookIds([lookId, ...omitLook(lookId)]),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MenuAction } from '../../../components/ActionMenu';
 import { useConfirm } from '../../../components/ConfirmationAlert';
+import { useNow } from '../../../hooks/useNow';
 import type { Appointment, AppointmentStatus, Client } from '../../../types/api.generated';
 import { useAppointmentRequests } from '../useAppointmentRequests';
 import { createRebookingParams } from './rebooking';
@@ -23,7 +24,7 @@ export function useStatusActions(appointment: Appointment, client: Client | unde
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
   const { isPending, changeAppointment } = useAppointmentRequests(appointment.id);
-  const hasStarted = Date.parse(appointment.start) <= Date.now();
+  const hasStarted = Date.parse(appointment.start) <= useNow();
 
   const setStatus = (status: AppointmentStatus, successMessage: string) =>
     changeAppointment({ status, ignoreBuffer: true }, successMessage);

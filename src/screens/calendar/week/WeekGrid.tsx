@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, sizes, spacing } from '../../../config/theme';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { convertMinutesToTime } from '../../../utils/dateTime';
 import { DayColumn, type DayColumnProps } from './DayColumn';
 import { getRangeFrame, GRID_INSETS, HOUR_HEIGHT } from './gridMetrics';
@@ -16,8 +17,13 @@ interface WeekGridProps extends Omit<DayColumnProps, 'day' | 'bounds'> {
  */
 export function WeekGrid({ days, ...columnProps }: WeekGridProps) {
   const bounds = getVisibleRange(days);
+  const refreshProps = usePullToRefresh();
   return (
-    <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+    <ScrollView
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.accent} />}
+    >
       <View style={{ height: getRangeFrame(bounds, bounds).height }}>
         {splitIntoHours(bounds).map(({ startMinute }) => (
           <View key={startMinute} aria-hidden style={styles.hour}>
