@@ -191,7 +191,7 @@ scene('availability', async ({ page, artist, capture }) => {
   await capture('availability-time-off');
   await getButton(page, 'Add 2 days off').click();
   await getButton(page, /^Time zone/).click();
-  await page.getByLabel('Search for a city').fill('new');
+  await page.getByLabel('Search for a city or country').fill('usa');
   await capture('availability-time-zone');
   await getButton(page, 'Close').click();
   await capture('availability-rules');

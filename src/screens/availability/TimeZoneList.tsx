@@ -20,7 +20,11 @@ export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps) 
 
   return (
     <>
-      <SearchField placeholder="Search for a city" value={query} onChangeText={setQuery} />
+      <SearchField
+        placeholder="Search for a city or country"
+        value={query}
+        onChangeText={setQuery}
+      />
       <FlashList
         data={options.filter(({ searchText }) => isMatch(searchText))}
         keyExtractor={({ name }) => name}
@@ -37,8 +41,8 @@ export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps) 
         ListEmptyComponent={
           <EmptyState
             icon="earth"
-            title="No city by that name"
-            message="Try the capital, or a large city with the same time as yours."
+            title="No place by that name"
+            message="Try your country, or a large city with the same time as yours."
           />
         }
       />

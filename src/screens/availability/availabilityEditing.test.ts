@@ -1,4 +1,6 @@
+import { createSearchMatcher } from '../../utils/searchText';
 import { addTimeOff } from './timeOff';
+import { listTimeZoneOptions } from './timeZoneOptions';
 import { findRangesError, formatRanges, insertBreak, removeBreak } from './weeklyHours';
 
 const MORNING = { start: '09:00', end: '12:30' };
@@ -33,4 +35,16 @@ test('time off that overlaps an existing range merges with it', () => {
   expect(addTimeOff(timeOff, { from: '2027-08-05', to: '2027-08-13' })).toEqual([
     { from: '2027-08-02', to: '2027-08-13' },
   ]);
+});
+
+test.each([
+  ['new york', 'America/New_York'],
+  ['Norway', 'Europe/Oslo'],
+  ['scotland', 'Europe/London'],
+])('searching for "%s" finds only the zone %s', (query, expectedName) => {
+  const isMatch = createSearchMatcher(query);
+
+  const matches = listTimeZoneOptions('UTC').filter(({ searchText }) => isMatch(searchText));
+
+  expect(matches.map(({ name }) => name)).toEqual([expectedName]);
 });
