@@ -4,6 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import type { Client } from '../../types/api.generated';
 import { ClientAvatar } from '../clients/ClientAvatar';
 import { ClientPickerSheet } from '../clients/ClientPickerSheet';
+import { MissingEmailNotice } from './MissingEmailNotice';
 
 interface ClientFieldProps {
   client: Client | undefined;
@@ -22,13 +23,14 @@ export function ClientField({ client, onSelect }: ClientFieldProps) {
           <ListRow
             leading={<ClientAvatar client={client} />}
             title={client.name}
-            subtitle={client.email ?? "No e-mail address, so they won't get a confirmation."}
+            subtitle={client.email ?? undefined}
             onPress={openPicker}
           />
         ) : (
           <ListRow icon="account-search-outline" title="Choose a client" onPress={openPicker} />
         )}
       </ListCard>
+      {client?.email === null && <MissingEmailNotice clientId={client.id} />}
       <ClientPickerSheet
         isVisible={isPickerVisible}
         title="Who is it for?"

@@ -54,6 +54,14 @@ describe('Booking', () => {
     expect(screen.getByLabelText('14:00')).not.toBeChecked();
   });
 
+  test("a client's missing e-mail address can be added before booking", async () => {
+    await openBooking(createStudioApi({ email: null }));
+
+    await pressControl('Add one');
+
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
   test('a retry after a failure sends the same appointment id', async () => {
     const studio = createStudioApi();
     const sentIds: (string | undefined)[] = [];

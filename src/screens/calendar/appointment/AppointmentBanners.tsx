@@ -6,6 +6,7 @@ import { useTimeZone } from '../../../hooks/useTimeZone';
 import type { Appointment, Client, EmailLog } from '../../../types/api.generated';
 import { FAILED_EMAIL_LABEL, isActive } from '../../../utils/appointments';
 import { getLocalDate } from '../../../utils/dateTime';
+import { MissingEmailNotice } from '../../booking/MissingEmailNotice';
 import { useAppointmentRequests } from '../useAppointmentRequests';
 import { findPatchTestProblem } from './patchTest';
 
@@ -57,12 +58,7 @@ export function AppointmentBanners({ appointment, client }: AppointmentBannersPr
       />
     ),
     expectedClient?.email === null && (
-      <NoticeBanner
-        key="address"
-        icon="email-off-outline"
-        message="No e-mail address, so they get no confirmation or reminder."
-        action={{ label: 'Add', onPress: editClient }}
-      />
+      <MissingEmailNotice key="address" clientId={expectedClient.id} />
     ),
   ].filter(Boolean);
 
