@@ -7,6 +7,7 @@ import { createBookingRouter } from './booking/routes';
 import { createCalendarPageRouter } from './calendars/pageRoutes';
 import { createCalendarRouter } from './calendars/routes';
 import { createCatalogueRouter } from './catalogue/routes';
+import { createSessionLoader } from './http/authentication';
 import { createContractValidator } from './http/contractValidator';
 import { createErrorHandler } from './http/errorHandler';
 import { createHealthRouter } from './http/healthRoutes';
@@ -35,7 +36,7 @@ const API_ROUTERS = [
 ];
 
 export function createApp(dependencies: Dependencies): Express {
-  const { config, logger } = dependencies;
+  const { config, logger, pool } = dependencies;
   return express()
     .set('trust proxy', config.trustedProxyCount)
     .use(createRequestLogger(logger))
@@ -44,6 +45,7 @@ export function createApp(dependencies: Dependencies): Express {
     .use(express.json({ limit: '500kb' }))
     .use(rejectUnstorableText)
     .use(PAGE_ROUTERS.map((createRouter) => createRouter(dependencies)))
+    .use(createSessionLoader(pool))
     .use(createContractValidator(dependencies))
     .use(API_ROUTERS.map((createRouter) => createRouter(dependencies)))
     .use(createErrorHandler(logger));

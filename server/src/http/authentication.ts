@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
+import type { RequestHandler } from 'express';
 import type { Pool } from 'pg';
 import { selectSessionUserId } from '../accounts/sessionQueries';
-import { HttpError } from './HttpError';
 
 const ownerIdsByRequest = new WeakMap<IncomingMessage, string>();
 
@@ -9,15 +9,22 @@ export function getBearerToken(request: IncomingMessage): string {
   return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
 }
 
+/**
+ * Looks up the request's session. It runs before the validator, which would report a database
+ * fault as a refusal, and so make the app sign out or drop a queued edit.
+ */
+export function createSessionLoader(pool: Pool): RequestHandler {
+  return async (request, _response, next) => {
+    const token = getBearerToken(request);
+    const userId = token && (await selectSessionUserId(pool, token));
+    if (userId) ownerIdsByRequest.set(request, userId);
+    next();
+  };
+}
+
 /** The security handler for every operation that requires a session. */
-export async function authenticateRequest(pool: Pool, request: IncomingMessage): Promise<true> {
-  const userId = await selectSessionUserId(pool, getBearerToken(request)).catch((cause) => {
-    // The validator would report any other error as 401, which signs the user out.
-    throw Object.assign(new Error('Session lookup failed', { cause }), { status: 503 });
-  });
-  if (!userId) throw new HttpError(401, 'unauthorized', 'Please sign in again.');
-  ownerIdsByRequest.set(request, userId);
-  return true;
+export function checkAuthenticated(request: IncomingMessage): boolean {
+  return ownerIdsByRequest.has(request);
 }
 
 export function getOwnerId(request: IncomingMessage): string {
