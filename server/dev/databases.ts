@@ -12,7 +12,11 @@ function getDatabaseName(databaseUrl: string): string {
 }
 
 /** Runs a statement in the `postgres` database of the same server, and returns its row count. */
-async function runMaintenanceStatement(databaseUrl: string, text: string, values: string[] = []) {
+export async function runMaintenanceStatement(
+  databaseUrl: string,
+  text: string,
+  values: string[] = [],
+) {
   const connectionString = replaceDatabaseName(databaseUrl, 'postgres');
   await requireReachableDatabase(connectionString);
   const client = new pg.Client({ connectionString });

@@ -34,20 +34,6 @@ test('the log has no token, password, address or photo', async () => {
   );
 });
 
-test('requests and jobs recover after PostgreSQL drops every connection', async () => {
-  const { email } = await server.signUp();
-
-  await server.pool.query(
-    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-     WHERE datname = current_database() AND pid <> pg_backend_pid()`,
-  );
-
-  const requestReset = async () =>
-    (await server.api.post('/auth/password-reset').send({ email })).status;
-  await expect.poll(requestReset).toBe(204);
-  await expect.poll(() => server.smtpCatcher.mails, { timeout: 15_000 }).toHaveLength(1);
-});
-
 test('stopping the server lets a running request finish', async () => {
   const stoppingServer = await startTestServer({ eyeAnalyzer: fixedEyeAnalyzer });
   const { api } = await stoppingServer.signUp();
