@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { TEST_PASSWORD } from '../../test/testServer';
+import { getClientAddress } from './rateLimit';
 
 const server = await setUpTestServer({ config: { rateLimitMultiplier: 1 } });
 
@@ -40,4 +41,14 @@ test('an account gets 600 uploads an hour', async () => {
   await server.pool.query("UPDATE rate_limits SET points = 598 WHERE key LIKE 'upload-owner:%'");
 
   expect(await countAcceptedRequests(send, 5)).toBe(2);
+});
+
+test.each([
+  ['203.0.113.7', '203.0.113.7'],
+  ['::ffff:203.0.113.7', '203.0.113.7'],
+  ['2001:db8:0:1ab:1:2:3:4', '2001:db8:0:100::'],
+  ['2001:DB8:0:2ab::1', '2001:db8:0:200::'],
+  ['fe80::1%eth0', 'fe80::'],
+])('the sender %s is counted as %s', (ip, expectedKey) => {
+  expect(getClientAddress({ ip })).toBe(expectedKey);
 });

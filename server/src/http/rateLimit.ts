@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { hashToken } from '../security/tokens';
 import type { Dependencies } from '../types/dependencies';
@@ -52,7 +53,13 @@ export function createRateLimiter(
   };
 }
 
-/** The rate-limit key of a request's sender. It honours TRUST_PROXY. */
-export function getClientAddress(request: { ip?: string }): string {
-  return request.ip ?? 'unknown';
+/**
+ * The rate-limit key of a request's sender. It honours TRUST_PROXY. An IPv6 subscriber can use any
+ * address of a /56 network, so the key is that network.
+ */
+export function getClientAddress({ ip = 'unknown' }: { ip?: string }): string {
+  if (!ipaddr.IPv6.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/56`).toString();
 }
