@@ -511,7 +511,7 @@ schemas:
       allergies: { type: string, maxLength: 500 }
       patchTestDate: { type: [string, 'null'], format: date }
       updatedAt: { type: string, format: date-time }
-      mutationId: { type: string, format: uuid }
+      mutationId: { type: string, minLength: 1, maxLength: 100 }
       createdAt: { type: string, format: date-time }
   Photo:
     type: object
@@ -535,7 +535,7 @@ schemas:
       width: { type: integer, minimum: 1, maximum: 1600 }
       height: { type: integer, minimum: 1, maximum: 1600 }
       updatedAt: { type: string, format: date-time }
-      mutationId: { type: string, format: uuid }
+      mutationId: { type: string, minLength: 1, maxLength: 100 }
       createdAt: { type: string, format: date-time }
   LashMap:
     type: object
@@ -590,7 +590,7 @@ schemas:
       overlayAsset: { type: string, maxLength: 40 }
       favourite: { type: boolean }
       updatedAt: { type: string, format: date-time }
-      mutationId: { type: string, format: uuid }
+      mutationId: { type: string, minLength: 1, maxLength: 100 }
       createdAt: { type: string, format: date-time }
   EyeTransform:
     type: object
@@ -695,7 +695,7 @@ schemas:
       favourite: { type: boolean }
       renderMediaId: { type: string, format: uuid }
       updatedAt: { type: string, format: date-time }
-      mutationId: { type: string, format: uuid }
+      mutationId: { type: string, minLength: 1, maxLength: 100 }
       createdAt: { type: string, format: date-time }
   Inspiration:
     type: object
@@ -717,7 +717,7 @@ schemas:
       photoId: { type: string, format: uuid }
       note: { type: string, maxLength: 2000 }
       updatedAt: { type: string, format: date-time }
-      mutationId: { type: string, format: uuid }
+      mutationId: { type: string, minLength: 1, maxLength: 100 }
       createdAt: { type: string, format: date-time }
   Service:
     type: object
@@ -739,7 +739,7 @@ schemas:
       durationMin: { type: integer, minimum: 5, maximum: 600 }
       priceText: { type: string, maxLength: 40 }
       updatedAt: { type: string, format: date-time }
-      mutationId: { type: string, format: uuid }
+      mutationId: { type: string, minLength: 1, maxLength: 100 }
       createdAt: { type: string, format: date-time }
   Consultation:
     type: object
@@ -792,7 +792,7 @@ schemas:
       mapId: { type: [string, 'null'], format: uuid }
       status: { type: string, enum: [draft, submitted, complete] }
       updatedAt: { type: string, format: date-time }
-      mutationId: { type: string, format: uuid }
+      mutationId: { type: string, minLength: 1, maxLength: 100 }
       createdAt: { type: string, format: date-time }
   CollectionName:
     type: string

@@ -46,6 +46,7 @@ export function createAccountJobs({ config, pool, mailTransport }: Dependencies)
     await pool.query(`
       DELETE FROM password_resets WHERE expires_at < now();
       DELETE FROM apple_nonces WHERE expires_at < now();
+      DELETE FROM applied_mutations WHERE created_at < now() - interval '90 days';
       DELETE FROM rate_limits WHERE expire < extract(epoch FROM now()) * 1000;
       SELECT graphile_worker.complete_jobs(array_agg(id))
       FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_at IS NULL;`);

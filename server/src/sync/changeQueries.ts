@@ -52,7 +52,7 @@ export async function insertTombstone(transaction: Transaction, key: RecordKey):
   );
 }
 
-/** Returns false when mutationId was received before. A record's ids are kept for 90 days. */
+/** Returns false when mutationId was received before. delete_expired_rows keeps ids for 90 days. */
 export async function insertMutation(
   database: Queryable,
   { ownerId, id }: RecordKey,
@@ -60,12 +60,7 @@ export async function insertMutation(
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     database,
-    sql`WITH expired AS (
-          DELETE FROM applied_mutations
-          WHERE owner_id = ${ownerId} AND record_id = ${id} AND mutation_id <> ${mutationId}
-            AND created_at < now() - interval '90 days'
-        )
-        INSERT INTO applied_mutations (owner_id, record_id, mutation_id)
+    sql`INSERT INTO applied_mutations (owner_id, record_id, mutation_id)
         VALUES (${ownerId}, ${id}, ${mutationId})
         ON CONFLICT DO NOTHING`,
   );
