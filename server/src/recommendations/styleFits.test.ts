@@ -89,6 +89,21 @@ describe('reasons', () => {
     );
   });
 
+  test('a wing on wide-set eyes is warned of once', () => {
+    const fits = listStyleFits(deriveTraits(createEyeAnalysis('round', { 'wide-set': 0.9 })), {});
+    const fit = fits.filter(({ styleId }) => styleId === 'kitten');
+
+    expect(joinSentences(fit).match(/further apart/g)).toHaveLength(1);
+  });
+
+  test("a style's length is warned of once", () => {
+    const traits = deriveTraits(createEyeAnalysis('hooded', {}, { browGapMm: 7 }));
+    const fits = listStyleFits(traits, { wearsGlasses: true, intensity: 'bold' });
+    const fit = fits.filter(({ styleId }) => styleId === 'manga');
+
+    expect(joinSentences(fit).match(/relies on length/g)).toHaveLength(1);
+  });
+
   test('a recommendation warns what to avoid for a secondary trait', () => {
     const [fit] = listStyleFits(deriveTraits(createEyeAnalysis('round', { downturned: 0.6 })), {});
 

@@ -23,7 +23,6 @@ function createGeneralReason({ style, isSuitable }: RankedStyle, { eyeShape }: E
 
 /** Ranks the catalogue and gives each style its reasons, warnings and fitted map. */
 export function listStyleFits(traits: EyeTraits, answers: ConsultationAnswers): StyleFit[] {
-  const cautions = listCautions(traits);
   const usedTemplates: string[] = [];
 
   return rankStyles(traits, answers).map((rankedStyle, rankIndex) => {
@@ -41,14 +40,17 @@ export function listStyleFits(traits: EyeTraits, answers: ConsultationAnswers): 
     } else if (isSuitable && score >= MIN_GOOD_SCORE) {
       benefit = pickVariedReason(benefits, usedTemplates);
     } else {
-      reason = drawbacks[0] ?? reason;
+      reason = drawbacks[0]?.text ?? reason;
     }
     if (benefit) {
       usedTemplates.push(benefit.template);
       reason = formatBenefit(benefit);
     }
 
-    const warnings = [...drawbacks.filter((drawback) => drawback !== reason), ...cautions];
+    const warnings = [
+      ...drawbacks.map(({ text }) => text).filter((text) => text !== reason),
+      ...listCautions(traits, drawbacks),
+    ];
     return {
       styleId: style.id,
       score,

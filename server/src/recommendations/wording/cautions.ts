@@ -1,4 +1,5 @@
 import { type EyeTraits, hasTrait, type Trait } from '../traits';
+import type { Drawback } from './explanations';
 
 /** What to avoid for a trait, whichever style is chosen. */
 const CAUTIONS: [Trait, string][] = [
@@ -14,9 +15,13 @@ const CAUTIONS: [Trait, string][] = [
 
 const GENERAL_CAUTION = 'Avoid going over 2–3 mm past the natural lashes: the weight strains them.';
 
-/** Returns the cautions for the wearer's traits, the most pronounced trait first. */
-export function listCautions(traits: EyeTraits): string[] {
+/**
+ * Returns the cautions for the wearer's traits, the most pronounced trait first. A trait that has
+ * one of the style's drawbacks gets none, because it would say the same again.
+ */
+export function listCautions(traits: EyeTraits, drawbacks: Drawback[]): string[] {
   const cautions = CAUTIONS.filter(([trait]) => hasTrait(traits, trait))
+    .filter(([trait]) => !drawbacks.some(({ factor }) => factor === trait))
     .sort(([first], [second]) => traits.scores[second] - traits.scores[first])
     .map(([, caution]) => caution);
   return cautions.length > 0 ? cautions : [GENERAL_CAUTION];

@@ -28,6 +28,11 @@ export interface Benefit {
   priority: number;
 }
 
+/** A negative contribution and its statement. */
+export interface Drawback extends Contribution {
+  text: string;
+}
+
 function findPhrases({ factor, attribute, isClear }: Contribution): Phrases {
   return (isClear && (TRAIT_PHRASES[factor] ?? ANSWER_PHRASES[factor])?.[attribute]) || {};
 }
@@ -51,12 +56,19 @@ export function listBenefits(
     .sort((first, second) => second.priority - first.priority);
 }
 
-/** Returns the statements against the style, strongest first. */
-export function listDrawbacks(contributions: Contribution[]): string[] {
+/** Returns the statements against the style, strongest first and one per attribute. */
+export function listDrawbacks(contributions: Contribution[]): Drawback[] {
   return contributions
     .filter(({ value }) => value <= MAX_DRAWBACK_VALUE)
     .sort((first, second) => first.value - second.value)
-    .flatMap((contribution) => findPhrases(contribution).drawback ?? []);
+    .flatMap((contribution) => {
+      const text = findPhrases(contribution).drawback;
+      return text ? [{ ...contribution, text }] : [];
+    })
+    .filter(
+      ({ attribute }, index, drawbacks) =>
+        index === drawbacks.findIndex((drawback) => drawback.attribute === attribute),
+    );
 }
 
 export function isTraitBenefit({ contribution }: Benefit): boolean {
