@@ -117,7 +117,14 @@ paths:
 schemas:
   ConsultationAnswers:
     type: object
-    additionalProperties: false
+    description: The named answers refine the ranking. Any others are only stored.
+    maxProperties: 30
+    propertyNames: { maxLength: 60 }
+    unevaluatedProperties:
+      anyOf:
+        - { type: string, maxLength: 500 }
+        - { type: number }
+        - { type: boolean }
     properties:
       intensity: { $ref: ./catalogue.yaml#/schemas/Intensity }
       goal: { type: string, enum: [lift, balance] }

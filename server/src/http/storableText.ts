@@ -1,22 +1,24 @@
 import type { RequestHandler } from 'express';
 import { createFieldError } from './HttpError';
 
+/** No documented request nests deeper; deeper values are never stored. */
+const MAX_DEPTH = 10;
+
 /** PostgreSQL stores neither NUL nor, in jsonb, an unpaired surrogate. */
 function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
 }
 
-/** Returns the path of the first string that cannot be stored. */
+/** Returns the path of the first value or key that cannot be stored. */
 function findUnstorableField(value: unknown, path: string[]): string | undefined {
   if (typeof value === 'string') return isStorableText(value) ? undefined : path.join('.');
   if (typeof value !== 'object' || value === null || path.length > MAX_DEPTH) return undefined;
   return Object.entries(value)
-    .map(([key, child]) => findUnstorableField(child, [...path, key]))
+    .map(([key, child]) =>
+      isStorableText(key) ? findUnstorableField(child, [...path, key]) : path.join('.'),
+    )
     .find(Boolean);
 }
-
-/** No documented request nests deeper; deeper values are never stored. */
-const MAX_DEPTH = 10;
 
 export const rejectUnstorableText: RequestHandler = (request, _response, next) => {
   const field =
