@@ -126,6 +126,11 @@ paths:
           in: path
           required: true
           schema: { type: string, format: uuid }
+        - name: ifUnused
+          in: query
+          description: Keeps the photo, and syncs it again, if another record refers to it.
+          required: false
+          schema: { type: boolean }
       responses:
         '204': { description: Success. }
         default: { $ref: ./common.yaml#/responses/Error }

@@ -11,7 +11,7 @@ import type {
   Photo,
   PhotoInput,
 } from '../types/api.generated';
-import { movePhotoToClient } from './photoQueries';
+import { keepPhotoIfUsed, movePhotoToClient } from './photoQueries';
 
 const MAX_CLUSTER_ZONE_COUNT = 6;
 
@@ -45,6 +45,7 @@ export const photoDefinition: RecordDefinition<PhotoInput, Photo> = {
     width,
     height,
   }),
+  keepIfUsed: keepPhotoIfUsed,
   async afterSave(transaction, photo, previousPhoto) {
     if (previousPhoto && photo.clientId !== previousPhoto.clientId) {
       await movePhotoToClient(transaction, { ...photo, photoId: photo.id });

@@ -25,3 +25,24 @@ export async function movePhotoToClient(
           AND client_id IS DISTINCT FROM ${clientId}`,
   );
 }
+
+/**
+ * Returns whether another record refers to the photo. The update syncs such a photo again, to the
+ * phone that has removed its copy.
+ */
+export async function keepPhotoIfUsed(
+  transaction: Transaction,
+  ownerId: string,
+  photoId: string,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    sql`UPDATE photos SET updated_at = updated_at
+        WHERE owner_id = ${ownerId} AND id = ${photoId} AND (owner_id, id) IN (
+          SELECT owner_id, photo_id FROM looks
+          UNION ALL SELECT owner_id, photo_id FROM analyses
+          UNION ALL SELECT owner_id, photo_id FROM inspirations
+          UNION ALL SELECT owner_id, photo_id FROM consultations)`,
+  );
+  return rowCount > 0;
+}

@@ -30,6 +30,8 @@ export interface RecordDefinition<Input extends RecordInput = RecordInput, Row =
   parseFields(input: Input): RecordFields;
   references?: Record<string, Reference>;
   afterSave?(transaction: Transaction, record: Row, previousRecord: Row | undefined): Promise<void>;
+  /** For a DELETE with ifUnused. Returns whether the record is in use, and so must be kept. */
+  keepIfUsed?(transaction: Transaction, ownerId: string, id: string): Promise<boolean>;
   beforeDelete?(transaction: Transaction, ownerId: string, id: string): Promise<void>;
 }
 

@@ -22,6 +22,21 @@ function getTimeMinutesAgo(minuteCount: number): string {
 }
 
 describe('fields', () => {
+  test("keeps a consultation's answers to the artist's own questions", async () => {
+    const answers = { intensity: 'bold', occasion: 'Wedding', hasAllergies: false };
+
+    const response = await sendEdit(artist, 'consultations', { status: 'draft', answers });
+
+    expect(response.body.answers).toEqual(answers);
+  });
+
+  test.each([{ 'a\0b': 'text' }, { nested: { a: 1 } }])(
+    'refuses the answers %j',
+    async (answers) => {
+      await sendEdit(artist, 'consultations', { status: 'draft', answers }).expect(400);
+    },
+  );
+
   test('gives the optional fields of a client their defaults', async () => {
     expect(await createClient(artist)).toMatchObject({
       email: null,
@@ -157,6 +172,35 @@ describe('references', () => {
   test("answers 404 to a reference to another owner's record", async () => {
     const client = await createClient(artist);
     await sendEdit(otherArtist, 'maps', { ...MAP_FIELDS, clientId: client.id }).expect(404);
+  });
+});
+
+describe('DELETE /photos/:id', () => {
+  test('with ifUnused deletes a photo that nothing refers to', async () => {
+    const photo = await createPhoto(artist);
+
+    await artist.api.delete(`/photos/${photo.id}?ifUnused=true`).expect(204);
+
+    await artist.api.get(`/photos/${photo.id}`).expect(404);
+  });
+
+  test("with ifUnused keeps a look's photo and syncs it again", async () => {
+    const photo = await createPhoto(artist);
+    await createLook(artist, photo.id);
+    const { cursor } = await pullPage(artist);
+
+    await artist.api.delete(`/photos/${photo.id}?ifUnused=true`).expect(204);
+
+    expect((await pullPage(artist, cursor)).changes).toEqual({ photos: [photo] });
+  });
+
+  test("with ifUnused=false deletes a look's photo", async () => {
+    const photo = await createPhoto(artist);
+    await createLook(artist, photo.id);
+
+    await artist.api.delete(`/photos/${photo.id}?ifUnused=false`).expect(204);
+
+    await artist.api.get(`/photos/${photo.id}`).expect(404);
   });
 });
 

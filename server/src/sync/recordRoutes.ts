@@ -41,9 +41,11 @@ export function createRecordRouter(pool: Pool, definition: RecordDefinition): Ro
 
   const deleteRecord: RecordHandler = async (request, response) => {
     const key = getRecordKey(request);
-    const isFound = await runOwnerTransaction(pool, key.ownerId, (transaction) =>
-      applyDeletion(transaction, definition, key),
-    );
+    const isFound = await runOwnerTransaction(pool, key.ownerId, async (transaction) => {
+      const isKept =
+        request.query.ifUnused && (await definition.keepIfUsed?.(transaction, key.ownerId, key.id));
+      return isKept || applyDeletion(transaction, definition, key);
+    });
     if (!isFound) throw createNotFoundError();
     response.status(204).end();
   };
