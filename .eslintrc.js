@@ -8,7 +8,8 @@ module.exports = {
   ignorePatterns: ['*.generated.ts', 'server/dist/', 'android/', 'ios/', 'vendor/'],
   settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
   rules: {
-    curly: ['error', 'multi-line'],
+    // Prettier decides where a braceless statement wraps.
+    curly: 'off',
     'no-void': ['error', { allowAsStatement: true }],
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': [
