@@ -5,8 +5,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { formatTimeZoneCity } from '../../utils/dateTime';
-import { createSearchMatcher } from '../../utils/searchText';
-import { describeTimeZone, listTimeZoneOptions } from './timeZoneOptions';
+import { describeTimeZone, listTimeZoneOptions, searchTimeZones } from './timeZoneOptions';
 
 interface TimeZoneListProps {
   selectedTimeZone: string;
@@ -16,7 +15,6 @@ interface TimeZoneListProps {
 export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps) {
   const [query, setQuery] = useState('');
   const [options] = useState(() => listTimeZoneOptions(selectedTimeZone));
-  const isMatch = createSearchMatcher(query);
 
   return (
     <>
@@ -26,11 +24,11 @@ export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps) 
         onChangeText={setQuery}
       />
       <FlashList
-        data={options.filter(({ searchText }) => isMatch(searchText))}
-        keyExtractor={({ name }) => name}
+        data={searchTimeZones(options, query)}
+        keyExtractor={(name) => name}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item: { name } }) => (
+        renderItem={({ item: name }) => (
           <ListRow
             title={formatTimeZoneCity(name)}
             subtitle={describeTimeZone(name)}

@@ -1,6 +1,5 @@
-import { createSearchMatcher } from '../../utils/searchText';
 import { addTimeOff } from './timeOff';
-import { listTimeZoneOptions } from './timeZoneOptions';
+import { listTimeZoneOptions, searchTimeZones } from './timeZoneOptions';
 import { findRangesError, formatRanges, insertBreak, removeBreak } from './weeklyHours';
 
 const MORNING = { start: '09:00', end: '12:30' };
@@ -41,10 +40,7 @@ test.each([
   ['new york', 'America/New_York'],
   ['Norway', 'Europe/Oslo'],
   ['scotland', 'Europe/London'],
-])('searching for "%s" finds only the zone %s', (query, expectedName) => {
-  const isMatch = createSearchMatcher(query);
-
-  const matches = listTimeZoneOptions('UTC').filter(({ searchText }) => isMatch(searchText));
-
-  expect(matches.map(({ name }) => name)).toEqual([expectedName]);
+  ['usa', 'America/Adak'],
+])('searching for "%s" lists %s first', (query, expectedName) => {
+  expect(searchTimeZones(listTimeZoneOptions('UTC'), query)[0]).toBe(expectedName);
 });

@@ -1,6 +1,6 @@
 import { getCountryForTimezone } from 'countries-and-timezones';
 import moment from 'moment-timezone';
-import { buildSearchText } from '../../utils/searchText';
+import { buildSearchText, createSearchMatcher } from '../../utils/searchText';
 
 export interface TimeZoneOption {
   name: string;
@@ -27,6 +27,17 @@ function createOption(name: string): TimeZoneOption {
 export function listTimeZoneOptions(currentTimeZone: string): TimeZoneOption[] {
   const countryZones = moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code));
   return [...new Set([currentTimeZone, ...countryZones.sort(), 'UTC'])].map(createOption);
+}
+
+/** Matches at the start of a word come first, so "usa" lists New York before Lusaka. */
+export function searchTimeZones(options: TimeZoneOption[], query: string): string[] {
+  const isMatch = createSearchMatcher(query);
+  const wordStart = ` ${buildSearchText(query.trim())}`;
+  const startsWord = ({ searchText }: TimeZoneOption) => ` ${searchText}`.includes(wordStart);
+  const matches = options.filter(({ searchText }) => isMatch(searchText));
+  return [...matches.filter(startsWord), ...matches.filter((option) => !startsWord(option))].map(
+    ({ name }) => name,
+  );
 }
 
 /** Returns "Canada · UTC−05:00". */
