@@ -82,8 +82,8 @@ export function MonthCalendar({ selectedRange, minDate, onSelectDate }: MonthCal
         current={selectedRange?.from ?? minDate}
         minDate={minDate}
         firstDay={1}
-        showSixWeeks
         enableSwipeMonths
+        style={styles.calendar}
         theme={THEME}
         dayComponent={MonthDay}
         renderArrow={renderArrow}
@@ -94,6 +94,8 @@ export function MonthCalendar({ selectedRange, minDate, onSelectDate }: MonthCal
 }
 
 const styles = StyleSheet.create({
+  // Six weeks and the header, so that the arrows keep their position from month to month.
+  calendar: { minHeight: 360 },
   day: {
     alignSelf: 'stretch',
     height: sizes.touchTarget,
