@@ -147,6 +147,16 @@ describe('Appointment', () => {
     expect(getAppointment().status).toBe('no-show');
   });
 
+  test('a booked next visit replaces the offer of a refill', async () => {
+    const studio = createStudioApi();
+    studio.addAppointment({ start: getTimestamp('10:00', addDays(DATE, 14)) });
+
+    await openAppointment(studio);
+
+    expect(screen.getByText('Next visit')).toBeOnTheScreen();
+    expect(screen.queryByText('Book a refill')).not.toBeOnTheScreen();
+  });
+
   test('a refill books the refill service at the same time three weeks later', async () => {
     const studio = createStudioApi();
     storeService(studio.state, 'Infill');

@@ -11,9 +11,9 @@ import { OFFLINE_MESSAGE } from '../../../services/api/errors';
 import type { Appointment } from '../../../types/api.generated';
 import { AppointmentBanners } from './AppointmentBanners';
 import { AppointmentSummary } from './AppointmentSummary';
+import { NextVisitSection } from './NextVisitSection';
 import { NotesField } from './NotesField';
 import { PlannedSet } from './PlannedSet';
-import { RefillSection } from './RefillSection';
 import { StudioConsultation } from './StudioConsultation';
 import { useStatusActions } from './useStatusActions';
 
@@ -37,7 +37,7 @@ export function AppointmentDetails({ appointment }: AppointmentDetailsProps) {
         {consultation && source === 'studio' && <StudioConsultation consultation={consultation} />}
         {client && <PlannedSet appointment={appointment} clientId={client.id} />}
         {client && (status === 'confirmed' || status === 'done') && (
-          <RefillSection appointment={appointment} />
+          <NextVisitSection appointment={appointment} />
         )}
         <NotesField appointment={appointment} />
         <ListCard>
