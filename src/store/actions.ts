@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { CollectionName, Session } from '../types/api.generated';
-import type { Edit, LostEdit, RecordReference, SyncedRecord } from '../types/records';
+import type { Edit, LostEdit, RecordReference, StepDraft, SyncedRecord } from '../types/records';
 
 export type RecordsByCollection = Partial<Record<CollectionName, SyncedRecord[]>>;
 
@@ -9,6 +9,7 @@ export interface UserData {
   records: RecordsByCollection;
   edits: Edit[];
   lostEdits: LostEdit[];
+  stepDrafts: StepDraft[];
   /** null until the first pull has delivered a page. */
   cursor: number | null;
 }

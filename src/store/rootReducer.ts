@@ -5,6 +5,7 @@ import { editsSlice } from './slices/editsSlice';
 import { lostEditsSlice } from './slices/lostEditsSlice';
 import { recordsSlice } from './slices/recordsSlice';
 import { sessionSlice } from './slices/sessionSlice';
+import { stepDraftsSlice } from './slices/stepDraftsSlice';
 import { syncSlice } from './slices/syncSlice';
 
 export const rootReducer = combineSlices(
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   recordsSlice,
   editsSlice,
   lostEditsSlice,
+  stepDraftsSlice,
   syncSlice,
   connectionsSlice,
 );

@@ -69,3 +69,12 @@ export interface LostEdit {
   record: QueuedRecord;
   cause: 'newerEdit' | 'deletion';
 }
+
+/** The unsaved state of one consultation step's editor. */
+export interface StepDraft {
+  id: string;
+  consultationId: string;
+  /** Identifies what the editor started from. value is void once that has changed. */
+  baseKey: string;
+  value: unknown;
+}

@@ -17,9 +17,17 @@ async function openDraftAtAnalysis() {
     currentStep: 'analysis',
     status: 'draft',
   });
-  await renderApp({ api });
+  const { services } = await renderApp({ api });
   await pressControl(/^Resume: Priya Nair, Step 3 of 6/);
-  return { api, otherClient, getConsultation: () => api.state.getRecord('consultations', id) };
+
+  async function restartAndResume() {
+    await screen.unmountAsync();
+    await renderApp({ api, services });
+    await pressControl(/^Resume: Priya Nair/);
+  }
+
+  const getConsultation = () => api.state.getRecord('consultations', id);
+  return { api, otherClient, getConsultation, restartAndResume };
 }
 
 test('leaves no draft when it is closed before any choice', async () => {
@@ -54,6 +62,29 @@ test('keeps unsaved map changes and the same look when going back', async () => 
 
   await waitFor(() => expect(api.state.listRecords('maps')[0]?.zones[0]?.lengthMm).toBe(9));
   expect(api.state.listRecords('looks')).toHaveLength(1);
+});
+
+test('keeps a zone change through a restart before Next', async () => {
+  const { api, restartAndResume } = await openDraftAtAnalysis();
+  await pressControl('Next: try on');
+  await pressControl('Next: map');
+  await fillField('Length', '9');
+
+  await restartAndResume();
+  await pressControl('Next: book');
+
+  await waitFor(() => expect(api.state.listRecords('maps')[0]?.zones[0]?.lengthMm).toBe(9));
+});
+
+test('keeps a try-on change through a restart before Next', async () => {
+  const { api, restartAndResume } = await openDraftAtAnalysis();
+  await pressControl('Next: try on');
+  await pressControl(/^Squirrel/);
+
+  await restartAndResume();
+  await pressControl('Next: map');
+
+  await waitFor(() => expect(api.state.listRecords('looks')[0]?.styleId).toBe('squirrel'));
 });
 
 test.each([

@@ -1,16 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
-import type { Analysis, EyeSide, Look } from '../../types/api.generated';
+import type { Analysis, EyeSide } from '../../types/api.generated';
 import type { DesignSource } from '../../types/navigation';
 import { AnalysisView } from '../analysis/AnalysisView';
 import type { CapturedPhoto } from '../capture/CaptureView';
-import { MapEditor } from '../maps/MapEditor';
-import { TryOnEditor } from '../tryOn/TryOnEditor';
 import { BookStep } from './BookStep';
 import { CaptureStep } from './CaptureStep';
 import { ClientStep } from './ClientStep';
-import { getDesignKey } from './designKey';
+import { MapStep, TryOnStep } from './EditorSteps';
 import { StepIndicator } from './StepIndicator';
 import { type Step, STEPS } from './steps';
 import { StudioRequestNotice } from './StudioRequestNotice';
@@ -21,15 +19,13 @@ interface ConsultationStepsProps {
 }
 
 export function ConsultationSteps({ session }: ConsultationStepsProps) {
-  const { progress, step, client, photo, analysis, look, map, chosenSource, saveProgress } =
-    session;
+  const { progress, step, photo, analysis, saveProgress } = session;
   const [eyeSide, setEyeSide] = useState<EyeSide>();
   const [isRetake, setIsRetake] = useState(false);
-  // A visited step stays mounted, so going back keeps its unsaved work.
+  // A visited step stays mounted, so going back keeps its undo history and its form.
   const [visitedSteps, setVisitedSteps] = useState([step]);
   if (!visitedSteps.includes(step)) setVisitedSteps([...visitedSteps, step]);
 
-  const mapSource = look?.drawing ? { name: look.name, design: look.drawing.design } : chosenSource;
   const hasAnswers = Object.keys(progress.answers).length > 0;
 
   function openStep(currentStep: Step, shouldRetake = false) {
@@ -51,14 +47,6 @@ export function ConsultationSteps({ session }: ConsultationStepsProps) {
     saveProgress({ ...resets, analysisId, answers, styleId, currentStep: 'try-on' });
   }
 
-  /** mapSource is still the one from before savedLook was saved. */
-  function finishTryOn(savedLook: Look) {
-    const isSameDesign =
-      getDesignKey(savedLook.drawing?.design) === getDesignKey(mapSource?.design);
-    const mapId = isSameDesign ? progress.mapId : null;
-    saveProgress({ lookId: savedLook.id, mapId, currentStep: 'map' });
-  }
-
   const contents: Record<Step, ReactNode> = {
     client: step === 'client' && <ClientStep session={session} />,
     capture: step === 'capture' && (
@@ -78,29 +66,8 @@ export function ConsultationSteps({ session }: ConsultationStepsProps) {
         onSkip={() => openStep('try-on')}
       />
     ),
-    'try-on': photo && (
-      <TryOnEditor
-        key={[photo.id, progress.styleId, getDesignKey(chosenSource?.design)].join()}
-        lookId={look?.id}
-        photoId={photo.id}
-        analysisId={analysis?.id}
-        clientId={client?.id}
-        source={chosenSource}
-        primaryLabel="Next: map"
-        onDone={finishTryOn}
-      />
-    ),
-    map: (
-      <MapEditor
-        key={map?.id ?? getDesignKey(mapSource?.design)}
-        mapId={map?.id}
-        clientId={client?.id}
-        analysisId={analysis?.id}
-        source={mapSource}
-        primaryLabel="Next: book"
-        onDone={({ id }) => saveProgress({ mapId: id, currentStep: 'book' })}
-      />
-    ),
+    'try-on': photo && <TryOnStep session={session} />,
+    map: <MapStep session={session} />,
     book: <BookStep session={session} />,
   };
 

@@ -1,23 +1,38 @@
+import { useEffect, useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { ScreenFooter } from '../../components/ScreenFooter';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { LashMap } from '../../types/api.generated';
+import type { MapDraft } from './mapDraft';
 import { MapFields } from './MapFields';
 import { useMapEditor, type MapEditorParams } from './useMapEditor';
 
 interface MapEditorProps extends MapEditorParams {
+  /** The last value of onDraftChange, to continue from. */
+  restoredDraft?: MapDraft;
   primaryLabel: string;
+  /** Called with each change, and with undefined once it is saved. */
+  onDraftChange(draft: MapDraft | undefined): void;
   /** Called with the map once it is saved to clientId. */
   onDone(map: LashMap): void;
 }
 
 /** The editor as one step of another screen, which supplies the header. */
-export function MapEditor({ primaryLabel, onDone, ...params }: MapEditorProps) {
-  const { draft, updateDraft, hasUnsavedChanges, saveMap } = useMapEditor(params);
-  const { allowLeaving } = useUnsavedChangesGuard(hasUnsavedChanges);
+export function MapEditor({
+  restoredDraft,
+  primaryLabel,
+  onDraftChange,
+  onDone,
+  ...params
+}: MapEditorProps) {
+  const { draft, updateDraft, saveMap } = useMapEditor(params, restoredDraft);
+  const [initialDraft] = useState(draft);
+
+  useEffect(() => {
+    if (draft !== initialDraft) onDraftChange(draft);
+  }, [draft, initialDraft, onDraftChange]);
 
   function finishEditing() {
-    allowLeaving();
+    onDraftChange(undefined);
     onDone(saveMap());
   }
 

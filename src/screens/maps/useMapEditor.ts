@@ -18,7 +18,7 @@ function serializeContent({ eyeShape, design }: MapDraft): string {
 }
 
 /** Holds the draft of the map params.mapId, or of a new map. params are read once, on mount. */
-export function useMapEditor(params: MapEditorParams) {
+export function useMapEditor(params: MapEditorParams, restoredDraft?: MapDraft) {
   const dispatch = useAppDispatch();
   // Each becomes undefined when its record is deleted on another device; a save then makes a new map.
   const savedMap = useRecord('maps', params.mapId);
@@ -30,7 +30,7 @@ export function useMapEditor(params: MapEditorParams) {
       ? createMapDraft(savedMap.eyeShape, createMapSource(savedMap))
       : createMapDraft(params.eyeShape ?? analysis?.eyeShape ?? 'almond', params.source),
   );
-  const [draft, updateDraft] = useReducer(reduceMapDraft, initialDraft);
+  const [draft, updateDraft] = useReducer(reduceMapDraft, restoredDraft ?? initialDraft);
   const details: MapDetails = { name: savedMap?.name ?? draft.name, clientId: client?.id ?? null };
 
   function storeDraft(id: string | undefined, mapDetails: MapDetails): LashMap {

@@ -1,28 +1,35 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { showToast } from '../../components/ToastBanner';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { Look } from '../../types/api.generated';
 import type { DesignSource } from '../../types/navigation';
 import { SAVE_FAILURE_MESSAGE } from './lookDetails';
 import { PhotoWorkspace } from './PhotoWorkspace';
 import { TryOnUnavailable } from './TryOnUnavailable';
 import { useTryOnInputs, type PhotoTryOnInputs, type TryOnParams } from './useTryOnInputs';
-import { useTryOnSession } from './useTryOnSession';
+import { useTryOnSession, type TryOnState } from './useTryOnSession';
 
 interface StepProps {
+  /** The last value of onDraftChange, to continue from. */
+  restoredDraft?: TryOnState;
   primaryLabel?: string;
+  /** Called with each change, and with undefined once it is saved or undone. */
+  onDraftChange(draft: TryOnState | undefined): void;
   /** Called once the look has been saved to the client. */
   onDone(look: Look, source: DesignSource): void;
 }
 
 function TryOnStep({
   inputs,
+  restoredDraft,
   primaryLabel = 'Save look',
+  onDraftChange,
   onDone,
 }: StepProps & { inputs: PhotoTryOnInputs }) {
-  const session = useTryOnSession(inputs);
-  useUnsavedChangesGuard(session.isFitUnsaved);
+  const session = useTryOnSession(inputs, restoredDraft);
   const [isSaving, setIsSaving] = useState(false);
+
+  const { unsavedState } = session;
+  useEffect(() => onDraftChange(unsavedState), [unsavedState, onDraftChange]);
 
   async function finishStep() {
     const { savedLook, isSaved, state } = session;
@@ -49,16 +56,9 @@ function TryOnStep({
 }
 
 /** The try-on as a step of another screen: no header, no navigation and no questions on saving. */
-export function TryOnEditor({ primaryLabel, onDone, ...params }: StepProps & TryOnParams) {
-  const inputs = useTryOnInputs(params);
+export function TryOnEditor(props: StepProps & TryOnParams) {
+  const inputs = useTryOnInputs(props);
   const { photo, initialSource } = inputs;
   if (!photo || !initialSource) return <TryOnUnavailable isRecordMissing={!photo} />;
-  return (
-    <TryOnStep
-      key={photo.id}
-      inputs={{ ...inputs, photo, initialSource }}
-      primaryLabel={primaryLabel}
-      onDone={onDone}
-    />
-  );
+  return <TryOnStep key={photo.id} inputs={{ ...inputs, photo, initialSource }} {...props} />;
 }

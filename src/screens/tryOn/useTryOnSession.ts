@@ -31,7 +31,7 @@ const PICTURE_WIDTH = 1170;
 const PICTURE_HEIGHT = Math.round(PICTURE_WIDTH / LOOK_ASPECT_RATIO);
 
 /** Holds the state of one try-on with its undo history, and saves it as a look. */
-export function useTryOnSession(inputs: PhotoTryOnInputs) {
+export function useTryOnSession(inputs: PhotoTryOnInputs, restoredState?: TryOnState) {
   const { look, photo, analysis, initialSource } = inputs;
   const store = useAppStore();
   const { captureView } = useDeviceServices();
@@ -52,7 +52,7 @@ export function useTryOnSession(inputs: PhotoTryOnInputs) {
       seed: look?.drawing?.seed ?? DEFAULT_SEED,
     };
   });
-  const [history, setHistory] = useState<TryOnState[]>([]);
+  const [history, setHistory] = useState(restoredState ? [restoredState] : []);
   const [saved, setSaved] = useState(look && { lookId: look.id, state: initialState });
   const savedLook = useRecord('looks', saved?.lookId);
   const state = history[history.length - 1] ?? initialState;
@@ -108,6 +108,7 @@ export function useTryOnSession(inputs: PhotoTryOnInputs) {
     pictureRef,
     savedLook,
     isSaved: Boolean(savedLook) && saved?.state === state,
+    unsavedState: state === (saved?.state ?? initialState) ? undefined : state,
     isSourceChanged,
     defaultDetails,
     /** Browsing styles is not work that the user would miss; a changed fit is. */

@@ -5,7 +5,8 @@ import { listShardRecords } from '../slices/recordsSlice';
 import type { EntryChange } from './userEntries';
 
 function getEntryMediaId(entry: EntryChange['value']): string | undefined {
-  if (!entry || !('mutationId' in entry)) return getMediaId(entry);
+  if (!entry || 'baseKey' in entry) return undefined;
+  if (!('mutationId' in entry)) return getMediaId(entry);
   return 'record' in entry ? getMediaId(entry.record) : undefined;
 }
 

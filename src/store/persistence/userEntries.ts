@@ -1,17 +1,19 @@
 import { COLLECTION_NAMES } from '../../services/sync/collections';
 import type { StorageEntries } from '../../services/sync/versionedStorage';
 import type { CollectionName } from '../../types/api.generated';
-import type { Edit, LostEdit, SyncedRecord } from '../../types/records';
+import type { Edit, LostEdit, StepDraft, SyncedRecord } from '../../types/records';
 import type { UserData } from '../actions';
 import type { RootState } from '../rootReducer';
 
 // A user's storage has the keys <collection>/<id>, edits/<collection>/<id>,
-// lostEdits/<mutationId> and cursor.
+// lostEdits/<mutationId>, stepDrafts/<consultationId>/<step> and cursor.
+
+type EntryValue = SyncedRecord | Edit | LostEdit | StepDraft | undefined;
 
 export interface EntryChange {
   key: string;
-  previousValue: SyncedRecord | Edit | LostEdit | undefined;
-  value: SyncedRecord | Edit | LostEdit | undefined;
+  previousValue: EntryValue;
+  value: EntryValue;
 }
 
 /** Returns the keys whose values differ by identity. */
@@ -28,8 +30,8 @@ function listChangedKeys<Value>(
 
 function listEntityChanges(
   keyPrefix: string,
-  previous: Record<string, EntryChange['value']> | undefined,
-  current: Record<string, EntryChange['value']> | undefined,
+  previous: Record<string, EntryValue> | undefined,
+  current: Record<string, EntryValue> | undefined,
 ): EntryChange[] {
   return listChangedKeys(previous, current).map((id) => ({
     key: `${keyPrefix}/${id}`,
@@ -54,16 +56,24 @@ export function listEntryChanges(previous: RootState, current: RootState): Entry
     ...recordChanges,
     ...listEntityChanges('edits', previous.edits.entities, current.edits.entities),
     ...listEntityChanges('lostEdits', previous.lostEdits.entities, current.lostEdits.entities),
+    ...listEntityChanges('stepDrafts', previous.stepDrafts.entities, current.stepDrafts.entities),
   ];
 }
 
 export function parseUserData(entries: StorageEntries): UserData {
-  const userData: UserData = { records: {}, edits: [], lostEdits: [], cursor: null };
+  const userData: UserData = {
+    records: {},
+    edits: [],
+    lostEdits: [],
+    stepDrafts: [],
+    cursor: null,
+  };
   for (const [key, value] of entries) {
     const [keyPrefix] = key.split('/');
     if (keyPrefix === 'cursor') userData.cursor = Number(value);
     else if (keyPrefix === 'edits') userData.edits.push(value as Edit);
     else if (keyPrefix === 'lostEdits') userData.lostEdits.push(value as LostEdit);
+    else if (keyPrefix === 'stepDrafts') userData.stepDrafts.push(value as StepDraft);
     else (userData.records[keyPrefix as CollectionName] ??= []).push(value as SyncedRecord);
   }
   return userData;
