@@ -35,7 +35,7 @@ async function scheduleReminder(transaction: Transaction, appointment: Appointme
   const jobKey = `remind_client:${id}`;
   const runAt = new Date(Date.parse(start) - DAY_MS);
   if (status === 'cancelled' || runAt.getTime() <= Date.now())
-    return removeJob(transaction, jobKey);
+    {return removeJob(transaction, jobKey);}
   await enqueueJob(
     transaction,
     'remind_client',
