@@ -2,7 +2,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, durations, radii, sizes, spacing } from '../config/theme';
@@ -26,6 +32,8 @@ interface BottomSheetProps {
 
 const CLOSE_DRAG_DISTANCE = 80;
 const SLIDE_DISTANCE = 320;
+/** It also runs with Reduce Motion, where the sheet only fades. */
+const TRANSITION_TIMING = { duration: durations.sheet, reduceMotion: ReduceMotion.Never };
 
 export function BottomSheet(props: BottomSheetProps) {
   const [isMounted, setIsMounted] = useState(props.isVisible);
@@ -48,11 +56,12 @@ export function BottomSheet(props: BottomSheetProps) {
 function SheetPanel({ isVisible, title, onClose, children, footer, hasOwnList }: BottomSheetProps) {
   const marginTop = useSafeAreaInsets().top + spacing.xl;
   const paddingBottom = useBottomInset();
+  const slideDistance = useReducedMotion() ? 0 : SLIDE_DISTANCE;
   const progress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
 
   useEffect(() => {
-    progress.set(withTiming(isVisible ? 1 : 0, { duration: durations.sheet }));
+    progress.set(withTiming(isVisible ? 1 : 0, TRANSITION_TIMING));
   }, [isVisible, progress]);
 
   const dragGesture = usePanGesture({
@@ -65,7 +74,7 @@ function SheetPanel({ isVisible, title, onClose, children, footer, hasOwnList }:
   });
   const slideStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.value * 2),
-    transform: [{ translateY: (1 - progress.value) * SLIDE_DISTANCE + dragDistance.value }],
+    transform: [{ translateY: (1 - progress.value) * slideDistance + dragDistance.value }],
   }));
 
   return (

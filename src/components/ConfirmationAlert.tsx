@@ -1,6 +1,13 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { colors, radii, spacing } from '../config/theme';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -20,7 +27,7 @@ interface ConfirmationAlertProps extends ConfirmationOptions {
 }
 
 /** Tension 65 and friction 8, converted to stiffness and damping. */
-const ENTRY_SPRING = { mass: 1, stiffness: 320, damping: 25 };
+const ENTRY_SPRING = { mass: 1, stiffness: 320, damping: 25, reduceMotion: ReduceMotion.Never };
 
 function ConfirmationAlert({
   title,
@@ -30,10 +37,11 @@ function ConfirmationAlert({
   isDestructive = false,
   onAnswer,
 }: ConfirmationAlertProps) {
+  const initialScale = useReducedMotion() ? 1 : 0.9;
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: Math.min(progress.value, 1),
-    transform: [{ scale: 0.9 + 0.1 * progress.value }],
+    transform: [{ scale: interpolate(progress.value, [0, 1], [initialScale, 1]) }],
   }));
   useEffect(() => progress.set(withSpring(1, ENTRY_SPRING)), [progress]);
   const cancel = () => onAnswer(false);

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, radii, spacing } from '../config/theme';
@@ -12,6 +13,7 @@ interface ToastBannerProps {
 }
 
 const VISIBILITY_MS = { success: 2500, info: 4000, warning: 6000, danger: 6000 };
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastBanner({ message, tone }: ToastBannerProps) {
   const { icon, foreground } = STATUS_TONES[tone];
@@ -35,7 +37,14 @@ export function showToast(message: string, tone: StatusTone = 'success'): void {
 /** Rendered once, above the screens and the overlays. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      topOffset={insets.top + spacing.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -81,6 +81,7 @@ export const durations = {
   press: 80,
   fade: 200,
   sheet: 250,
+  imageFade: 300,
   lidLine: 600,
   scanLoop: 1600,
 } as const;

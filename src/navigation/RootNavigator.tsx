@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AllStylesScreen } from '../screens/analysis/AllStylesScreen';
 import { AnalysisScreen } from '../screens/analysis/AnalysisScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
@@ -34,8 +35,9 @@ interface RootNavigatorProps {
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ isSignedIn }: RootNavigatorProps) {
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Main" component={MainTabs} />

@@ -6,7 +6,7 @@ interface CroppedPhotoProps {
   photoSize: Size;
   /** In photo pixels. The parent must have its aspect ratio and `overflow: 'hidden'`. */
   crop: Rect;
-  onLoad?(): void;
+  onLoad(): void;
 }
 
 function formatPercentage(length: number, totalLength: number): `${number}%` {
@@ -24,6 +24,7 @@ export function CroppedPhoto({ uri, photoSize, crop, onLoad }: CroppedPhotoProps
   return (
     <Image
       aria-hidden
+      accessibilityIgnoresInvertColors
       source={{ uri }}
       resizeMode="stretch"
       fadeDuration={0}

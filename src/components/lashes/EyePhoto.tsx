@@ -8,7 +8,9 @@ import {
 } from '@lashline/lash-geometry';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { colors } from '../../config/theme';
+import { useImageFadeIn } from '../useImageFadeIn';
 import { CroppedPhoto } from './CroppedPhoto';
 import { LashOverlay } from './LashOverlay';
 import { SvgLayer } from './SvgLayer';
@@ -22,7 +24,8 @@ interface EyePhotoProps extends Omit<LashOptions, 'design'> {
   design?: LashDesign | null;
   /** Omit it inside a control that has its own label. */
   accessibilityLabel?: string;
-  onLoad?(): void;
+  /** Pass false for a view that is captured as a picture. */
+  hasFadeIn?: boolean;
   style?: StyleProp<ViewStyle>;
   /** react-native-svg elements, in photo pixels. */
   children?: ReactNode;
@@ -38,7 +41,7 @@ export function EyePhoto({
   aspectRatio = LOOK_ASPECT_RATIO,
   design,
   accessibilityLabel,
-  onLoad,
+  hasFadeIn = true,
   style,
   children,
   ...lashOptions
@@ -50,6 +53,7 @@ export function EyePhoto({
     .filter((eye) => !side || eye.side === side)
     .map((eye) => transformEye(eye, transform[eye.side]));
   const crop = getEyeCrop(framedEyes, photoSize, aspectRatio);
+  const { fadeStyle, startFade } = useImageFadeIn();
 
   return (
     <View
@@ -59,11 +63,11 @@ export function EyePhoto({
       style={[styles.frame, { aspectRatio }, style]}
     >
       {uri && (
-        <>
-          <CroppedPhoto uri={uri} photoSize={photoSize} crop={crop} onLoad={onLoad} />
+        <Animated.View style={[StyleSheet.absoluteFill, hasFadeIn && fadeStyle]}>
+          <CroppedPhoto uri={uri} photoSize={photoSize} crop={crop} onLoad={startFade} />
           {design && <LashOverlay {...lashOptions} side={side} design={design} crop={crop} />}
           {children && <SvgLayer viewBox={crop}>{children}</SvgLayer>}
-        </>
+        </Animated.View>
       )}
     </View>
   );

@@ -1,5 +1,6 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FadeInImage } from '../../components/FadeInImage';
 import { Icon } from '../../components/Icon';
 import { PhotoLabel } from '../../components/PhotoLabel';
 import { ScalePressable } from '../../components/ScalePressable';
@@ -41,7 +42,7 @@ export function InspirationPhoto({ savedPhoto, pickedImage, onPick }: Inspiratio
         onPress={onPick}
         style={getFrameStyle(pickedImage)}
       >
-        <Image
+        <FadeInImage
           source={{ uri: pickedImage.uri }}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}

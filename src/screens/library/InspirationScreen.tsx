@@ -55,7 +55,7 @@ export function InspirationScreen({ navigation, route }: ScreenProps<'Inspiratio
       const image = await pickPhoto();
       if (image) setValue('image', image, { shouldDirty: true, shouldValidate: true });
     } catch {
-      setError('image', { message: 'Couldn’t open that photo. Try another.' });
+      setError('image', { message: "Couldn't open that photo. Try another." });
     }
   }
 
@@ -67,7 +67,7 @@ export function InspirationScreen({ navigation, route }: ScreenProps<'Inspiratio
     } else {
       if (!image) return setError('image', { message: 'Choose a photo first.' });
       const photo = await dispatch(savePhoto(image, clientId)).catch(() => null);
-      if (!photo) return setError('image', { message: 'Couldn’t store the photo. Try again.' });
+      if (!photo) return setError('image', { message: "Couldn't store the photo. Try again." });
       dispatch(saveRecord('inspirations', { photoId: photo.id, note, clientId }));
     }
     showToast('Inspiration saved');

@@ -49,7 +49,7 @@ export function useDeleteLibraryItem(): (item: LibraryItem) => Promise<boolean> 
       message: [
         photoId && 'Its photo is deleted too.',
         isInShowcase && 'It also leaves your studio page.',
-        'This can’t be undone.',
+        "This can't be undone.",
       ]
         .filter(Boolean)
         .join(' '),

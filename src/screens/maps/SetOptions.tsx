@@ -36,7 +36,7 @@ export function SetOptions({ design, updateDraft }: SetOptionsProps) {
       !doEyesDiffer ||
       (await confirm({
         title: 'Use one map for both eyes?',
-        message: 'The right eye will follow the left eye’s map.',
+        message: "The right eye will follow the left eye's map.",
         confirmLabel: 'Use one map',
       }));
     if (isConfirmed) updateDraft({ type: 'setSeparateEyes', hasSeparateEyes });

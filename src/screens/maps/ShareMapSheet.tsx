@@ -31,7 +31,7 @@ export function ShareMapSheet({ isVisible, source, onClose }: ShareMapSheetProps
       await sharing.shareImage(image.uri);
       onClose();
     } catch {
-      showToast('Couldn’t share the picture. Try again.', 'danger');
+      showToast("Couldn't share the picture. Try again.", 'danger');
     } finally {
       setIsSharing(false);
     }

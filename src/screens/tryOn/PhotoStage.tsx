@@ -2,10 +2,11 @@ import { getHeadRoll, type Size } from '@lashline/lash-geometry';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 import { BeforeAfterSlider } from '../../components/lashes/BeforeAfterSlider';
 import { CroppedPhoto } from '../../components/lashes/CroppedPhoto';
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { useImageFadeIn } from '../../components/useImageFadeIn';
+import { radii, sizes, spacing } from '../../config/theme';
 import type { AdjustmentTarget } from './adjustment';
 import { getFramingCrop, type Framing } from './framing';
 import { LashLayer } from './LashLayer';
@@ -28,6 +29,7 @@ export function PhotoStage(props: PhotoStageProps) {
   const { eyes, source, transform } = session.state;
   const crop = getFramingCrop(framing, eyes, selection, photo, size);
   const zoom = size.width / crop.width;
+  const { fadeStyle, startFade } = useImageFadeIn();
 
   const liveTransform = useSharedValue(transform);
   useEffect(() => liveTransform.set(transform), [liveTransform, transform]);
@@ -55,8 +57,8 @@ export function PhotoStage(props: PhotoStageProps) {
   ));
 
   return (
-    <View style={styles.stage}>
-      <CroppedPhoto uri={uri} photoSize={photo} crop={crop} />
+    <Animated.View style={[styles.stage, fadeStyle]}>
+      <CroppedPhoto uri={uri} photoSize={photo} crop={crop} onLoad={startFade} />
       {isComparing ? (
         <BeforeAfterSlider
           before={null}
@@ -78,12 +80,12 @@ export function PhotoStage(props: PhotoStageProps) {
           </View>
         </GestureDetector>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.surface },
+  stage: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   compareLabels: {
     left: sizes.screenMargin,
     right: sizes.screenMargin,

@@ -29,6 +29,7 @@ export function StageBackdrop({ session }: StageBackdropProps) {
           design={source.design}
           seed={session.seed}
           transform={transform}
+          hasFadeIn={false}
         />
       </View>
       <View style={styles.cover}>

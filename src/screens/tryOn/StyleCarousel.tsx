@@ -1,6 +1,6 @@
 import type { Eye, EyeTransforms, Size } from '@lashline/lash-geometry';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -40,13 +40,13 @@ function Thumbnail({ design, photo }: { design: LashDesign } & Pick<StyleCarouse
 /** The catalogue or, behind the leading button, the user's saved maps. */
 export function StyleCarousel(props: StyleCarouselProps) {
   const { styleOptions, mapOptions, initialSource, selectedSource, photo, onSelect } = props;
-  const isInitialMap = mapOptions.some(({ key }) => key === initialSource.mapId);
-  const [isMapListChosen, setIsMapListChosen] = useState(isInitialMap);
+  const checkSavedMap = ({ mapId }: DesignSource) => mapOptions.some(({ key }) => key === mapId);
+  const [isMapListChosen, setIsMapListChosen] = useState(checkSavedMap(initialSource));
   const isMapList = isMapListChosen && mapOptions.length > 0;
-  const options = useMemo(() => {
-    const listedOptions = isMapList ? mapOptions : styleOptions;
-    return isMapList === isInitialMap ? includeSource(listedOptions, initialSource) : listedOptions;
-  }, [isMapList, isInitialMap, mapOptions, styleOptions, initialSource]);
+  // The initial and the selected set may differ from the listed versions, which load and sync later.
+  const options = [initialSource, selectedSource]
+    .filter((source) => checkSavedMap(source) === isMapList)
+    .reduce(includeSource, isMapList ? mapOptions : styleOptions);
   const selectedIndex = options.findIndex(({ source }) => checkSameSource(source, selectedSource));
 
   return (

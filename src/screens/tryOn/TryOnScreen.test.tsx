@@ -5,7 +5,7 @@ import {
 } from '@lashline/lash-geometry';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestDeviceServices } from '../../../dev/device/testDeviceServices';
-import { addFixedAnalysis } from '../../../dev/inMemoryApi/fixedAnalysis';
+import { addFixedAnalysis, FIXED_STYLE_FITS } from '../../../dev/inMemoryApi/fixedAnalysis';
 import { fillField, openScreen, pressControl, renderApp } from '../../../tests/renderApp';
 import {
   addLook,
@@ -38,6 +38,13 @@ describe('fitting', () => {
       eyes: analysis.eyes,
       design: { zones: analysis.recommendations[0]?.zones },
     });
+  });
+
+  it('offers a style outside the top three with its personal zones', async () => {
+    await openAnalysedPhoto(account);
+    await pressControl(/^Doll,/);
+
+    expect((await saveLook(account))?.drawing?.design.zones).toEqual(FIXED_STYLE_FITS[3]?.zones);
   });
 
   it('moves the lashes during a drag without a React render', async () => {

@@ -1,4 +1,10 @@
-import type { Analysis, LashDesign, LashMap, Style } from '../../types/api.generated';
+import type {
+  Analysis,
+  LashDesign,
+  LashMap,
+  Recommendation,
+  Style,
+} from '../../types/api.generated';
 import type { DesignSource } from '../../types/navigation';
 import { createStyleSource } from '../../utils/designSource';
 import { createMapSource, describeDesign } from '../../utils/lashDesign';
@@ -30,26 +36,22 @@ function createOption(source: DesignSource, key: string, isBestMatch = false): S
   return { key, source, caption, isBestMatch };
 }
 
-function createPersonalSource(style: Style, analysis: Analysis | undefined): DesignSource {
-  const recommendation = analysis?.recommendations.find(({ styleId }) => styleId === style.id);
-  return recommendation
-    ? createStyleSource(style, recommendation.zones, analysis?.answers.method)
-    : createStyleSource(style);
-}
-
-/** Lists the catalogue, best match first, with the analysis' personal zones where it has them. */
+/** Lists the catalogue, best match first, with the fitted zones of each style that is in fits. */
 export function listStyleOptions(
   styles: readonly Style[],
   analysis: Analysis | undefined,
+  fits: readonly Recommendation[] = analysis?.recommendations ?? [],
 ): StyleOption[] {
   const rankedIds = analysis?.rankedStyleIds ?? [];
   const getRank = ({ id }: Style) =>
     rankedIds.includes(id) ? rankedIds.indexOf(id) : rankedIds.length;
   return [...styles]
     .sort((first, second) => getRank(first) - getRank(second))
-    .map((style) =>
-      createOption(createPersonalSource(style, analysis), style.id, style.id === rankedIds[0]),
-    );
+    .map((style) => {
+      const fit = fits.find(({ styleId }) => styleId === style.id);
+      const source = createStyleSource(style, fit, analysis?.answers.method);
+      return createOption(source, style.id, style.id === rankedIds[0]);
+    });
 }
 
 /** Lists the saved maps, those of clientId first. */
@@ -61,11 +63,12 @@ export function listMapOptions(maps: readonly LashMap[], clientId: string | null
     .map((map) => createOption(createMapSource(map), map.id));
 }
 
-/** Keeps the set that the editor opened with on offer, in place of its style's stock version. */
+/** Keeps source on offer, in place of any other version of its style. */
 export function includeSource(options: StyleOption[], source: DesignSource): StyleOption[] {
   if (options.some((option) => checkSameSource(option.source, source))) return options;
   const styleOption = options.find((option) => !source.mapId && option.key === source.styleId);
-  if (!styleOption) return [createOption(source, 'initial'), ...options];
+  if (!styleOption)
+    return [createOption(source, `unlisted:${getDesignSignature(source.design)}`), ...options];
   return options.map((option) =>
     option === styleOption ? createOption(source, option.key, option.isBestMatch) : option,
   );

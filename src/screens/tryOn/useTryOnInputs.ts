@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useRecord, useRecords, useStyles } from '../../hooks/useStore';
 import type { Analysis, Look, Photo } from '../../types/api.generated';
 import type { DesignSource, RootStackParamList } from '../../types/navigation';
+import { useStyleFits } from '../analysis/styles/useStyleFits';
 import { listMapOptions, listStyleOptions, type StyleOption } from './styleOptions';
 
 export type TryOnParams = NonNullable<RootStackParamList['TryOn']>;
@@ -52,7 +53,11 @@ export function useTryOnInputs(params: TryOnParams): TryOnInputs {
   const clientId = look
     ? look.clientId
     : (params.clientId ?? analysis?.clientId ?? photo?.clientId ?? null);
-  const styleOptions = useMemo(() => listStyleOptions(styles, analysis), [styles, analysis]);
+  const { fits } = useStyleFits(analysis);
+  const styleOptions = useMemo(
+    () => listStyleOptions(styles, analysis, fits),
+    [styles, analysis, fits],
+  );
   const mapOptions = useMemo(() => listMapOptions(maps, clientId), [maps, clientId]);
   const lookSource = look && getLookSource(look, [...mapOptions, ...styleOptions]);
 

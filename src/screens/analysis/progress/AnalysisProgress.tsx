@@ -1,6 +1,7 @@
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
+import { FadeInImage } from '../../../components/FadeInImage';
 import { Icon } from '../../../components/Icon';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
@@ -33,7 +34,7 @@ export function AnalysisProgress({
   const isOffline = errorMessage === OFFLINE_MESSAGE;
   const photo = (
     <View style={[styles.photo, { height }]}>
-      {!!photoUri && <Image aria-hidden source={{ uri: photoUri }} style={styles.image} />}
+      {!!photoUri && <FadeInImage aria-hidden source={{ uri: photoUri }} style={styles.image} />}
       {errorMessage ? (
         <View style={styles.shade}>
           <Icon name={isOffline ? 'cloud-off-outline' : 'eye-off-outline'} size={44} />

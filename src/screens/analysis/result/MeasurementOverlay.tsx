@@ -1,4 +1,4 @@
-import { buildCurvePath } from '@lashline/lash-geometry';
+import { buildCurvePath, type Point } from '@lashline/lash-geometry';
 import { useEffect } from 'react';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Circle, G, Path } from 'react-native-svg';
@@ -13,13 +13,24 @@ interface MeasurementOverlayProps {
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** No lid is longer than this many iris diameters. */
-const MAX_LID_LENGTH_RATIO = 5;
+/** The spline through a lid's points is slightly longer than the polyline. */
+const SPLINE_LENGTH_RATIO = 1.05;
+
+function estimateCurveLength(points: Point[]): number {
+  const polylineLength = points.reduce((length, point, index) => {
+    const previousPoint = points[index - 1] ?? point;
+    return length + Math.hypot(point.x - previousPoint.x, point.y - previousPoint.y);
+  }, 0);
+  return polylineLength * SPLINE_LENGTH_RATIO;
+}
 
 /** The measured lids and crease of one eye, in photo pixels. The lids are drawn in on mount. */
 export function MeasurementOverlay({ eye, pixelsPerPoint }: MeasurementOverlayProps) {
   const { upperLidPoints, lowerLidPoints, creasePoints = [] } = eye;
-  const dashLength = eye.irisDiameterPixels * MAX_LID_LENGTH_RATIO;
+  const dashLength = Math.max(
+    estimateCurveLength(upperLidPoints),
+    estimateCurveLength(lowerLidPoints),
+  );
   const corners = [...upperLidPoints.slice(0, 1), ...upperLidPoints.slice(-1)];
   const progress = useSharedValue(0);
   const getDashProps = () => {

@@ -13,7 +13,7 @@ export function useRecommendedOptions(
   const catalogue = useStyles();
   const isRecommended = recommendations.some(({ styleId }) => styleId === preferredStyleId);
   const extraStyleId = isRecommended ? undefined : preferredStyleId;
-  const { fits } = useStyleFits(analysis, Boolean(extraStyleId));
+  const { fits } = useStyleFits(extraStyleId ? analysis : undefined);
 
   return useMemo(() => {
     const styleIds = recommendations.map(({ styleId }) => styleId);

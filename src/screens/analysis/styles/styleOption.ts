@@ -21,8 +21,7 @@ export function createStyleOptions(
     const style = catalogue.find(({ id }) => id === styleId);
     if (!style) return [];
     const fit = fits.find((candidate) => candidate.styleId === styleId);
-    const source = fit ? createStyleSource(style, fit.zones, method) : createStyleSource(style);
-    return [{ style, fit, source }];
+    return [{ style, fit, source: createStyleSource(style, fit, method) }];
   });
 }
 

@@ -5,33 +5,39 @@ import { fetchStyleFits } from '../../../services/api/analyses';
 import { getErrorMessage } from '../../../services/api/errors';
 import type { Analysis, StyleFit } from '../../../types/api.generated';
 
-interface StyleFitsResult {
+interface StyleFitsState {
   fits?: StyleFit[];
+  /** Of the latest failed request. Ignore it when fits is present. */
   errorMessage?: string;
+  retry(): void;
 }
 
 /** Loads every style's fit, and again after a re-ranking, a reconnect or a retry. */
-export function useStyleFits(
-  { id, updatedAt }: Analysis,
-  isEnabled = true,
-): StyleFitsResult & { retry(): void } {
+export function useStyleFits(analysis: Analysis | undefined): StyleFitsState {
   const api = useApi();
   const isOnline = useIsOnline();
   const [retryCount, setRetryCount] = useState(0);
-  const [result, setResult] = useState<StyleFitsResult>({});
+  const [result, setResult] = useState<{ versionKey: string; fits: StyleFit[] }>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const analysisId = analysis?.id;
+  const versionKey = `${analysisId}:${analysis?.updatedAt}`;
 
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!analysisId) return undefined;
     let isCurrent = true;
-    fetchStyleFits(api, id).then(
-      (fits) => isCurrent && setResult({ fits }),
-      (error) =>
-        isCurrent && setResult(({ fits }) => ({ fits, errorMessage: getErrorMessage(error) })),
+    setErrorMessage(undefined);
+    fetchStyleFits(api, analysisId).then(
+      (fits) => isCurrent && setResult({ versionKey, fits }),
+      (error) => isCurrent && setErrorMessage(getErrorMessage(error)),
     );
     return () => {
       isCurrent = false;
     };
-  }, [api, id, updatedAt, isEnabled, isOnline, retryCount]);
+  }, [api, analysisId, versionKey, isOnline, retryCount]);
 
-  return { ...result, retry: () => setRetryCount(retryCount + 1) };
+  return {
+    fits: result?.versionKey === versionKey ? result.fits : undefined,
+    errorMessage,
+    retry: () => setRetryCount(retryCount + 1),
+  };
 }
