@@ -1,6 +1,8 @@
 import sharp, { type Region } from 'sharp';
 import { createPortraitImage } from './images';
 
+export const BOTH_EYES_CROP = { left: 130, top: 370, width: 620, height: 260 };
+
 async function cropPortrait(region: Region): Promise<Buffer> {
   return sharp(await createPortraitImage())
     .extract(region)
@@ -9,7 +11,7 @@ async function cropPortrait(region: Region): Promise<Buffer> {
 }
 
 export function createBothEyesImage(): Promise<Buffer> {
-  return cropPortrait({ left: 130, top: 370, width: 620, height: 260 });
+  return cropPortrait(BOTH_EYES_CROP);
 }
 
 /** The wearer's right eye. */

@@ -5,6 +5,20 @@ import type { TensorFlowGraph, TensorFlowNode } from './tensorFlowGraph';
 /** The TensorFlow axis (NHWC) of each ONNX axis (NCHW). */
 const NCHW_AXES = [0, 3, 1, 2];
 
+/**
+ * ONNX Runtime's fast layout needs a multiple of 16 channels. BlazeFace's 24 are extended with
+ * zeros, which changes no output.
+ */
+const UNALIGNED_CHANNEL_COUNT = 24;
+const ADDED_CHANNEL_COUNT = 8;
+
+function alignChannels(weight: tf.Tensor): tf.Tensor {
+  return tf.pad(
+    weight,
+    weight.shape.map((size) => [0, size === UNALIGNED_CHANNEL_COUNT ? ADDED_CHANNEL_COUNT : 0]),
+  );
+}
+
 function decodeText(base64Text = ''): string {
   return Buffer.from(base64Text, 'base64').toString();
 }
@@ -38,7 +52,7 @@ export class GraphConverter {
   private getWeight(node: TensorFlowNode, inputIndex: number): tf.Tensor {
     const weight = this.graph.weights[node.input?.[inputIndex] ?? ''];
     if (!weight) throw new Error(`Input ${inputIndex} of ${node.name} is not a constant`);
-    return weight;
+    return weight.dtype === 'float32' ? alignChannels(weight) : weight;
   }
 
   private addWeight(weight: tf.Tensor): string {
@@ -102,7 +116,11 @@ export class GraphConverter {
       case 'Pad': {
         const paddings = this.getWeight(node, 1).dataSync();
         const pads = [0, 1].flatMap((end) => NCHW_AXES.map((axis) => paddings[axis * 2 + end]!));
-        return builder.addNode('Pad', [input, builder.addIntegers(pads)]);
+        // Padding from 24 to 48 channels now starts from 32.
+        const alignedPads = pads.map((count) =>
+          count === UNALIGNED_CHANNEL_COUNT ? count - ADDED_CHANNEL_COUNT : count,
+        );
+        return builder.addNode('Pad', [input, builder.addIntegers(alignedPads)]);
       }
       case 'Reshape': {
         const channelsLast = builder.addNode('Transpose', [input], { perm: [0, 2, 3, 1] });

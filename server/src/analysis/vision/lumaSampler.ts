@@ -17,22 +17,26 @@ export function createLumaSampler(photo: Photo, eye: EyeCorners, sizePixels: num
   );
   const planes = sampleRegion(photo, region, sizePixels);
   const planeLength = sizePixels ** 2;
-  const getLuma = (index: number) =>
-    255 *
-    (0.299 * planes[index]! +
-      0.587 * planes[planeLength + index]! +
-      0.114 * planes[2 * planeLength + index]!);
+  const lumas = new Float32Array(planeLength);
+  for (let index = 0; index < planeLength; index += 1) {
+    const red = planes[index]!;
+    const green = planes[planeLength + index]!;
+    const blue = planes[2 * planeLength + index]!;
+    lumas[index] = 255 * (0.299 * red + 0.587 * green + 0.114 * blue);
+  }
   const toPatchPixels = (offset: number) =>
     clampValue((offset / PATCH_SIZE_IN_EYE_WIDTHS + 0.5) * sizePixels - 0.5, 0, sizePixels - 2);
 
   return (point) => {
     const x = toPatchPixels(point.x - PATCH_CENTER.x);
     const y = toPatchPixels(point.y - PATCH_CENTER.y);
-    const getRowLuma = (row: number) => {
-      const index = row * sizePixels + Math.floor(x);
-      return getLuma(index) * (1 - (x % 1)) + getLuma(index + 1) * (x % 1);
-    };
-    return getRowLuma(Math.floor(y)) * (1 - (y % 1)) + getRowLuma(Math.floor(y) + 1) * (y % 1);
+    const column = Math.floor(x);
+    const row = Math.floor(y);
+    const near = row * sizePixels + column;
+    const far = near + sizePixels;
+    const nearLuma = lumas[near]! + (lumas[near + 1]! - lumas[near]!) * (x - column);
+    const farLuma = lumas[far]! + (lumas[far + 1]! - lumas[far]!) * (x - column);
+    return nearLuma + (farLuma - nearLuma) * (y - row);
   };
 }
 

@@ -50,6 +50,20 @@ export function isInsidePhoto({ width, height }: Photo, { x, y }: Point): boolea
   return x >= 0 && y >= 0 && x < width && y < height;
 }
 
+function interpolateChannel(
+  pixels: Uint8Array,
+  offset: number,
+  rowLength: number,
+  xFraction: number,
+  yFraction: number,
+): number {
+  const topLeft = pixels[offset]!;
+  const bottomLeft = pixels[offset + rowLength]!;
+  const top = topLeft + (pixels[offset + 3]! - topLeft) * xFraction;
+  const bottom = bottomLeft + (pixels[offset + rowLength + 3]! - bottomLeft) * xFraction;
+  return top + (bottom - top) * yFraction;
+}
+
 /**
  * Resamples the square from -0.5 to 0.5 of `region` as planar RGB from 0 to 1, `size` pixels on
  * each side. A reduction averages up to `maxSamplesPerAxis` squared bilinear samples per pixel.
@@ -66,35 +80,54 @@ export function sampleRegion(
   const samplesPerAxis = clampValue(Math.round(Math.sqrt(reduction)), 1, maxSamplesPerAxis);
   const step = 1 / (size * samplesPerAxis);
   const firstSample = mapToPhoto(region, { x: step / 2 - 0.5, y: step / 2 - 0.5 });
+  // Pixel centres are at half-integer coordinates.
+  const [startX, startY] = [firstSample.x - 0.5, firstSample.y - 0.5];
+  const [columnStepX, columnStepY] = [xAxis.x * step, xAxis.y * step];
+  const [rowStepX, rowStepY] = [yAxis.x * step, yAxis.y * step];
   const sampleWeight = 1 / (255 * samplesPerAxis ** 2);
   const planeLength = size * size;
   const planes = new Float32Array(3 * planeLength);
+  const rowLength = width * 3;
 
-  for (let row = 0; row < size * samplesPerAxis; row += 1) {
-    const rowOffset = Math.floor(row / samplesPerAxis) * size;
-    for (let column = 0; column < size * samplesPerAxis; column += 1) {
-      // Pixel centres are at half-integer coordinates.
-      const x = firstSample.x + (column * xAxis.x + row * yAxis.x) * step - 0.5;
-      const y = firstSample.y + (column * xAxis.y + row * yAxis.y) * step - 0.5;
-      const isInside = x >= 0 && y >= 0 && x < width - 1 && y < height - 1;
-      const left = Math.trunc(x);
-      const top = Math.trunc(y);
-      const outputIndex = rowOffset + Math.trunc(column / samplesPerAxis);
-
-      for (let channel = 0; channel < 3; channel += 1) {
-        let value = fillColor[channel]!;
-        if (isInside) {
-          const upper = (top * width + left) * 3 + channel;
-          const lower = upper + width * 3;
-          const upperValue = pixels[upper]! + (pixels[upper + 3]! - pixels[upper]!) * (x - left);
-          const lowerValue = pixels[lower]! + (pixels[lower + 3]! - pixels[lower]!) * (x - left);
-          value = upperValue + (lowerValue - upperValue) * (y - top);
+  // This loop runs for every network input, so the channels are written out.
+  for (let row = 0; row < size; row += 1) {
+    for (let column = 0; column < size; column += 1) {
+      let red = 0;
+      let green = 0;
+      let blue = 0;
+      for (let v = row * samplesPerAxis; v < (row + 1) * samplesPerAxis; v += 1) {
+        for (let u = column * samplesPerAxis; u < (column + 1) * samplesPerAxis; u += 1) {
+          const x = startX + u * columnStepX + v * rowStepX;
+          const y = startY + u * columnStepY + v * rowStepY;
+          if (x >= 0 && y >= 0 && x < width - 1 && y < height - 1) {
+            const left = Math.floor(x);
+            const top = Math.floor(y);
+            const offset = top * rowLength + left * 3;
+            red += interpolateChannel(pixels, offset, rowLength, x - left, y - top);
+            green += interpolateChannel(pixels, offset + 1, rowLength, x - left, y - top);
+            blue += interpolateChannel(pixels, offset + 2, rowLength, x - left, y - top);
+          } else {
+            red += fillColor[0];
+            green += fillColor[1];
+            blue += fillColor[2];
+          }
         }
-        planes[channel * planeLength + outputIndex]! += value * sampleWeight;
       }
+      const index = row * size + column;
+      planes[index] = red * sampleWeight;
+      planes[planeLength + index] = green * sampleWeight;
+      planes[2 * planeLength + index] = blue * sampleWeight;
     }
   }
   return planes;
+}
+
+export function mirrorPlanes(planes: Float32Array, size: number): Float32Array {
+  const mirrored = planes.slice();
+  for (let offset = 0; offset < planes.length; offset += size) {
+    mirrored.subarray(offset, offset + size).reverse();
+  }
+  return mirrored;
 }
 
 /** Brightens dark planes in place, so that the landmarks depend less on exposure and skin tone. */
@@ -104,7 +137,8 @@ export function normalizeExposure(planes: Float32Array): Float32Array {
   const gain = Math.min((TARGET_MEAN_VALUE * planes.length) / sum, MAX_EXPOSURE_GAIN);
   if (gain <= 1) return planes;
   for (let index = 0; index < planes.length; index += 1) {
-    planes[index] = Math.min(1, planes[index]! * gain);
+    const value = planes[index]! * gain;
+    planes[index] = value < 1 ? value : 1;
   }
   return planes;
 }

@@ -3,14 +3,12 @@ import { createFrame, getDistance, mapToPhoto } from '../geometry';
 import { isInsidePhoto, type Photo } from '../photo';
 import { findMaximum } from '../statistics';
 import {
-  averagePredictions,
   CROPS,
   type EyeCorners,
   type EyeLandmarks,
   getEyeFrame,
-  getEyeRegion,
+  fitEyeLandmarks,
   getEyeWidth,
-  predictCrops,
 } from './eyeLandmarks';
 import { hasDarkIris, isFeatureless, isOpenEye } from './eyeValidity';
 import type { Networks } from './networks';
@@ -23,10 +21,12 @@ const SEEDS = [
   { outerX: 0.12, innerX: 0.34 },
   { outerX: -0.33, innerX: 0.33 },
 ];
-const REGION_SIZE_IN_EYE_WIDTHS = 2.5;
+/** A turned close-up is rare, so only the seeds for a well-framed one are tried. */
+const TURNED_SEED_COUNT = 2;
 const MAX_ITERATION_COUNT = 5;
 const CONVERGED_MOVEMENT = 0.06;
-const EYE_DISTANCE_IN_EYE_WIDTHS = 2.3;
+/** In eye widths. The second is for narrow eyes, whose contour the network draws too short. */
+const EYE_DISTANCES = [2.3, 3];
 /** Without a face around it, a nostril or an ear can pass the check for an eye of a face. */
 const MAX_SPREAD = 0.036;
 
@@ -38,27 +38,21 @@ function swapSide({ side, outerCorner, innerCorner }: EyeCorners): EyeCorners {
   };
 }
 
-function estimateOtherEye(eye: EyeCorners): EyeCorners {
+function estimateOtherEye(eye: EyeCorners, distance: number): EyeCorners {
   const frame = getEyeFrame(eye);
   return swapSide({
     side: eye.side,
-    outerCorner: mapToPhoto(frame, { x: EYE_DISTANCE_IN_EYE_WIDTHS, y: 0 }),
-    innerCorner: mapToPhoto(frame, { x: EYE_DISTANCE_IN_EYE_WIDTHS + 1, y: 0 }),
+    outerCorner: mapToPhoto(frame, { x: distance, y: 0 }),
+    innerCorner: mapToPhoto(frame, { x: distance + 1, y: 0 }),
   });
 }
 
 /** Crops again from the network's own corners until they stop moving, then checks the result. */
 async function trackEye(networks: Networks, photo: Photo, seed: EyeCorners) {
   if (isFeatureless(photo, seed)) return undefined;
-  const predictEye = async (corners: EyeCorners, cropCount: number) => {
-    const region = getEyeRegion(corners, REGION_SIZE_IN_EYE_WIDTHS);
-    const predictions = await predictCrops(networks, photo, region, CROPS.slice(0, cropCount));
-    return averagePredictions(seed.side, predictions);
-  };
-
   let corners = seed;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const estimate = await predictEye(corners, 1);
+    const estimate = await fitEyeLandmarks(networks, photo, corners, CROPS.slice(0, 1));
     const movement = Math.max(
       getDistance(estimate.outerCorner, corners.outerCorner),
       getDistance(estimate.innerCorner, corners.innerCorner),
@@ -68,13 +62,18 @@ async function trackEye(networks: Networks, photo: Photo, seed: EyeCorners) {
     corners = estimate;
     if (hasConverged) break;
   }
-  const eye = await predictEye(corners, CROPS.length);
+  const eye = await fitEyeLandmarks(networks, photo, corners);
   return isOpenEye(photo, eye) ? eye : undefined;
 }
 
 async function trackOtherEye(networks: Networks, photo: Photo, eye: EyeLandmarks) {
-  const seed = estimateOtherEye(eye);
-  return isInsidePhoto(photo, seed.innerCorner) ? trackEye(networks, photo, seed) : undefined;
+  for (const distance of EYE_DISTANCES) {
+    const seed = estimateOtherEye(eye, distance);
+    const otherEye =
+      isInsidePhoto(photo, seed.innerCorner) && (await trackEye(networks, photo, seed));
+    if (otherEye) return otherEye;
+  }
+  return undefined;
 }
 
 /** `eye` was fitted as a right eye. A second eye, `eyeSide` or the better fit decides its side. */
@@ -100,7 +99,7 @@ export async function searchCloseUp(
 ): Promise<SearchResult | undefined> {
   const viewWidth = Math.abs(Math.cos(angleRadians)) > 0.5 ? photo.width : photo.height;
   const view = createFrame({ x: photo.width / 2, y: photo.height / 2 }, viewWidth, angleRadians);
-  for (const { outerX, innerX } of SEEDS) {
+  for (const { outerX, innerX } of angleRadians === 0 ? SEEDS : SEEDS.slice(0, TURNED_SEED_COUNT)) {
     const eye = await trackEye(networks, photo, {
       side: 'right',
       outerCorner: mapToPhoto(view, { x: outerX, y: 0 }),

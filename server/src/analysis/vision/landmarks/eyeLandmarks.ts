@@ -30,6 +30,8 @@ export interface EyeLandmarks extends EyeCorners {
   irisSpread: number;
 }
 
+/** For a region around corners that the iris network itself gave. */
+export const REGION_SIZE_IN_EYE_WIDTHS = 2.5;
 const OUTER_CORNER_INDEX = 0;
 const INNER_CORNER_INDEX = 8;
 const UPPER_LID_INDICES = [0, 9, 10, 11, 12, 13, 14, 15, 8];
@@ -114,4 +116,14 @@ export function averagePredictions(side: EyeSide, predictions: Point[][]): EyeLa
     contourSpread: getMean(CONTOUR_INDICES.map(getSpread)),
     irisSpread: getSpread(IRIS_CENTER_INDEX),
   };
+}
+
+export async function fitEyeLandmarks(
+  networks: Networks,
+  photo: Photo,
+  corners: EyeCorners,
+  crops = CROPS,
+) {
+  const region = getEyeRegion(corners, REGION_SIZE_IN_EYE_WIDTHS);
+  return averagePredictions(corners.side, await predictCrops(networks, photo, region, crops));
 }

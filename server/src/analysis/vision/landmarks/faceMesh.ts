@@ -6,7 +6,7 @@ import {
   getDirectionRadians,
   mapToFrame,
 } from '../geometry';
-import { isInsidePhoto, normalizeExposure, type Photo, sampleRegion } from '../photo';
+import { isInsidePhoto, mirrorPlanes, normalizeExposure, type Photo, sampleRegion } from '../photo';
 import { getMean } from '../statistics';
 import { decodeLandmarks, type Landmark, MESH_INPUT_SIZE, type Networks } from './networks';
 
@@ -16,6 +16,7 @@ const MESH_INDICES = {
   noseBase: { right: 2, left: 2 },
   upperLip: { right: 13, left: 13 },
   lowerLip: { right: 14, left: 14 },
+  chin: { right: 152, left: 152 },
   mouthCorner: { right: 61, left: 291 },
   faceEdge: { right: 234, left: 454 },
   outerCorner: { right: 33, left: 263 },
@@ -42,10 +43,8 @@ export function averageLandmarks(landmarks: Landmark[]): Landmark {
   return { x: getAxisMean('x'), y: getAxisMean('y'), z: getAxisMean('z') };
 }
 
-/** Returns the square around the mesh that is turned to the line through the eyes. */
-function getMeshBox(landmarks: Landmark[]): Frame {
-  const { right, left } = MESH_INDICES.outerCorner;
-  const rollRadians = getDirectionRadians(landmarks[right]!, landmarks[left]!);
+/** Returns the square around `landmarks`, turned by `rollRadians`. */
+function getBoundingBox(landmarks: Landmark[], rollRadians: number): Frame {
   const levelFrame = createFrame({ x: 0, y: 0 }, 1, rollRadians);
   const points = landmarks.map((landmark) => mapToFrame(levelFrame, landmark));
   const xValues = points.map(({ x }) => x);
@@ -56,8 +55,7 @@ function getMeshBox(landmarks: Landmark[]): Frame {
   return composeFrames(levelFrame, createFrame(center, Math.max(maxX - minX, maxY - minY), 0));
 }
 
-async function predictMesh(networks: Networks, photo: Photo, region: Frame) {
-  const planes = normalizeExposure(sampleRegion(photo, region, MESH_INPUT_SIZE, 1));
+async function predictMesh(networks: Networks, planes: Float32Array, region: Frame) {
   const { landmarks, probability } = await networks.runMesh(planes);
   return {
     landmarks: decodeLandmarks(landmarks, region, MESH_INPUT_SIZE),
@@ -65,23 +63,17 @@ async function predictMesh(networks: Networks, photo: Photo, region: Frame) {
   };
 }
 
-/**
- * Resolves to null when `box` holds no face, or when the mouth is cut off. The network is not
- * symmetric, so the result is its mean over the face and the mirrored face.
- */
-export async function fitFaceMesh(
-  networks: Networks,
-  photo: Photo,
-  box: Frame,
-): Promise<FaceMesh | null> {
-  const coarse = await predictMesh(networks, photo, composeFrames(box, REGION));
-  const meshBox = getMeshBox(coarse.landmarks);
-  const direct = await predictMesh(networks, photo, composeFrames(meshBox, REGION));
-  const mouth = direct.landmarks[MESH_INDICES.upperLip.right]!;
-  if (direct.probability < MIN_FACE_PROBABILITY || !isInsidePhoto(photo, mouth)) return null;
-
-  const mirrored = await predictMesh(networks, photo, composeFrames(meshBox, MIRRORED_REGION));
-  const getHalfFace = (side: EyeSide, otherSide: EyeSide): HalfFace =>
+/** The network is not symmetric, so this is its mean over the face and the mirrored face. */
+async function predictSymmetricMesh(networks: Networks, photo: Photo, box: Frame) {
+  const region = composeFrames(box, REGION);
+  const planes = normalizeExposure(sampleRegion(photo, region, MESH_INPUT_SIZE, 1));
+  const direct = await predictMesh(networks, planes, region);
+  const mirrored = await predictMesh(
+    networks,
+    mirrorPlanes(planes, MESH_INPUT_SIZE),
+    composeFrames(box, MIRRORED_REGION),
+  );
+  const getHalfFace = (side: EyeSide, otherSide: EyeSide) =>
     Object.fromEntries(
       Object.entries(MESH_INDICES).map(([name, indices]) => [
         name,
@@ -92,7 +84,24 @@ export async function fitFaceMesh(
       ]),
     ) as HalfFace;
   return {
-    right: getHalfFace('right', 'left'),
-    left: getHalfFace('left', 'right'),
+    mesh: { right: getHalfFace('right', 'left'), left: getHalfFace('left', 'right') },
+    probability: getMean([direct.probability, mirrored.probability]),
   };
+}
+
+/** Resolves to null when `box` holds no face, or when the mouth is cut off. */
+export async function fitFaceMesh(
+  networks: Networks,
+  photo: Photo,
+  box: Frame,
+): Promise<FaceMesh | null> {
+  const { right, left } = (await predictSymmetricMesh(networks, photo, box)).mesh;
+  if (!isInsidePhoto(photo, right.upperLip)) return null;
+
+  const meshBox = getBoundingBox(
+    [...Object.values(right), ...Object.values(left)],
+    getDirectionRadians(right.outerCorner, left.outerCorner),
+  );
+  const { mesh, probability } = await predictSymmetricMesh(networks, photo, meshBox);
+  return probability >= MIN_FACE_PROBABILITY ? mesh : null;
 }

@@ -1,7 +1,13 @@
 import type { EyeSide } from '../../../types/api.generated';
 import { createFrame } from '../geometry';
 import { isInsidePhoto, type Photo } from '../photo';
-import { averagePredictions, CROPS, getEyeRegion, predictCrops } from './eyeLandmarks';
+import {
+  averagePredictions,
+  CROPS,
+  getEyeRegion,
+  predictCrops,
+  REGION_SIZE_IN_EYE_WIDTHS,
+} from './eyeLandmarks';
 import { isOpenEye, isOpenSecondEye } from './eyeValidity';
 import { detectFaces } from './faceDetector';
 import { type FaceMesh, fitFaceMesh } from './faceMesh';
@@ -9,7 +15,6 @@ import type { Networks } from './networks';
 import type { SearchResult } from './searchResult';
 
 const REGION_SIZE_IN_MESH_EYE_WIDTHS = 2.3;
-const REGION_SIZE_IN_EYE_WIDTHS = 2.4;
 const MAX_DETECTION_COUNT = 3;
 
 /**

@@ -51,11 +51,12 @@ export function sampleLidStrip(sampleLuma: LumaSampler, eye: EyeLandmarks): LidS
 
 /** `curvature` is vertical, and positive on a dark line. */
 export function getDerivatives({ values }: LidStrip, column: number, row: number) {
-  const getValue = (columnOffset: number, rowOffset: number) =>
-    values[clampValue(column + columnOffset, 0, values.length - 1)]![row + rowOffset]!;
+  const line = values[column]!;
+  const outerLine = values[column - 1] ?? line;
+  const innerLine = values[column + 1] ?? line;
   return {
-    upward: (getValue(0, 1) - getValue(0, -1)) / 2,
-    inward: (getValue(1, 0) - getValue(-1, 0)) / 2,
-    curvature: getValue(0, 1) + getValue(0, -1) - 2 * getValue(0, 0),
+    upward: (line[row + 1]! - line[row - 1]!) / 2,
+    inward: (innerLine[row]! - outerLine[row]!) / 2,
+    curvature: line[row + 1]! + line[row - 1]! - 2 * line[row]!,
   };
 }

@@ -2,7 +2,8 @@ import type { PhotoQualityWarning } from '../../../types/api.generated';
 import type { PhotoFeatures } from './photoFeatures';
 import type { Covariates } from './traitModels';
 
-const MAX_SMILE_PROBABILITY = 0.9;
+/** A gentle smile is corrected for. Beyond this, the primary shape often changes. */
+const MAX_SMILE_PROBABILITY = 0.98;
 const MAX_YAW_DEGREES = 18;
 const MAX_PITCH_DEGREES = 20;
 const MIN_SHARPNESS = 0.4;
