@@ -43,6 +43,7 @@ export class HeadlessDevice {
 
   async signIn(session: Session) {
     await this.dispatch(startSession(session));
+    await this.waitUntilLoaded();
     await this.waitUntilSaved();
   }
 
@@ -59,12 +60,27 @@ export class HeadlessDevice {
     return this.app.persistence.saveChanges();
   }
 
-  /** Starts again from a copy of the storage, which the previous process cannot write to. */
+  /** Without a connection, a sync round only loads the cache. */
+  waitUntilLoaded() {
+    return this.dispatch(synchronize());
+  }
+
   async restart() {
+    this.kill();
+    await this.launch();
+    await this.waitUntilLoaded();
+  }
+
+  /** Continues with a copy of the storage, which the previous process cannot write to. */
+  kill() {
     this.databases = new Map([...this.databases].map(([name, values]) => [name, new Map(values)]));
     this.files = new Map(this.files);
     this.app = this.createApp();
-    await this.dispatch(restoreSession());
+  }
+
+  /** Resolves when the app would show its first screen. */
+  launch() {
+    return this.dispatch(restoreSession());
   }
 
   private createApp() {

@@ -16,6 +16,12 @@ export function createRecordHandlers(state: InMemoryState): Handlers {
     return ({ params }: { params: { id: string } }) => state.deleteRecord(collection, params.id);
   }
 
+  function isPhotoUsed(id: string) {
+    return (['analyses', 'looks', 'inspirations', 'consultations'] as const).some((collection) =>
+      state.listRecords(collection).some(({ photoId }) => photoId === id),
+    );
+  }
+
   return {
     'GET /sync': ({ query }) => state.readSyncPage(query.cursor ?? 0),
     'POST /media': () => ({ mediaId: createId(), width: 1200, height: 1600 }),
@@ -33,7 +39,9 @@ export function createRecordHandlers(state: InMemoryState): Handlers {
         priceText,
       }),
     'DELETE /clients/{id}': createDeleteHandler('clients'),
-    'DELETE /photos/{id}': createDeleteHandler('photos'),
+    'DELETE /photos/{id}': ({ params, query }) => {
+      if (!query.ifUnused || !isPhotoUsed(params.id)) state.deleteRecord('photos', params.id);
+    },
     'DELETE /analyses/{id}': createDeleteHandler('analyses'),
     'DELETE /maps/{id}': createDeleteHandler('maps'),
     'DELETE /looks/{id}': createDeleteHandler('looks'),

@@ -12,6 +12,7 @@ export interface UserData {
   stepDrafts: StepDraft[];
   /** null until the first pull has delivered a page. */
   cursor: number | null;
+  isFirstSyncComplete: boolean;
 }
 
 export interface ServerChanges {
@@ -26,4 +27,5 @@ export type SessionEndReason = 'signedOut' | 'expired';
 // Actions that several slices handle.
 export const openSession = createAction<Session & { userData: UserData }>('session/open');
 export const closeSession = createAction<SessionEndReason>('session/close');
+export const addDeferredRecords = createAction<RecordsByCollection>('records/addDeferredRecords');
 export const applyServerChanges = createAction<ServerChanges>('records/applyServerChanges');

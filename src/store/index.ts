@@ -2,7 +2,14 @@ export type { RootState } from './rootReducer';
 export * from './selectors';
 export { updateUser } from './slices/sessionSlice';
 export { deleteOnline, receiveRecord, writeOnline } from './thunks/onlineWrites';
-export { deleteRecord, saveMedia, savePhoto, saveRecord, updateRecord } from './thunks/records';
+export {
+  deleteRecord,
+  deleteUnusedPhoto,
+  saveMedia,
+  savePhoto,
+  saveRecord,
+  updateRecord,
+} from './thunks/records';
 export { endSession, startSession } from './thunks/session';
 export { synchronize, waitUntilUploaded } from './thunks/sync';
 export type { AppThunk } from './types';

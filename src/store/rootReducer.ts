@@ -3,7 +3,7 @@ import { catalogueSlice } from './slices/catalogueSlice';
 import { connectionsSlice } from './slices/connectionsSlice';
 import { editsSlice } from './slices/editsSlice';
 import { lostEditsSlice } from './slices/lostEditsSlice';
-import { recordsSlice } from './slices/recordsSlice';
+import { reduceRecords } from './slices/recordsReducer';
 import { sessionSlice } from './slices/sessionSlice';
 import { stepDraftsSlice } from './slices/stepDraftsSlice';
 import { syncSlice } from './slices/syncSlice';
@@ -11,7 +11,7 @@ import { syncSlice } from './slices/syncSlice';
 export const rootReducer = combineSlices(
   sessionSlice,
   catalogueSlice,
-  recordsSlice,
+  { records: reduceRecords },
   editsSlice,
   lostEditsSlice,
   stepDraftsSlice,

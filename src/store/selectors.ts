@@ -6,7 +6,7 @@ import type { ListCollection, RecordMap, RecordReference } from '../types/record
 import type { RootState } from './rootReducer';
 import { editsAdapter } from './slices/editsSlice';
 import { lostEditsAdapter } from './slices/lostEditsSlice';
-import { findServerRecord, listShardRecords } from './slices/recordsSlice';
+import { findServerRecord, listShardRecords } from './slices/recordsReducer';
 
 export const selectEdits = editsAdapter.getSelectors((state: RootState) => state.edits).selectAll;
 export const selectLostEdits = lostEditsAdapter.getSelectors(
@@ -84,6 +84,12 @@ export const selectIsOnline = ({ sync }: RootState) =>
 export const selectUnsentEditCount = (state: RootState) =>
   selectEdits(state).filter(({ status }) => status !== 'awaitingPull').length;
 
-/** True while the first pull on this phone is running, when an empty list is not yet final. */
-export const selectIsFirstSyncPending = (state: RootState) =>
-  state.sync.cursor === null && state.sync.syncError === null && selectIsOnline(state);
+/** True once the store holds every record of the account, as of the last pull. */
+export const selectHasAllRecords = ({ sync }: RootState) =>
+  sync.isCacheLoaded && sync.isFirstSyncComplete;
+
+/** True while the cache or the first pull is loading, when an empty list is not yet final. */
+export function selectIsFirstSyncPending(state: RootState): boolean {
+  if (selectHasAllRecords(state) || state.sync.syncError !== null) return false;
+  return !state.sync.isCacheLoaded || selectIsOnline(state);
+}

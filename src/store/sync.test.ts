@@ -3,6 +3,7 @@ import { MAP_FIELDS, setUpDevice } from '../../tests/setUpDevice';
 import { getErrorMessage } from '../services/api/errors';
 import {
   deleteRecord,
+  deleteUnusedPhoto,
   saveRecord,
   selectEdits,
   selectLostEdits,
@@ -90,6 +91,22 @@ describe('the queue', () => {
     await device.synchronize();
 
     expect(api.state.listRecords('maps')).toEqual([]);
+  });
+
+  test.each([
+    ['deletes a photo after its last look', 1, 0],
+    ['keeps a photo that a look from another phone uses', 2, 1],
+  ])('%s', async (_, lookCount, expectedPhotoCount) => {
+    const { api, device, saveLook } = await setUpDevice();
+    const look = await saveLook({});
+    await device.synchronize();
+    if (lookCount > 1) api.state.putRecord('looks', { ...look, id: 'other-look' });
+
+    device.dispatch(deleteUnusedPhoto(look.photoId));
+    device.dispatch(deleteRecord('looks', look.id));
+    await device.synchronize();
+
+    expect(device.listRecords('photos')).toHaveLength(expectedPhotoCount);
   });
 
   test("discards a deleted client's queued edits and their image files", async () => {

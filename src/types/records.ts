@@ -54,6 +54,8 @@ export interface PutEdit extends RecordReference {
 export interface DeleteEdit extends RecordReference {
   operation: 'delete';
   mutationId: string;
+  /** For a photo: the server keeps it if any record uses it. */
+  ifUnused?: boolean;
   /** awaitingPull hides the record until a pull has delivered its tombstone. */
   status: 'queued' | 'rejected' | 'awaitingPull';
   rejectionReason?: string;

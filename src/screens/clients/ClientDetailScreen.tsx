@@ -14,6 +14,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { spacing } from '../../config/theme';
 import { useRecord } from '../../hooks/useStore';
 import type { ScreenProps } from '../../types/navigation';
+import { CacheGate } from '../shared/CacheGate';
 import { ClientHeader } from './ClientHeader';
 import { ClientOverview } from './ClientOverview';
 import { ClientSection } from './ClientSection';
@@ -29,7 +30,7 @@ const SECTIONS = [
   { name: 'appointments', label: 'Appointments' },
 ] as const;
 
-export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
+function ClientDetail({ navigation, route }: ScreenProps<'ClientDetail'>) {
   const { clientId } = route.params;
   const client = useRecord('clients', clientId);
   const records = useClientRecords(clientId);
@@ -38,15 +39,15 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
 
   if (!client) {
     return (
-      <Screen>
+      <>
         <ScreenHeader />
         <EmptyState icon="account-off-outline" title="This client has been deleted" />
-      </Screen>
+      </>
     );
   }
 
   return (
-    <Screen>
+    <>
       <ScreenHeader
         actions={
           <IconButton
@@ -98,6 +99,16 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
           onPress={() => navigation.navigate('Consultation', { clientId })}
         />
       </ScreenFooter>
+    </>
+  );
+}
+
+export function ClientDetailScreen(props: ScreenProps<'ClientDetail'>) {
+  return (
+    <Screen>
+      <CacheGate>
+        <ClientDetail {...props} />
+      </CacheGate>
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
           ) : (
             <EmptyState
               title="No clients yet"
-              message="Keep each client’s maps, looks, notes and appointments in one place."
+              message="Keep each client's maps, looks, notes and appointments in one place."
               action={{ label: 'Add a client', icon: 'plus', onPress: addClient }}
             />
           )}

@@ -27,7 +27,7 @@ function describeDeletion(dependents: RecordReference[]): string {
   return [
     list && `This also deletes ${list}.`,
     countRecords('appointments') > 0 && 'Confirmed bookings are cancelled by e-mail.',
-    'This can’t be undone.',
+    "This can't be undone.",
   ]
     .filter(Boolean)
     .join(' ');

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { RootStackParamList, ScreenProps } from '../../types/navigation';
+import { CacheGate } from '../shared/CacheGate';
 import { ConsultationMenu } from './ConsultationMenu';
 import { ConsultationSteps } from './ConsultationSteps';
 import { ConsultationSummary } from './ConsultationSummary';
@@ -60,11 +61,13 @@ export function ConsultationScreen({ navigation, route }: ScreenProps<'Consultat
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   return (
     <Screen>
-      <ConsultationContent
-        key={JSON.stringify(route.params)}
-        params={route.params}
-        onClose={navigation.goBack}
-      />
+      <CacheGate>
+        <ConsultationContent
+          key={JSON.stringify(route.params)}
+          params={route.params}
+          onClose={navigation.goBack}
+        />
+      </CacheGate>
     </Screen>
   );
 }

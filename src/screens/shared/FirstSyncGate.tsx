@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ErrorState } from '../../components/ErrorState';
 import { useAppDispatch, useAppSelector, useIsFirstSyncPending } from '../../hooks/useStore';
 import { OFFLINE_MESSAGE } from '../../services/api/errors';
-import { synchronize } from '../../store';
+import { selectHasAllRecords, synchronize } from '../../store';
 
 interface FirstSyncGateProps {
   skeleton: ReactNode;
@@ -18,7 +18,7 @@ interface FirstSyncGateProps {
 export function FirstSyncGate({ skeleton, errorDetail, children }: FirstSyncGateProps) {
   const dispatch = useAppDispatch();
   const isPending = useIsFirstSyncPending();
-  const hasSynced = useAppSelector(({ sync }) => sync.cursor !== null);
+  const hasSynced = useAppSelector(selectHasAllRecords);
   const syncError = useAppSelector(({ sync }) => sync.syncError);
 
   if (hasSynced) return children;

@@ -33,7 +33,7 @@ function SyncDetails() {
       {hasStorageError && (
         <NoticeBanner
           tone="danger"
-          title="Couldn’t save on this phone"
+          title="Couldn't save on this phone"
           message="Free up some storage, and keep the app open until your changes have synced."
         />
       )}

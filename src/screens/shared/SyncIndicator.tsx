@@ -38,7 +38,7 @@ export function SyncIndicator() {
       label: unsentCount ? `Offline · ${formatCount(unsentCount, 'change')} waiting` : 'Offline',
       tone: 'warning',
     },
-    failed: { label: 'Couldn’t sync', tone: 'danger', onPress: openSheet },
+    failed: { label: "Couldn't sync", tone: 'danger', onPress: openSheet },
     needsAttention: {
       label: `${formatCount(problemCount, 'change')} not saved`,
       tone: 'danger',

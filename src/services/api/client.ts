@@ -6,7 +6,7 @@ import axios, {
 } from 'axios';
 import { isNetworkError } from './errors';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiClientOptions {
   apiUrl: string;

@@ -1,4 +1,4 @@
-import { AxiosError, isAxiosError } from 'axios';
+import { AxiosError, isAxiosError, isCancel } from 'axios';
 import type { ApiError } from '../../types/api.generated';
 
 export const OFFLINE_MESSAGE = 'Needs a connection.';
@@ -22,8 +22,9 @@ export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response && !isTimeoutError(error);
 }
 
+/** The only request that is ever cancelled is an upload, by its inactivity timeout. */
 function isTimeoutError(error: unknown): boolean {
-  return isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+  return isCancel(error) || (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT);
 }
 
 /** Converts any error to the text that the user sees. */

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { MapTemplate, Style, SyncPage, User } from '../../types/api.generated';
-import type { PutEdit, QueuedRecord, RecordReference } from '../../types/records';
+import type { DeleteEdit, PutEdit, QueuedRecord } from '../../types/records';
 
 export interface Catalogue {
   styles: Style[];
@@ -14,8 +14,11 @@ export async function sendPut(
   return (await api.put<QueuedRecord>(`/${collection}/${id}`, { ...record, mutationId })).data;
 }
 
-export async function sendDeletion(api: AxiosInstance, { collection, id }: RecordReference) {
-  await api.delete(`/${collection}/${id}`);
+export async function sendDeletion(
+  api: AxiosInstance,
+  { collection, id, ifUnused }: Pick<DeleteEdit, 'collection' | 'id' | 'ifUnused'>,
+) {
+  await api.delete(`/${collection}/${id}`, { params: { ifUnused } });
 }
 
 export async function fetchSyncPage(api: AxiosInstance, cursor: number): Promise<SyncPage> {

@@ -75,8 +75,10 @@ export function getMediaId(record: SyncedRecord | undefined): string | undefined
 }
 
 /** Deletions go last, so that a record moved away from a client survives that client's deletion. */
-function getSendRank({ operation, collection }: Edit): number {
-  return operation === 'put' ? COLLECTION_NAMES.indexOf(collection) : COLLECTION_NAMES.length;
+function getSendRank(edit: Edit): number {
+  if (edit.operation === 'put') return COLLECTION_NAMES.indexOf(edit.collection);
+  // A photo is unused only after the deletion of its looks.
+  return COLLECTION_NAMES.length + (edit.ifUnused ? 1 : 0);
 }
 
 export function findNextEdit(edits: Edit[]): Edit | undefined {

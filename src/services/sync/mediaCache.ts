@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { createAuthorizationHeaders } from '../api/client';
+import { uploadMedia } from '../api/uploads';
 import type { MediaFileService } from '../device/DeviceServices';
 
 export type MediaSize = 'full' | 'thumbnail';
@@ -65,7 +66,7 @@ export function createMediaCache({ api, apiUrl, mediaFiles, getCredentials }: Me
       const formData = new FormData();
       formData.append('id', mediaId);
       await mediaFiles.appendFile(formData, key);
-      await api.post('/media', formData, { headers: { 'Content-Type': 'multipart/form-data' } });
+      await uploadMedia(api, formData);
     },
 
     deleteImage: (mediaId: string) => deleteFiles(getKeyPrefix(mediaId)),

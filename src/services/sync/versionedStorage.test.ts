@@ -1,7 +1,13 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { createMemoryStorage } from '../../../dev/headlessDevice/memoryStorage';
-import { loadEntries, type Migration, writeEntries } from './versionedStorage';
+import { migrateStorage, type Migration, readEntries, writeEntries } from './versionedStorage';
 
 const renameNoteKey: Migration = (entries) => new Map([['notes', entries.get('note')]]);
+
+async function loadEntries(storage: AsyncStorage, migrations: Migration[]) {
+  await migrateStorage(storage, migrations);
+  return readEntries(storage);
+}
 
 async function createVersionOneStorage() {
   const storage = createMemoryStorage(new Map());
@@ -13,6 +19,30 @@ async function createVersionOneStorage() {
 test('applies a migration once and stores its result', async () => {
   const storage = await createVersionOneStorage();
   await loadEntries(storage, [renameNoteKey]);
+  expect(await loadEntries(storage, [renameNoteKey])).toEqual(new Map([['notes', 'unsent']]));
+});
+
+test('applies only the migrations after the stored version, in order', async () => {
+  const storage = await createVersionOneStorage();
+  await loadEntries(storage, [renameNoteKey]);
+  const createAppendMigration =
+    (suffix: string): Migration =>
+    (entries) =>
+      new Map([['notes', `${entries.get('notes')}${suffix}`]]);
+
+  const entries = await loadEntries(storage, [
+    renameNoteKey,
+    createAppendMigration('-3'),
+    createAppendMigration('-4'),
+  ]);
+
+  expect(entries).toEqual(new Map([['notes', 'unsent-3-4']]));
+});
+
+test('repeats a migration whose write failed, from the unchanged entries', async () => {
+  const storage = await createVersionOneStorage();
+  const fullStorage = { ...storage, setMany: () => Promise.reject(new Error('full')) };
+  await expect(loadEntries(fullStorage, [renameNoteKey])).rejects.toThrow('full');
   expect(await loadEntries(storage, [renameNoteKey])).toEqual(new Map([['notes', 'unsent']]));
 });
 

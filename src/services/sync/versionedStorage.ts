@@ -32,9 +32,16 @@ export async function writeEntries(storage: AsyncStorage, entries: StorageEntrie
   for (const keys of splitKeys(removedKeys)) await storage.removeMany(keys);
 }
 
-async function readEntries(storage: AsyncStorage): Promise<StorageEntries> {
+/** Reads the entries whose key passes isKeyIncluded. Call migrateStorage first. */
+export async function readEntries(
+  storage: AsyncStorage,
+  isKeyIncluded: (key: string) => boolean = () => true,
+): Promise<StorageEntries> {
+  const allKeys = await storage.getAllKeys();
   const entries: StorageEntries = new Map();
-  for (const keys of splitKeys(await storage.getAllKeys())) {
+  for (const keys of splitKeys(
+    allKeys.filter((key) => key !== VERSION_KEY && isKeyIncluded(key)),
+  )) {
     for (const [key, value] of Object.entries(await storage.getMany(keys))) {
       if (value) entries.set(key, JSON.parse(value));
     }
@@ -42,27 +49,27 @@ async function readEntries(storage: AsyncStorage): Promise<StorageEntries> {
   return entries;
 }
 
-/** Reads every entry, after migrating the storage to the current format version. */
-export async function loadEntries(
+/** Converts the storage to the current format version, in one atomic write. */
+export async function migrateStorage(
   storage: AsyncStorage,
   migrations = MIGRATIONS,
-): Promise<StorageEntries> {
+): Promise<void> {
   const currentVersion = migrations.length + 1;
-  const entries = await readEntries(storage);
-  const storedVersion = Number(entries.get(VERSION_KEY) ?? 0);
-  entries.delete(VERSION_KEY);
-  if (storedVersion === currentVersion) return entries;
+  const versionText = await storage.getItem(VERSION_KEY);
+  if (versionText === null) return writeEntries(storage, new Map([[VERSION_KEY, currentVersion]]));
+  const storedVersion = Number(versionText);
+  if (storedVersion === currentVersion) return;
   if (storedVersion > currentVersion) {
     throw new Error(`Stored format version ${storedVersion} is newer than ${currentVersion}`);
   }
 
+  const entries = await readEntries(storage);
   const removals = [...entries.keys()].map((key) => [key, undefined] as const);
   const migratedEntries = migrations
-    .slice(storedVersion === 0 ? migrations.length : storedVersion - 1)
+    .slice(storedVersion - 1)
     .reduce((result, migrate) => migrate(result), entries);
   await writeEntries(
     storage,
     new Map([...removals, ...migratedEntries, [VERSION_KEY, currentVersion]]),
   );
-  return migratedEntries;
 }

@@ -1,16 +1,19 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Dispatch } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../services/api/records';
 import type { MediaCache } from '../../services/sync/mediaCache';
 import {
-  loadEntries,
+  migrateStorage,
+  readEntries,
   type StorageEntries,
   writeEntries,
 } from '../../services/sync/versionedStorage';
 import type { User } from '../../types/api.generated';
-import { createCoalescingRunner } from '../../utils/tasks';
-import type { RootState } from '../rootReducer';
+import { createCoalescingRunner, createMutex } from '../../utils/tasks';
+import { addDeferredRecords } from '../actions';
+import { rootReducer, type RootState } from '../rootReducer';
 import { listReleasedMediaIds } from './releasedMedia';
-import { listEntryChanges, parseUserData } from './userEntries';
+import { isDeferredKey, listEntryChanges, parseUserData } from './userEntries';
 
 interface PersistenceOptions {
   openStorage(databaseName: string): AsyncStorage;
@@ -25,6 +28,8 @@ export function createPersistence({ openStorage, mediaCache, getState }: Persist
   const appStorage = openStorage('lashline');
   const openUserStorage = (userId: string) => openStorage(`lashline-${userId}`);
   const runCoalesced = createCoalescingRunner();
+  /** Guards userMirror.savedState, which a write replaces when it ends. */
+  const runExclusive = createMutex();
   let savedAppEntries: StorageEntries = new Map();
   let userMirror: { storage: AsyncStorage; savedState: RootState; state: RootState } | undefined;
 
@@ -43,7 +48,9 @@ export function createPersistence({ openStorage, mediaCache, getState }: Persist
     const { storage, savedState, state } = mirror;
     const changes = listEntryChanges(savedState, state);
     const entries: StorageEntries = new Map(changes.map(({ key, value }) => [key, value]));
-    if (state.sync.cursor !== savedState.sync.cursor) entries.set('cursor', state.sync.cursor);
+    for (const key of ['cursor', 'isFirstSyncComplete'] as const) {
+      if (state.sync[key] !== savedState.sync[key]) entries.set(key, state.sync[key]);
+    }
     await writeEntries(storage, entries);
     mirror.savedState = state;
     await Promise.all(listReleasedMediaIds(changes, mirror.state).map(mediaCache.deleteImage));
@@ -51,12 +58,28 @@ export function createPersistence({ openStorage, mediaCache, getState }: Persist
 
   return {
     async loadAppData() {
-      savedAppEntries = await loadEntries(appStorage);
+      await migrateStorage(appStorage);
+      savedAppEntries = await readEntries(appStorage);
       return Object.fromEntries(savedAppEntries) as { user?: User; catalogue?: Catalogue };
     },
 
+    /** Reads everything except the deferred collections. */
     async loadUserData(userId: string) {
-      return parseUserData(await loadEntries(openUserStorage(userId)));
+      const storage = openUserStorage(userId);
+      await migrateStorage(storage);
+      return parseUserData(await readEntries(storage, (key) => !isDeferredKey(key)));
+    },
+
+    /** Adds the attached user's deferred collections to the store, without writing them back. */
+    async loadDeferredRecords(dispatch: Dispatch) {
+      const mirror = userMirror;
+      if (!mirror) return;
+      const { records } = parseUserData(await readEntries(mirror.storage, isDeferredKey));
+      await runExclusive(async () => {
+        if (mirror !== userMirror || getState().session.status !== 'signedIn') return;
+        const action = dispatch(addDeferredRecords(records));
+        mirror.savedState = rootReducer(mirror.savedState, action);
+      });
     },
 
     /** Treats the current state as what the storage of userId holds. */
@@ -72,7 +95,7 @@ export function createPersistence({ openStorage, mediaCache, getState }: Persist
         userMirror.state = state;
       }
       return runCoalesced(async () => {
-        await saveUserChanges();
+        await runExclusive(saveUserChanges);
         await saveAppChanges();
       });
     },

@@ -1,7 +1,7 @@
 import { getMediaId } from '../../services/sync/collections';
 import type { RootState } from '../rootReducer';
 import { selectEdits, selectLostEdits } from '../selectors';
-import { listShardRecords } from '../slices/recordsSlice';
+import { listShardRecords } from '../slices/recordsReducer';
 import type { EntryChange } from './userEntries';
 
 function getEntryMediaId(entry: EntryChange['value']): string | undefined {

@@ -6,7 +6,14 @@ import type { UserData } from '../actions';
 import type { RootState } from '../rootReducer';
 
 // A user's storage has the keys <collection>/<id>, edits/<collection>/<id>,
-// lostEdits/<mutationId>, stepDrafts/<consultationId>/<step> and cursor.
+// lostEdits/<mutationId>, stepDrafts/<consultationId>/<step>, cursor and isFirstSyncComplete.
+
+/** Nearly all of a cache's bytes. They are read after the first screen is shown. */
+const DEFERRED_KEY_PATTERN = /^(looks|maps|analyses)\//;
+
+export function isDeferredKey(key: string): boolean {
+  return DEFERRED_KEY_PATTERN.test(key);
+}
 
 type EntryValue = SyncedRecord | Edit | LostEdit | StepDraft | undefined;
 
@@ -45,11 +52,7 @@ export function listEntryChanges(previous: RootState, current: RootState): Entry
     const previousShards = previous.records[collection];
     const shards = current.records[collection];
     return listChangedKeys(previousShards, shards).flatMap((shardKey) =>
-      listEntityChanges(
-        collection,
-        previousShards?.[shardKey]?.entities,
-        shards?.[shardKey]?.entities,
-      ),
+      listEntityChanges(collection, previousShards?.[shardKey], shards?.[shardKey]),
     );
   });
   return [
@@ -67,10 +70,12 @@ export function parseUserData(entries: StorageEntries): UserData {
     lostEdits: [],
     stepDrafts: [],
     cursor: null,
+    isFirstSyncComplete: false,
   };
   for (const [key, value] of entries) {
     const [keyPrefix] = key.split('/');
     if (keyPrefix === 'cursor') userData.cursor = Number(value);
+    else if (keyPrefix === 'isFirstSyncComplete') userData.isFirstSyncComplete = Boolean(value);
     else if (keyPrefix === 'edits') userData.edits.push(value as Edit);
     else if (keyPrefix === 'lostEdits') userData.lostEdits.push(value as LostEdit);
     else if (keyPrefix === 'stepDrafts') userData.stepDrafts.push(value as StepDraft);

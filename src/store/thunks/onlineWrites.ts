@@ -4,7 +4,7 @@ import { getRecordId } from '../../services/sync/collections';
 import type { CollectionName } from '../../types/api.generated';
 import type { RecordMap } from '../../types/records';
 import { applyServerChanges } from '../actions';
-import { findServerRecord } from '../slices/recordsSlice';
+import { findServerRecord } from '../slices/recordsReducer';
 import type { AppThunk } from '../types';
 import { synchronize } from './sync';
 

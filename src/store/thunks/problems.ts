@@ -2,7 +2,7 @@ import type { Edit, LostEdit } from '../../types/records';
 import { selectEdits } from '../selectors';
 import { removeEdits, setEdits } from '../slices/editsSlice';
 import { dismissLostEdit } from '../slices/lostEditsSlice';
-import { findServerRecord } from '../slices/recordsSlice';
+import { findServerRecord } from '../slices/recordsReducer';
 import type { AppThunk } from '../types';
 import { deleteRecord, updateRecord } from './records';
 import { synchronize } from './sync';

@@ -7,7 +7,7 @@ import type { RootState } from '../rootReducer';
 import { selectEdit, selectEdits } from '../selectors';
 import { removeEdits, setEdits } from '../slices/editsSlice';
 import { addLostEdit } from '../slices/lostEditsSlice';
-import { findServerRecord } from '../slices/recordsSlice';
+import { findServerRecord } from '../slices/recordsReducer';
 import type { AppThunk } from '../types';
 
 /** The 4xx statuses after which the same request can succeed. */

@@ -101,6 +101,15 @@ export function deleteRecord(collection: QueuedCollection | 'analyses', id: stri
   };
 }
 
+/** Deletes a photo unless the server knows a record that uses it, in which case it reappears. */
+export function deleteUnusedPhoto(id: string): AppThunk {
+  return (dispatch) => {
+    const deletion = { operation: 'delete', mutationId: createId(), status: 'queued' } as const;
+    dispatch(setEdits([{ ...deletion, collection: 'photos', id, ifUnused: true }]));
+    void dispatch(synchronize());
+  };
+}
+
 /** Keeps an image on the phone and returns its mediaId. It is uploaded with the record using it. */
 export function saveMedia(image: Pick<LocalImage, 'uri'>): AppThunk<Promise<string>> {
   return async (_dispatch, _getState, { mediaCache }) => {

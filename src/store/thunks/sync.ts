@@ -1,8 +1,9 @@
+import { shallowEqual } from 'react-redux';
 import { getErrorMessage, isNetworkError, UserFacingError } from '../../services/api/errors';
 import { fetchCatalogue, fetchSyncPage, fetchUser } from '../../services/api/records';
 import type { QueuedCollection } from '../../types/records';
 import { applyServerChanges } from '../actions';
-import { selectEdit, selectEdits } from '../selectors';
+import { selectEdit, selectEdits, selectUser } from '../selectors';
 import { setCatalogue } from '../slices/catalogueSlice';
 import { removeEdits } from '../slices/editsSlice';
 import { updateUser } from '../slices/sessionSlice';
@@ -13,8 +14,10 @@ import { pushEdits } from './push';
 /** Resolves to whether more pages follow. */
 function pullPage(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { api }) => {
-    if (getState().session.status !== 'signedIn') return false;
-    const page = await fetchSyncPage(api, getState().sync.cursor ?? 0);
+    const { session, sync } = getState();
+    // A tombstone that is pulled before its record is loaded would leave the record in storage.
+    if (session.status !== 'signedIn' || !sync.isCacheLoaded) return false;
+    const page = await fetchSyncPage(api, sync.cursor ?? 0);
     dispatch(applyServerChanges(page));
     if (page.hasMore) return true;
 
@@ -34,32 +37,54 @@ function pullChanges(): AppThunk<Promise<void>> {
   };
 }
 
-function refreshReferenceData(): AppThunk<Promise<void>> {
+/** Fetches the name and the role, which GET /sync does not deliver. */
+export function refreshUser(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
-    if (getState().sync.isReferenceDataFresh) return;
-    const [catalogue, user] = await Promise.all([fetchCatalogue(api), fetchUser(api)]);
-    dispatch(setCatalogue(catalogue));
-    dispatch(updateUser(user));
+    const previousUser = selectUser(getState());
+    if (!previousUser) return;
+    const user = await fetchUser(api);
+    // A profile that was saved during the request is newer than the response.
+    const isResponseCurrent = selectUser(getState()) === previousUser;
+    if (isResponseCurrent && !shallowEqual(user, previousUser)) dispatch(updateUser(user));
   };
 }
 
-/** Pushes the queue and pulls the server's changes. Never rejects: a failure is stored. */
+function refreshReferenceData(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    if (getState().sync.isReferenceDataFresh) return;
+    const [catalogue] = await Promise.all([fetchCatalogue(api), dispatch(refreshUser())]);
+    dispatch(setCatalogue(catalogue));
+  };
+}
+
+function exchangeChanges(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { session, sync } = getState();
+    if (session.status !== 'signedIn' || !sync.isNetworkConnected) return;
+    // A failed push must not keep new bookings from arriving, so every step runs.
+    const results = await Promise.allSettled([
+      dispatch(pushEdits()),
+      dispatch(pullChanges()),
+      dispatch(refreshReferenceData()),
+    ]);
+    // A network error shows as the offline state.
+    const failure = results
+      .filter((result) => result.status === 'rejected')
+      .find(({ reason }) => !isNetworkError(reason));
+    dispatch(setSyncError(failure ? getErrorMessage(failure.reason) : null));
+  };
+}
+
+/** Finishes loading the cache, then pushes and pulls. Never rejects: a failure is stored. */
 export function synchronize(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { runSyncRound }) =>
+  return (dispatch, getState, { persistence, runSyncRound }) =>
     runSyncRound(async () => {
-      const { session, sync } = getState();
-      if (session.status !== 'signedIn' || !sync.isNetworkConnected) return;
-      // A failed push must not keep new bookings from arriving, so every step runs.
-      const results = await Promise.allSettled([
-        dispatch(pushEdits()),
-        dispatch(pullChanges()),
-        dispatch(refreshReferenceData()),
-      ]);
-      // A network error shows as the offline state.
-      const failure = results
-        .filter((result) => result.status === 'rejected')
-        .find(({ reason }) => !isNetworkError(reason));
-      dispatch(setSyncError(failure ? getErrorMessage(failure.reason) : null));
+      try {
+        if (!getState().sync.isCacheLoaded) await persistence.loadDeferredRecords(dispatch);
+        await dispatch(exchangeChanges());
+      } catch (error) {
+        dispatch(setSyncError(getErrorMessage(error)));
+      }
     });
 }
 
