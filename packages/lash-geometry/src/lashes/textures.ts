@@ -88,10 +88,10 @@ const PRESET_OVERRIDES = new Map<string | undefined, Partial<TextureProfile>>(
   Object.entries({
     standard: {},
     manga: {
-      fanCount: 56,
-      fanSizes: [2],
-      lengthScale: 0.68,
-      spikes: { count: 7, fibreCount: 10, halfWidth: 0.032, extraLengthsMm: [2.4, 1.8] },
+      fanCount: 60,
+      fanSizes: [2, 3],
+      lengthScale: 0.74,
+      spikes: { count: 9, fibreCount: 8, halfWidth: 0.034, extraLengthsMm: [1.2, 0.4] },
     },
     'kim-k': {
       lengthScale: 0.9,
