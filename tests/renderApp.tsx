@@ -16,11 +16,16 @@ interface RenderAppOptions {
   isSignedIn?: boolean;
 }
 
-/** The tab navigator updates its state on a 32 ms timer after mounting and after each switch. */
-const TAB_TRANSITION_MS = 60;
+/** After a mount or a switch, the tab navigator runs these timers in turn and updates its state. */
+const TAB_TIMER_DELAYS_MS = [16, 32];
 
-function runTimers(durationMs: number): Promise<void> {
-  return act(() => new Promise<void>((resolve) => setTimeout(resolve, durationMs)));
+/** One longer timer would not do: on a busy machine it can fire before the second one. */
+function waitForTabTransition(): Promise<void> {
+  return act(async () => {
+    for (const delayMs of TAB_TIMER_DELAYS_MS) {
+      await new Promise<void>((resolve) => setTimeout(resolve, delayMs + 1));
+    }
+  });
 }
 
 /** Renders the whole app on the in-memory API, and resolves after the first sync. */
@@ -33,7 +38,7 @@ export async function renderApp({
   await renderAsync(<App services={services} apiAdapter={api.adapter} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   // The in-memory API and storage answer in microtasks, which all run before this macrotask.
-  await runTimers(TAB_TRANSITION_MS);
+  await waitForTabTransition();
   return { api, services };
 }
 
@@ -43,7 +48,7 @@ export async function openScreen<Name extends keyof RootStackParamList>(
   params?: RootStackParamList[Name],
 ): Promise<void> {
   await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
-  if (name === 'Main') await runTimers(TAB_TRANSITION_MS);
+  if (name === 'Main') await waitForTabTransition();
 }
 
 /** Waits for the control with this accessibility label, then presses it. */
