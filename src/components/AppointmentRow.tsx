@@ -2,12 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Appointment } from '../types/api.generated';
 import { describeAppointment, FAILED_EMAIL_LABEL, hasFailedEmail } from '../utils/appointments';
 import {
+  countDaysBetween,
+  formatDate,
   formatDuration,
-  formatRelativeDay,
+  formatRelativeDate,
   formatTime,
   formatTimeRange,
   getDurationMinutes,
   getLocalDate,
+  getToday,
 } from '../utils/dateTime';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
@@ -25,6 +28,13 @@ interface AppointmentRowProps {
   onPress?(): void;
 }
 
+/** Returns "Tomorrow" or "Wed"; the badge shows the date. Another year is given in full. */
+function formatDayName(date: string, today: string): string {
+  const isAdjacent = Math.abs(countDaysBetween(today, date)) <= 1;
+  const isSameYear = formatDate(date, 'YYYY') === formatDate(today, 'YYYY');
+  return isSameYear && !isAdjacent ? formatDate(date, 'ddd') : formatRelativeDate(date, today);
+}
+
 /** A row for a ListCard. */
 export function AppointmentRow({
   appointment,
@@ -35,8 +45,9 @@ export function AppointmentRow({
 }: AppointmentRowProps) {
   const { start, serviceName, status } = appointment;
   const title = clientName ?? serviceName;
+  const date = getLocalDate(start, timeZone);
   const subtitle = hasDate
-    ? `${formatRelativeDay(start, timeZone)}, ${formatTimeRange(appointment, timeZone)}`
+    ? `${formatDayName(date, getToday(timeZone))}, ${formatTimeRange(appointment, timeZone)}`
     : `${serviceName} · ${formatDuration(getDurationMinutes(appointment))}`;
 
   return (
@@ -44,9 +55,7 @@ export function AppointmentRow({
       title={title}
       subtitle={subtitle}
       accessibilityLabel={describeAppointment(appointment, clientName, timeZone)}
-      leading={
-        hasDate ? <DateBadge date={getLocalDate(start, timeZone)} /> : <Avatar name={title} />
-      }
+      leading={hasDate ? <DateBadge date={date} /> : <Avatar name={title} />}
       trailing={
         <View style={styles.trailing}>
           {!hasDate && <AppText font="semiBold">{formatTime(start, timeZone)}</AppText>}

@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, radii, spacing } from '../config/theme';
+import { colors, radii, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { STATUS_TONES, type StatusTone } from './statusTones';
@@ -49,7 +49,10 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   banner: {
-    width: '90%',
+    // It lies over the header, whose buttons must stay usable.
+    pointerEvents: 'none',
+    alignSelf: 'stretch',
+    marginHorizontal: sizes.screenMargin,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -36,7 +36,7 @@ export function TodaySection({ today, timeZone }: TodaySectionProps) {
           onPress: () => navigation.navigate('Main', { screen: 'Calendar' }),
         }}
       />
-      {isLoading ? (
+      {isLoading && isFree ? (
         <SkeletonBlock height={68} />
       ) : (
         <ListCard>
