@@ -52,6 +52,8 @@ export type RootStackParamList = {
   MapEditor:
     | {
         mapId?: string;
+        /** The look that the map is attached to once it is saved. */
+        lookId?: string;
         clientId?: string;
         analysisId?: string;
         eyeShape?: EyeShape;

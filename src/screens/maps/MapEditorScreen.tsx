@@ -7,8 +7,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/ToastBanner';
-import { useIsArtist } from '../../hooks/useStore';
+import { useAppDispatch, useIsArtist } from '../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { updateRecord } from '../../store';
 import type { DesignSource, ScreenProps } from '../../types/navigation';
 import { useDeleteLibraryItem } from '../library/useDeleteLibraryItem';
 import { MapDetailsForm } from './MapDetailsForm';
@@ -24,6 +25,7 @@ export function MapEditorScreen({ navigation, route }: ScreenProps<'MapEditor'>)
   const editor = useMapEditor(params);
   const { draft, details, savedMap, hasUnsavedChanges } = editor;
   const { allowLeaving } = useUnsavedChangesGuard(hasUnsavedChanges);
+  const dispatch = useAppDispatch();
   const isArtist = useIsArtist();
   const deleteItem = useDeleteLibraryItem();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
@@ -37,7 +39,8 @@ export function MapEditorScreen({ navigation, route }: ScreenProps<'MapEditor'>)
   }
 
   function saveMap(mapDetails: MapDetails) {
-    editor.saveMap(mapDetails);
+    const map = editor.saveMap(mapDetails);
+    if (params.lookId) dispatch(updateRecord('looks', params.lookId, { mapId: map.id }));
     showToast('Map saved');
     leaveEditor();
   }

@@ -26,7 +26,7 @@ export function LookMenu({ session, onRequestSave, ...menuProps }: LookMenuProps
     try {
       await sharing.shareImage((await session.capturePicture()).uri);
     } catch {
-      showToast('The picture could not be shared. Try again.', 'danger');
+      showToast("Couldn't share the picture. Try again.", 'danger');
     }
   }
 
@@ -34,6 +34,7 @@ export function LookMenu({ session, onRequestSave, ...menuProps }: LookMenuProps
     const eyeShape = analysis?.eyeShape ?? undefined;
     navigation.navigate('MapEditor', {
       source: state.source,
+      lookId: isSaved ? savedLook?.id : undefined,
       analysisId: analysis?.id,
       eyeShape,
       clientId,

@@ -263,6 +263,16 @@ describe('saving', () => {
     });
   });
 
+  it('books a look with the map that was made from it', async () => {
+    await openAnalysedPhoto(account);
+    await saveLook(account);
+    for (const label of ['Make map', 'Save map', 'Save', 'More actions', 'Book this look']) {
+      await pressControl(label);
+    }
+
+    expect(navigationRef.getCurrentRoute()?.params).toMatchObject({ mapId: expect.any(String) });
+  });
+
   it('shares the rendered picture', async () => {
     const services = createTestDeviceServices();
     await openAnalysedPhoto(account, services);

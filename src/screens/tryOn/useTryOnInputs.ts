@@ -28,13 +28,14 @@ export interface PhotoTryOnInputs extends TryOnInputs {
 
 /** A look's own copy of its design comes first; a look without one uses its map or style. */
 function getLookSource(look: Look, options: StyleOption[]): DesignSource | undefined {
-  const origin = options.find(({ key }) => key === (look.mapId ?? look.styleId))?.source;
+  // A look of a style may also have a map, which was made from it afterwards.
+  const origin = options.find(({ key }) => key === (look.styleId ?? look.mapId))?.source;
   if (!look.drawing) return origin;
   return {
     name: origin?.name ?? (look.name || 'Saved look'),
     design: look.drawing.design,
     styleId: look.styleId ?? undefined,
-    mapId: look.mapId ?? undefined,
+    mapId: origin?.mapId,
   };
 }
 

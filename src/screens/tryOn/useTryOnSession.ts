@@ -80,13 +80,14 @@ export function useTryOnSession(inputs: PhotoTryOnInputs, restoredState?: TryOnS
   async function saveLook(details: LookDetails & { id?: string }): Promise<Look> {
     const renderMediaId = await store.dispatch(saveMedia(await capturePicture()));
     const { source, eyes, transform } = state;
+    const mapId = isSourceChanged ? source.mapId : savedLook?.mapId;
     const record = store.dispatch(
       saveRecord('looks', {
         ...details,
         photoId: photo.id,
         styleId: source.styleId ?? null,
         // The map may have been deleted since it was chosen.
-        mapId: selectRecord(store.getState(), 'maps', source.mapId)?.id ?? null,
+        mapId: selectRecord(store.getState(), 'maps', mapId)?.id ?? null,
         transform,
         drawing: { eyes, design: source.design, seed },
         renderMediaId,
