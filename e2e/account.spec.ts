@@ -41,6 +41,15 @@ test('the export is shared as a ZIP file', async ({ page, artist }) => {
   expect((await download).suggestedFilename()).toBe('lashline-export.zip');
 });
 
+test('signing out ends the session on the server', async ({ page, artist }) => {
+  await openApp(page, artist);
+  await selectTab(page, 'Settings');
+
+  await getButton(page, 'Sign out').click();
+
+  await expect(() => expect(artist.request('GET', '/account')).rejects.toThrow('401')).toPass();
+});
+
 test("deleting the account empties the phone's cache", async ({ page, context, artist }) => {
   const readCache = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
   await artist.addRecord('clients', { name: 'Priya Nair' });

@@ -104,6 +104,15 @@ describe('Settings', () => {
     expect(await services.sessionToken.load()).toBeNull();
   });
 
+  test('signing out does not wait for the server', async () => {
+    const { api } = await openSettings();
+    api.handlers['POST /auth/logout'] = () => new Promise<undefined>(() => {});
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByLabelText('Create account')).toBeOnTheScreen();
+  });
+
   test('a failed deletion leaves the user signed in', async () => {
     const { api, services } = await openSettings();
     api.isOffline = true;

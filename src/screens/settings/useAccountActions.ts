@@ -1,14 +1,12 @@
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { showToast } from '../../components/ToastBanner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useApi } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector, useIsArtist } from '../../hooks/useStore';
-import { deleteAccount, logOut } from '../../services/api/accounts';
-import { endSession, selectUnsentEditCount } from '../../store';
+import { selectUnsentEditCount } from '../../store';
+import { deleteAccountAndCache, signOutOfAccount } from '../../store/thunks/account';
 
 /** Sign-out and deletion, with their confirmations. */
 export function useAccountActions() {
-  const api = useApi();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isArtist = useIsArtist();
@@ -27,11 +25,7 @@ export function useAccountActions() {
         confirmLabel: 'Sign out',
       }));
     if (!isConfirmed) return;
-    await signingOut.runAction(async () => {
-      // Signing out must work offline, when the server cannot be told.
-      await Promise.allSettled([logOut(api)]);
-      await dispatch(endSession({ wipeData: !hasUnsentEdits }));
-    });
+    await signingOut.runAction(() => dispatch(signOutOfAccount({ wipeData: !hasUnsentEdits })));
   }
 
   async function confirmDeletion() {
@@ -45,8 +39,7 @@ export function useAccountActions() {
     });
     if (!isConfirmed) return;
     await deletion.runAction(async () => {
-      await deleteAccount(api);
-      await dispatch(endSession({ wipeData: true }));
+      await dispatch(deleteAccountAndCache());
       showToast('Your account has been deleted');
     });
   }

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { operations, Session, User } from '../../types/api.generated';
+import { createAuthorizationHeaders } from './client';
 
 type RequestBody<Name extends 'signUp' | 'logIn' | 'signInWithApple' | 'updateAccount'> =
   operations[Name]['requestBody']['content']['application/json'];
@@ -16,8 +17,9 @@ export async function logIn(api: AxiosInstance, body: RequestBody<'logIn'>): Pro
   return (await api.post<Session>('/auth/login', body)).data;
 }
 
-export async function logOut(api: AxiosInstance): Promise<void> {
-  await api.post('/auth/logout');
+/** Takes token because the store has already dropped it. */
+export async function logOut(api: AxiosInstance, token: string | null): Promise<void> {
+  await api.post('/auth/logout', undefined, { headers: createAuthorizationHeaders(token) });
 }
 
 export async function requestPasswordReset(api: AxiosInstance, email: string): Promise<void> {

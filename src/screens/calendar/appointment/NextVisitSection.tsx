@@ -36,7 +36,6 @@ export function NextVisitSection({ appointment }: NextVisitSectionProps) {
         <AppointmentRow
           appointment={nextVisit}
           timeZone={timeZone}
-          hasDate
           onPress={() => navigation.push('Appointment', { appointmentId: nextVisit.id })}
         />
       </ListCard>
