@@ -44,6 +44,7 @@ async function startServerProcess(environment: NodeJS.ProcessEnv) {
 
   return {
     url,
+    processId: child.pid,
     async kill() {
       child.kill('SIGKILL');
       await exitEvent;
