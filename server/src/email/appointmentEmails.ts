@@ -34,8 +34,9 @@ async function scheduleReminder(transaction: Transaction, appointment: Appointme
   const { id, ownerId, start, status } = appointment;
   const jobKey = `remind_client:${id}`;
   const runAt = new Date(Date.parse(start) - DAY_MS);
-  if (status === 'cancelled' || runAt.getTime() <= Date.now())
-    {return removeJob(transaction, jobKey);}
+  if (status === 'cancelled' || runAt.getTime() <= Date.now()) {
+    return removeJob(transaction, jobKey);
+  }
   await enqueueJob(
     transaction,
     'remind_client',
