@@ -31,6 +31,14 @@ describe('the queue', () => {
     ]);
   });
 
+  test('lets a request wait for its own record only, not for the later ones', async () => {
+    const { client, device, editNotes, saveLook, listWrites } = await setUpDevice();
+    await saveLook({});
+    editNotes('urgent');
+    await device.dispatch(waitUntilUploaded('clients', client.id));
+    expect(listWrites()).toEqual(['PUT /clients/{id}']);
+  });
+
   test('keeps an edit made while the record is being created, and sends it next', async () => {
     const { api, device } = await setUpDevice();
     const { id } = device.dispatch(saveRecord('clients', { name: 'Mei' }));

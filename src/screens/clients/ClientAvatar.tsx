@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { FadeInImage } from '../../components/FadeInImage';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { useAppSelector } from '../../hooks/useStore';
 import { type RootState, selectRecord, selectRecords } from '../../store';
@@ -30,7 +31,14 @@ export function ClientAvatar({ client, size }: ClientAvatarProps) {
   const { uri } = useMediaUri(photo?.mediaId, 'thumbnail');
   return (
     <Avatar name={client.name} size={size}>
-      {!!uri && <Image source={{ uri }} accessibilityIgnoresInvertColors style={styles.photo} />}
+      {!!uri && (
+        <FadeInImage
+          key={uri}
+          source={{ uri }}
+          accessibilityIgnoresInvertColors
+          style={styles.photo}
+        />
+      )}
     </Avatar>
   );
 }

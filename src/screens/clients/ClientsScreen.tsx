@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -10,28 +9,20 @@ import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { TabHeader } from '../../components/TabHeader';
 import { useBottomClearance } from '../../components/useBottomClearance';
 import { sizes, spacing } from '../../config/theme';
-import { useAppDispatch, useIsFirstSyncPending } from '../../hooks/useStore';
-import { synchronize } from '../../store';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { TabScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/formatCount';
+import { FirstSyncGate } from '../shared/FirstSyncGate';
 import { ClientRow } from './ClientRow';
 import { useClientSearch } from './useClientSearch';
 
 const SKELETON_ROW_KEYS = [1, 2, 3, 4, 5];
 
 export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
-  const dispatch = useAppDispatch();
   const { query, setQuery, matchingClients, clientCount } = useClientSearch();
-  const isFirstSyncPending = useIsFirstSyncPending();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pullToRefresh = usePullToRefresh();
   const paddingBottom = useBottomClearance();
   const addClient = () => navigation.navigate('ClientForm');
-
-  async function refreshClients() {
-    setIsRefreshing(true);
-    await dispatch(synchronize());
-    setIsRefreshing(false);
-  }
 
   return (
     <Screen>
@@ -48,15 +39,18 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
       />
       {clientCount === 0 ? (
         <ScreenScrollView>
-          {isFirstSyncPending ? (
-            SKELETON_ROW_KEYS.map((key) => <SkeletonBlock key={key} height={64} />)
-          ) : (
+          <FirstSyncGate
+            skeleton={SKELETON_ROW_KEYS.map((key) => (
+              <SkeletonBlock key={key} height={64} />
+            ))}
+            errorDetail="Your clients haven't loaded yet."
+          >
             <EmptyState
               title="No clients yet"
               message="Keep each client's maps, looks, notes and appointments in one place."
               action={{ label: 'Add a client', icon: 'plus', onPress: addClient }}
             />
-          )}
+          </FirstSyncGate>
         </ScreenScrollView>
       ) : (
         <>
@@ -73,8 +67,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
-            refreshing={isRefreshing}
-            onRefresh={refreshClients}
+            {...pullToRefresh}
             contentContainerStyle={{ paddingBottom }}
             renderItem={({ item: client }) => (
               <ClientRow

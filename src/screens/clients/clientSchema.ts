@@ -15,6 +15,15 @@ function createTextSchema(maxLength: number) {
     .max(maxLength, `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.`);
 }
 
+/** A copied address can be "Name <address>" or a mailto: link, and hold invisible direction marks. */
+function removePastedMarkup(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/^[^<>]*<([^<>]+)>$/, '$1')
+    .replace(/^mailto:/i, '')
+    .trim();
+}
+
 export const clientSchema = object({
   name: createTextSchema(MAX_NAME_LENGTH).required('Enter a name.'),
   phone: createTextSchema(40).test(
@@ -22,10 +31,13 @@ export const clientSchema = object({
     'Enter a phone number with at least 5 digits.',
     (phone) => phone === '' || isPhoneNumber(phone),
   ),
-  email: createTextSchema(254).lowercase().matches(EMAIL_ADDRESS_PATTERN, {
-    message: 'Enter an e-mail address like name@example.com.',
-    excludeEmptyString: true,
-  }),
+  email: createTextSchema(254)
+    .transform(removePastedMarkup)
+    .lowercase()
+    .matches(EMAIL_ADDRESS_PATTERN, {
+      message: 'Enter an e-mail address like name@example.com.',
+      excludeEmptyString: true,
+    }),
   allergies: createTextSchema(500),
   patchTestDate: string().defined(),
   notes: createTextSchema(2000),

@@ -3,20 +3,18 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { useConfirm } from '../../components/ConfirmationAlert';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useBottomInset } from '../../components/useBottomClearance';
 import { sizes, spacing } from '../../config/theme';
-import { useAppDispatch } from '../../hooks/useStore';
-import { updateRecord } from '../../store';
 import { ClientChooser } from '../clients/ClientChooser';
 import { ClientHeader } from '../clients/ClientHeader';
 import { AllergyNotice, ClientNotes } from '../clients/ClientNotes';
 import { ClientPickerSheet } from '../clients/ClientPickerSheet';
 import { StudioRequestNotice } from './StudioRequestNotice';
+import { useChangeClient } from './useChangeClient';
 import type { ConsultationSession } from './useConsultation';
 
 interface ClientStepProps {
@@ -24,28 +22,11 @@ interface ClientStepProps {
 }
 
 export function ClientStep({ session }: ClientStepProps) {
-  const { client, photo, look, map, appointment, saveProgress } = session;
+  const { client, appointment, saveProgress } = session;
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const changeClient = useChangeClient(session);
   const paddingBottom = useBottomInset();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  async function changeClient(clientId: string | null) {
-    if (clientId === client?.id) return;
-    if (photo || map) {
-      const isConfirmed = await confirm({
-        title: 'Move this consultation?',
-        message: 'Its photo, analysis, look and map move to the other client too.',
-        confirmLabel: 'Move',
-      });
-      if (!isConfirmed) return;
-    }
-    if (photo) dispatch(updateRecord('photos', photo.id, { clientId }));
-    if (look) dispatch(updateRecord('looks', look.id, { clientId }));
-    if (map) dispatch(updateRecord('maps', map.id, { clientId }));
-    saveProgress({ clientId });
-  }
 
   if (!client) {
     return (

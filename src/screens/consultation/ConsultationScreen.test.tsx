@@ -1,3 +1,4 @@
+import { IDENTITY_TRANSFORMS } from '@lashline/lash-geometry';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createInMemoryApi } from '../../../dev/inMemoryApi';
 import { addFixedAnalysis } from '../../../dev/inMemoryApi/fixedAnalysis';
@@ -27,7 +28,7 @@ async function openDraftAtAnalysis() {
   }
 
   const getConsultation = () => api.state.getRecord('consultations', id);
-  return { api, otherClient, getConsultation, restartAndResume };
+  return { api, photo, otherClient, getConsultation, restartAndResume };
 }
 
 test('leaves no draft when it is closed before any choice', async () => {
@@ -124,4 +125,21 @@ test('moves the photo along when the client is corrected', async () => {
 
   await waitFor(() => expect(getConsultation().clientId).toBe(otherClient.id));
   expect(api.state.listRecords('photos')).toMatchObject([{ clientId: otherClient.id }]);
+});
+
+test("leaves a photo with the first client when that client's other look uses it", async () => {
+  const { api, photo, otherClient, getConsultation } = await openDraftAtAnalysis();
+  const { clientId, id: photoId } = photo;
+  const transform = IDENTITY_TRANSFORMS;
+  api.state.addRecord('looks', { clientId, photoId, transform, renderMediaId: 'render' });
+  await pressControl('Step 1: Client');
+  await pressControl('Change client');
+  await pressControl('Mei Tanaka');
+
+  await pressControl('Change');
+
+  await waitFor(() =>
+    expect(getConsultation()).toMatchObject({ clientId: otherClient.id, photoId: null }),
+  );
+  expect(api.state.listRecords('photos')).toMatchObject([{ clientId }]);
 });

@@ -1,4 +1,5 @@
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { FadeInImage } from '../../components/FadeInImage';
 import { Icon } from '../../components/Icon';
 import { colors } from '../../config/theme';
 import { useMediaUri } from '../../hooks/useMediaUri';
@@ -24,7 +25,8 @@ export function MediaImage({
   return (
     <View aria-hidden={!accessibilityLabel} style={[styles.frame, style]}>
       {!!uri && (
-        <Image
+        <FadeInImage
+          key={uri}
           accessible={!!accessibilityLabel}
           accessibilityLabel={accessibilityLabel}
           accessibilityIgnoresInvertColors

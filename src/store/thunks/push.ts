@@ -84,14 +84,20 @@ function pushEdit(edit: Edit): AppThunk<Promise<void>> {
   };
 }
 
-/** Sends the queue in dependency order. Rejects on a failure that a later attempt can overcome. */
-export function pushEdits(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { runExclusive }) =>
-    runExclusive(async () => {
-      let edit = findNextEdit(selectEdits(getState()));
-      while (edit) {
-        await dispatch(pushEdit(edit));
-        edit = findNextEdit(selectEdits(getState()));
-      }
-    });
+/**
+ * Sends the queue in dependency order, until it is empty or shouldStop returns true. Rejects on a
+ * failure that a later attempt can overcome.
+ */
+export function pushEdits(shouldStop = () => false): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { runExclusive }) => {
+    async function pushNextEdit(): Promise<boolean> {
+      const edit = findNextEdit(selectEdits(getState()));
+      if (!edit || shouldStop()) return false;
+      await dispatch(pushEdit(edit));
+      return true;
+    }
+
+    let hasMore = true;
+    while (hasMore) hasMore = await runExclusive(pushNextEdit);
+  };
 }

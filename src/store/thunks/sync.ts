@@ -63,8 +63,7 @@ function exchangeChanges(): AppThunk<Promise<void>> {
     if (session.status !== 'signedIn' || !sync.isNetworkConnected) return;
     // A failed push must not keep new bookings from arriving, so every step runs.
     const results = await Promise.allSettled([
-      dispatch(pushEdits()),
-      dispatch(pullChanges()),
+      dispatch(pushEdits()).finally(() => dispatch(pullChanges())),
       dispatch(refreshReferenceData()),
     ]);
     // A network error shows as the offline state.
@@ -95,11 +94,8 @@ export function waitUntilUploaded(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const getEdit = () => (id ? selectEdit(getState(), { collection, id }) : undefined);
-    if (getEdit()?.status === 'queued') {
-      await dispatch(pushEdits()).catch((error) => {
-        if (getEdit()?.status === 'queued') throw error;
-      });
-    }
+    const isSent = () => getEdit()?.status !== 'queued';
+    if (!isSent()) await dispatch(pushEdits(isSent));
     const edit = getEdit();
     if (edit?.status === 'rejected') throw new UserFacingError(edit.rejectionReason);
   };
