@@ -71,6 +71,13 @@ scene('clients', async ({ page, artist, capture }) => {
   await capture('client-form-errors');
 });
 
+scene('clients before the first sync', async ({ page, artist, capture }) => {
+  await page.route(`${API_URL}/sync*`, (route) => route.abort('internetdisconnected'));
+  await openApp(page, artist, { waitsForSync: false });
+  await selectTab(page, 'Clients');
+  await capture('clients-not-loaded');
+});
+
 scene('sync states', async ({ page, context, artist, capture }) => {
   const client = await artist.addRecord('clients', { name: 'Priya Nair' });
   await openApp(page, artist);

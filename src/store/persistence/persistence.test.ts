@@ -127,6 +127,13 @@ describe("a step's draft", () => {
     expect(await countStoredDrafts()).toBe(0);
   });
 
+  test('is removed when another phone completes its consultation', async () => {
+    const { api, consultationId, countStoredDrafts } = await setUpStepDraft();
+    const consultation = api.state.getRecord('consultations', consultationId);
+    api.state.putRecord('consultations', { ...consultation, status: 'complete' });
+    expect(await countStoredDrafts()).toBe(0);
+  });
+
   test('is removed when another phone deletes its consultation', async () => {
     const { api, consultationId, countStoredDrafts } = await setUpStepDraft();
     api.state.deleteRecord('consultations', consultationId);

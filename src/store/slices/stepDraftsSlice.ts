@@ -1,5 +1,6 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
-import type { Edit, StepDraft } from '../../types/records';
+import { getRecordId } from '../../services/sync/collections';
+import type { Edit, StepDraft, SyncedRecord } from '../../types/records';
 import { applyServerChanges, closeSession, openSession } from '../actions';
 import { setEdits } from './editsSlice';
 
@@ -13,10 +14,13 @@ function removeConsultationDrafts(state: typeof initialState, consultationIds: s
   stepDraftsAdapter.removeMany(state, draftIds);
 }
 
+function isComplete(record: SyncedRecord): boolean {
+  return 'status' in record && record.status === 'complete';
+}
+
 function isConsultationEnded(edit: Edit): boolean {
-  if (edit.collection !== 'consultations') return false;
   return (
-    edit.operation === 'delete' || ('status' in edit.record && edit.record.status === 'complete')
+    edit.collection === 'consultations' && (edit.operation === 'delete' || isComplete(edit.record))
   );
 }
 
@@ -36,11 +40,9 @@ export const stepDraftsSlice = createSlice({
           .map(({ id }) => id);
         removeConsultationDrafts(state, endedIds);
       })
-      .addCase(applyServerChanges, (state, { payload: { deletions = [] } }) => {
-        removeConsultationDrafts(
-          state,
-          deletions.map(({ id }) => id),
-        );
+      .addCase(applyServerChanges, (state, { payload: { changes, deletions = [] } }) => {
+        const completedIds = changes?.consultations?.filter(isComplete).map(getRecordId) ?? [];
+        removeConsultationDrafts(state, [...completedIds, ...deletions.map(({ id }) => id)]);
       })
       .addCase(openSession, (state, { payload }) =>
         stepDraftsAdapter.setAll(state, payload.userData.stepDrafts),
