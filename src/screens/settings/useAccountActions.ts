@@ -10,18 +10,19 @@ export function useAccountActions() {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isArtist = useIsArtist();
-  const unsentEditCount = useAppSelector(selectUnsentEditCount);
+  const hasUnsentEdits = useAppSelector(
+    (state) => selectUnsentEditCount(state) > 0 || state.stepDrafts.ids.length > 0,
+  );
   const signingOut = useAsyncAction();
   const deletion = useAsyncAction();
 
   async function signOut() {
-    const hasUnsentEdits = unsentEditCount > 0;
     const isConfirmed =
       !hasUnsentEdits ||
       (await confirm({
         title: 'Sign out with unsent changes?',
         message:
-          'Some changes have not been sent yet. They stay on this phone and are sent when you sign in here again.',
+          'Some of your work is only on this phone. It stays here, with your other records, until you sign in again.',
         confirmLabel: 'Sign out',
       }));
     if (!isConfirmed) return;
