@@ -4,17 +4,27 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { sizes, spacing } from '../../config/theme';
-import { useIsArtist, useRecord } from '../../hooks/useStore';
+import { useAppStore, useIsArtist, useRecord } from '../../hooks/useStore';
+import { deleteRecord, selectRecords } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
+import { useReleasePhotoOnLeave } from '../library/useReleasePhotoOnLeave';
 import { AnalysisView } from './AnalysisView';
 import { createMapEditorParams, createTryOnParams } from './editorParams';
 import { SaveToClientButton } from './SaveToClientButton';
 
 export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
   const { photoId, analysisId, eyeSide, source: presetSource } = route.params;
+  const store = useAppStore();
   const isArtist = useIsArtist();
   const clientId = useRecord('photos', photoId)?.clientId ?? undefined;
-  const retakePhoto = () => navigation.replace('Capture', { clientId, source: presetSource });
+  useReleasePhotoOnLeave(photoId);
+
+  function retakePhoto() {
+    selectRecords(store.getState(), 'analyses')
+      .filter((analysis) => analysis.photoId === photoId && analysis.status === 'failed')
+      .forEach(({ id }) => store.dispatch(deleteRecord('analyses', id)));
+    navigation.replace('Capture', { clientId, source: presetSource });
+  }
 
   return (
     <Screen>

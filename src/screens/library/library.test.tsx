@@ -76,6 +76,18 @@ test('deleting the last use of a photo deletes the photo', async () => {
   await waitFor(() => expect(api.state.listRecords('photos')).toEqual([]));
 });
 
+test("a photo survives when another phone's look of it has not synced yet", async () => {
+  const { photoId } = addLook(api);
+  await openLibrary('looks');
+  addLook(api, { name: 'From the tablet', photoId });
+
+  await requestDeletion(/^Weekend,/);
+  await pressControl('Delete');
+
+  expect(await screen.findByLabelText(/^From the tablet,/)).toBeOnTheScreen();
+  expect(api.state.listRecords('photos')).toHaveLength(1);
+});
+
 test('deleting an analysis keeps the photo that a look uses', async () => {
   const photo = addPhoto(api);
   addLook(api, { photoId: photo.id });

@@ -1,14 +1,9 @@
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { showToast } from '../../components/ToastBanner';
 import { useAppStore } from '../../hooks/useStore';
-import {
-  deleteRecord,
-  selectIsOnline,
-  selectRecords,
-  selectStudio,
-  type RootState,
-} from '../../store';
+import { deleteRecord, selectStudio } from '../../store';
 import type { LibraryCollection, LibraryItem } from './librarySearch';
+import { countPhotoUses, releasePhoto } from './photoUsage';
 
 export const ITEM_NOUNS: Record<LibraryCollection, string> = {
   looks: 'look',
@@ -16,23 +11,6 @@ export const ITEM_NOUNS: Record<LibraryCollection, string> = {
   analyses: 'analysis',
   inspirations: 'inspiration',
 };
-
-const PHOTO_COLLECTIONS = ['looks', 'analyses', 'inspirations', 'consultations'] as const;
-
-/**
- * Returns the photo that no other record uses. An offline cache may lack another device's look of
- * a face photo, which deleting the photo would delete too, so then the photo is kept.
- */
-function findUnsharedPhotoId(state: RootState, { collection, record }: LibraryItem) {
-  if (collection === 'maps') return undefined;
-  if (collection !== 'inspirations' && !selectIsOnline(state)) return undefined;
-  const isShared = PHOTO_COLLECTIONS.some((name) =>
-    selectRecords(state, name).some(
-      ({ id, photoId }) => photoId === record.photoId && id !== record.id,
-    ),
-  );
-  return isShared ? undefined : record.photoId;
-}
 
 /** Returns a function that asks, deletes the item, and resolves to whether it was deleted. */
 export function useDeleteLibraryItem(): (item: LibraryItem) => Promise<boolean> {
@@ -42,12 +20,13 @@ export function useDeleteLibraryItem(): (item: LibraryItem) => Promise<boolean> 
   return async (item) => {
     const { collection, record } = item;
     const isInShowcase = selectStudio(store.getState())?.showcaseLookIds.includes(record.id);
-    const photoId = findUnsharedPhotoId(store.getState(), item);
+    const photoId = 'photoId' in record && record.photoId;
+    const isLastPhotoUse = photoId && countPhotoUses(store.getState(), photoId) === 1;
     const name = 'name' in record && record.name;
     const isConfirmed = await confirm({
       title: name ? `Delete “${name}”?` : `Delete this ${ITEM_NOUNS[collection]}?`,
       message: [
-        photoId && 'Its photo is deleted too.',
+        isLastPhotoUse && 'Its photo is deleted too.',
         isInShowcase && 'It also leaves your studio page.',
         "This can't be undone.",
       ]
@@ -59,10 +38,7 @@ export function useDeleteLibraryItem(): (item: LibraryItem) => Promise<boolean> 
     if (!isConfirmed) return false;
 
     store.dispatch(deleteRecord(collection, record.id));
-    // A sync may have delivered another use of the photo while the alert was open.
-    if (photoId && findUnsharedPhotoId(store.getState(), item)) {
-      store.dispatch(deleteRecord('photos', photoId));
-    }
+    if (photoId) store.dispatch(releasePhoto(photoId));
     showToast('Deleted');
     return true;
   };

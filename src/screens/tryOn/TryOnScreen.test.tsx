@@ -240,17 +240,6 @@ describe('saving', () => {
     ]);
   });
 
-  it('passes the saved look on to booking', async () => {
-    await openAnalysedPhoto(account);
-    const look = await saveLook(account);
-    await pressControl('Book this look');
-
-    expect(navigationRef.getCurrentRoute()).toMatchObject({
-      name: 'Booking',
-      params: { lookId: look?.id },
-    });
-  });
-
   it('passes the chosen style on to the map editor', async () => {
     await openAnalysedPhoto(account);
     await pressControl(/^Squirrel,/);
@@ -265,12 +254,17 @@ describe('saving', () => {
 
   it('books a look with the map that was made from it', async () => {
     await openAnalysedPhoto(account);
-    await saveLook(account);
-    for (const label of ['Make map', 'Save map', 'Save', 'More actions', 'Book this look']) {
-      await pressControl(label);
-    }
+    const look = await saveLook(account);
+    await pressControl('Make map');
+    await pressControl('Save map');
+    await pressControl('Save');
+    await pressControl('More actions');
+    await pressControl('Book this look');
 
-    expect(navigationRef.getCurrentRoute()?.params).toMatchObject({ mapId: expect.any(String) });
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Booking',
+      params: { lookId: look?.id, mapId: expect.any(String) },
+    });
   });
 
   it('shares the rendered picture', async () => {

@@ -73,7 +73,7 @@ export function AnalysisProgress({
           </AppText>
           <AppText color="textSecondary" align="center">
             {isOffline
-              ? "The photo is saved. We'll analyse it here as soon as you're back online."
+              ? "Stay here and we'll analyse it as soon as you're back online."
               : 'You can still place lashes on it yourself.'}
           </AppText>
         </View>

@@ -4,6 +4,7 @@ import { useAppStore, useIsOnline, useRecord } from '../../../hooks/useStore';
 import { createAnalysis, fetchAnalysis } from '../../../services/api/analyses';
 import { getErrorMessage } from '../../../services/api/errors';
 import {
+  deleteRecord,
   receiveRecord,
   type RootState,
   selectRecord,
@@ -79,8 +80,10 @@ export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
 
   function retry() {
     setRequestError(undefined);
+    const hasFailed = analysis?.status === 'failed';
+    if (hasFailed) store.dispatch(deleteRecord('analyses', attempt.id));
     // Keeping the id of an unfinished analysis resumes it instead of queueing a second one.
-    setAttempt({ ...attempt, id: analysis?.status === 'failed' ? createId() : attempt.id });
+    setAttempt({ ...attempt, id: hasFailed ? createId() : attempt.id });
   }
 
   if (analysis?.status === 'done') return { analysis, retry };

@@ -47,7 +47,7 @@ export function AnalysisResult({
   onRetake,
   onShowAllStyles,
 }: AnalysisResultProps) {
-  const { eyeShape, features, measurements, recommendations } = analysis;
+  const { eyeShape, features, measurements, recommendations, photoQualityWarnings } = analysis;
   const isArtist = useIsArtist();
   const client = useRecord('clients', analysis.clientId);
   const { answers, rerank } = useReranking(analysis);
@@ -61,7 +61,11 @@ export function AnalysisResult({
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <MeasuredPhoto analyzedPhoto={analyzedPhoto} measurements={measurements} />
+        <MeasuredPhoto
+          analyzedPhoto={analyzedPhoto}
+          measurements={measurements}
+          warnings={photoQualityWarnings}
+        />
         {eyeShape && (
           <ShapeSummary
             subject={formatSubject(client, isArtist)}
@@ -70,7 +74,6 @@ export function AnalysisResult({
             onCorrect={() => setOpenSheet('shape')}
           />
         )}
-        <PhotoQualityNotice warnings={analysis.photoQualityWarnings} onRetake={onRetake} />
         <View>
           <View style={styles.headerRow}>
             <View style={styles.header}>
@@ -101,6 +104,7 @@ export function AnalysisResult({
             ))}
           </View>
         </View>
+        <PhotoQualityNotice warnings={photoQualityWarnings} onRetake={onRetake} />
         <ListCard>
           <ListRow
             icon="tune-variant"

@@ -4,7 +4,7 @@ import { EyePhoto } from '../../../components/lashes/EyePhoto';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { PhotoLabel } from '../../../components/PhotoLabel';
 import { radii, spacing } from '../../../config/theme';
-import type { EyeMeasurements } from '../../../types/api.generated';
+import type { EyeMeasurements, PhotoQualityWarning } from '../../../types/api.generated';
 import type { AnalyzedPhoto } from '../styles/StyleThumbnail';
 import { MeasurementOverlay } from './MeasurementOverlay';
 import { formatEyeSize, formatTilt } from './measurementTexts';
@@ -12,15 +12,26 @@ import { formatEyeSize, formatTilt } from './measurementTexts';
 interface MeasuredPhotoProps {
   analyzedPhoto: AnalyzedPhoto;
   measurements: EyeMeasurements | null;
+  warnings: PhotoQualityWarning[];
 }
 
-const ASPECT_RATIOS = { bothEyes: 2.15, oneEye: 1.75 };
+const ASPECT_RATIO = 2.15;
 
-export function MeasuredPhoto({ analyzedPhoto, measurements }: MeasuredPhotoProps) {
+/** Short forms of PhotoQualityNotice, which is below the three cards. */
+const WARNING_LABELS: Record<PhotoQualityWarning, string | undefined> = {
+  smile: 'Best without a smile',
+  pose: 'Best facing the camera',
+  blur: 'Best in sharp focus',
+  dark: 'Best in more light',
+  small: 'Best from closer',
+  'one-eye': undefined,
+};
+
+export function MeasuredPhoto({ analyzedPhoto, measurements, warnings }: MeasuredPhotoProps) {
   const { photo, image, eyes } = analyzedPhoto;
   const isOneEye = eyes.length === 1;
-  const aspectRatio = isOneEye ? ASPECT_RATIOS.oneEye : ASPECT_RATIOS.bothEyes;
-  const pixelsPerPoint = getEyeCrop(eyes, photo, aspectRatio).width / useWindowDimensions().width;
+  const warningLabel = warnings.map((warning) => WARNING_LABELS[warning]).find(Boolean);
+  const pixelsPerPoint = getEyeCrop(eyes, photo, ASPECT_RATIO).width / useWindowDimensions().width;
   if (image.hasFailed) {
     return (
       <NoticeBanner
@@ -36,7 +47,7 @@ export function MeasuredPhoto({ analyzedPhoto, measurements }: MeasuredPhotoProp
         uri={image.uri ?? null}
         photoSize={photo}
         eyes={eyes}
-        aspectRatio={aspectRatio}
+        aspectRatio={ASPECT_RATIO}
         accessibilityLabel="The photo with the measured lids drawn on it"
         style={styles.photo}
       >
@@ -44,6 +55,9 @@ export function MeasuredPhoto({ analyzedPhoto, measurements }: MeasuredPhotoProp
           <MeasurementOverlay key={eye.side} eye={eye} pixelsPerPoint={pixelsPerPoint} />
         ))}
       </EyePhoto>
+      {!!warningLabel && (
+        <PhotoLabel icon="alert-outline" label={warningLabel} style={styles.warning} />
+      )}
       {measurements && (
         <View style={isOneEye ? styles.cornerLabel : styles.labels}>
           {measurements.canthalTiltDegrees !== null && (
@@ -59,6 +73,7 @@ export function MeasuredPhoto({ analyzedPhoto, measurements }: MeasuredPhotoProp
 const styles = StyleSheet.create({
   photo: { borderRadius: radii.hero },
   cornerLabel: { position: 'absolute', top: spacing.md, left: spacing.md },
+  warning: { position: 'absolute', top: spacing.md, right: spacing.md },
   labels: {
     position: 'absolute',
     left: 0,
