@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import type { EyeSide } from '../../types/api.generated';
 import { analyzePhoto } from './analyzePhoto';
 import { loadNetworks } from './landmarks/networks';
@@ -7,6 +8,8 @@ export interface AnalysisTask {
   eyeSide?: EyeSide;
 }
 
+// Each photo is decoded once, so the cache of libvips would only hold memory.
+sharp.cache(false);
 const networks = await loadNetworks();
 
 export default function runAnalysisTask({ filePath, eyeSide }: AnalysisTask) {
