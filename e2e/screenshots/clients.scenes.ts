@@ -72,9 +72,12 @@ scene('clients', async ({ page, artist, capture }) => {
 });
 
 scene('clients before the first sync', async ({ page, artist, capture }) => {
-  await page.route(`${API_URL}/sync*`, (route) => route.abort('internetdisconnected'));
+  await page.route(`${API_URL}/sync*`, (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
   await openApp(page, artist, { waitsForSync: false });
   await selectTab(page, 'Clients');
+  await getButton(page, 'Retry').waitFor();
   await capture('clients-not-loaded');
 });
 
