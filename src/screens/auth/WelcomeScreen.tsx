@@ -19,9 +19,17 @@ import { AppleSignInButton } from './AppleSignInButton';
 
 const HIGHLIGHTED_ZONE_INDEX = 5;
 
+const SIGN_UP = { route: 'SignUp', label: 'Create account', question: 'New here?' } as const;
+const SIGN_IN = {
+  route: 'SignIn',
+  label: 'Sign in',
+  question: 'Already have an account?',
+} as const;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { signInWithApple } = useDeviceServices();
   const isSessionExpired = useAppSelector(selectSessionStatus) === 'expired';
+  const [primary, secondary] = isSessionExpired ? [SIGN_IN, SIGN_UP] : [SIGN_UP, SIGN_IN];
   const isFocused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   const paddingBottom = useBottomInset();
@@ -59,17 +67,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           )}
         </View>
         <View style={styles.actions}>
-          <ActionButton label="Create account" onPress={() => navigation.navigate('SignUp')} />
+          <ActionButton label={primary.label} onPress={() => navigation.navigate(primary.route)} />
           {signInWithApple && <AppleSignInButton requestCredential={signInWithApple} />}
           <ScalePressable
-            accessibilityLabel="Already have an account? Sign in"
-            onPress={() => navigation.navigate('SignIn')}
-            style={styles.signIn}
+            accessibilityLabel={`${secondary.question} ${secondary.label}`}
+            onPress={() => navigation.navigate(secondary.route)}
+            style={styles.secondaryAction}
           >
             <AppText variant="label" font="regular" color="textSecondary" align="center">
-              {'Already have an account?  '}
+              {`${secondary.question}  `}
               <AppText variant="label" color="accent">
-                Sign in
+                {secondary.label}
               </AppText>
             </AppText>
           </ScalePressable>
@@ -91,5 +99,5 @@ const styles = StyleSheet.create({
   diagram: { flexGrow: 1, minHeight: 140, marginHorizontal: spacing.sm },
   texts: { gap: spacing.md, paddingHorizontal: spacing.xl },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.xl },
-  signIn: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  secondaryAction: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

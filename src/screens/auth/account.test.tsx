@@ -72,6 +72,17 @@ describe('signing up', () => {
   });
 });
 
+test('an expired session makes signing in the main action', async () => {
+  const api = createInMemoryApi();
+  api.handlers['GET /sync'] = () => {
+    throw new ApiRefusal(401, 'unauthorized', 'Sign in again.');
+  };
+
+  await renderApp({ api });
+
+  expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
+});
+
 describe('Settings', () => {
   test('switching to DIY hides the Clients tab', async () => {
     await openSettings();
