@@ -1,16 +1,30 @@
-import { Router } from 'express';
+import { type RequestHandler, Router } from 'express';
 import { runOwnerTransaction, type Transaction } from '../database/transaction';
 import { resendFailedEmails } from '../email/appointmentEmails';
 import { getOwnerId } from '../http/authentication';
 import type { Handler } from '../http/handler';
 import { requireFound } from '../http/HttpError';
+import { createRateLimiter, SECONDS_PER_HOUR } from '../http/rateLimit';
 import type { Appointment } from '../types/api.generated';
 import type { Dependencies } from '../types/dependencies';
 import { deleteAppointment } from './appointmentDeletion';
 import { selectAppointment, selectAppointments } from './appointmentQueries';
 import { bookAppointment, changeAppointment, requireAppointment } from './appointments';
 
-export function createAppointmentRouter({ pool }: Dependencies): Router {
+export function createAppointmentRouter(dependencies: Dependencies): Router {
+  const { pool } = dependencies;
+  const limitWritesByOwner = createRateLimiter(dependencies, {
+    name: 'appointment-owner',
+    limit: 300,
+    windowSeconds: SECONDS_PER_HOUR,
+  });
+
+  /** A write can send mail to any address that the owner has typed. */
+  const limitWrites: RequestHandler = async (request, _response, next) => {
+    if (request.method !== 'GET') await limitWritesByOwner(getOwnerId(request));
+    next();
+  };
+
   function runWithAppointment<Result>(
     ownerId: string,
     appointmentId: string,
@@ -65,6 +79,7 @@ export function createAppointmentRouter({ pool }: Dependencies): Router {
   };
 
   return Router()
+    .use('/appointments', limitWrites)
     .get('/appointments', listAppointments)
     .post('/appointments', createAppointment)
     .get('/appointments/:id', getAppointment)

@@ -52,3 +52,14 @@ test.each([
 ])('the sender %s is counted as %s', (ip, expectedKey) => {
   expect(getClientAddress({ ip })).toBe(expectedKey);
 });
+
+test('an account gets 300 appointment changes an hour', async () => {
+  const { api } = await server.signUp();
+  const send = () => api.delete(`/appointments/${crypto.randomUUID()}`);
+  await send();
+  await server.pool.query(
+    "UPDATE rate_limits SET points = 298 WHERE key LIKE 'appointment-owner:%'",
+  );
+
+  expect(await countAcceptedRequests(send, 5)).toBe(2);
+});
