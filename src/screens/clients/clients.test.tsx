@@ -103,5 +103,5 @@ test('returns to Welcome when a save is answered with 401', async () => {
 
   await pressControl('Save client');
 
-  expect(await screen.findByLabelText('Create account')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
 });
