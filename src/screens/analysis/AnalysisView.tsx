@@ -15,7 +15,7 @@ interface AnalysisViewProps extends AnalysisTarget {
   primaryLabel?: string;
   /** Returns further footer buttons for the selected style. */
   renderSecondaryActions?(source: DesignSource, analysis: Analysis): ReactNode;
-  /** Called once when the result is there. */
+  /** Called once for each result. */
   onAnalyzed?(analysis: Analysis): void;
   onShowAllStyles?(analysis: Analysis): void;
   onDone(source: DesignSource, analysis: Analysis): void;
@@ -42,7 +42,7 @@ function PhotoAnalysis({
 }: AnalysisViewProps) {
   const photo = useRecord('photos', target.photoId);
   const image = useMediaUri(photo?.mediaId);
-  const { analysis, errorMessage, retry } = useAnalysisRun(target);
+  const { analysis, errorMessage, retry, changeEyeSide } = useAnalysisRun(target);
 
   const reportAnalysis = useEffectEvent(() => analysis && onAnalyzed?.(analysis));
   useEffect(() => {
@@ -73,6 +73,7 @@ function PhotoAnalysis({
         </>
       )}
       onRetake={onRetake}
+      onChangeEyeSide={changeEyeSide}
       onShowAllStyles={onShowAllStyles && (() => onShowAllStyles(analysis))}
     />
   );

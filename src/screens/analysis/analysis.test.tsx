@@ -1,3 +1,4 @@
+import { createDefaultEyes } from '@lashline/lash-geometry';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createTestDeviceServices } from '../../../dev/device/testDeviceServices';
@@ -12,11 +13,12 @@ import { navigationRef } from '../../navigation/navigationRef';
 import type { Analysis, Role } from '../../types/api.generated';
 import { createId } from '../../utils/createId';
 
+const PHOTO_SIZE = { width: 1200, height: 1600 };
 const DENIED_MESSAGE = 'Camera access is off. Enable it in Settings, or pick a photo.';
 const NO_EYE_MESSAGE = 'No eye found—use a front-facing, well-lit photo.';
 
 function addPhoto({ state }: InMemoryApi) {
-  return state.addRecord('photos', { mediaId: createId(), width: 1200, height: 1600 });
+  return state.addRecord('photos', { mediaId: createId(), ...PHOTO_SIZE });
 }
 
 function listBodies(api: InMemoryApi, route: string) {
@@ -188,6 +190,19 @@ describe('the result', () => {
     await pressControl('Retake');
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Capture');
+  });
+
+  test('a close-up can be read again as the other eye', async () => {
+    const eyes = createDefaultEyes(PHOTO_SIZE).filter(({ side }) => side === 'left');
+    const { api } = await openResult('diy', { eyes, answers: { method: 'clusters' } });
+
+    await pressControl(/Switch to the right eye/);
+
+    await waitFor(() =>
+      expect(listBodies(api, 'POST /analyses')).toMatchObject([
+        { eyeSide: 'right', answers: { method: 'clusters' } },
+      ]),
+    );
   });
 
   test('a corrected shape replaces the measured one', async () => {

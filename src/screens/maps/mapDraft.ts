@@ -36,7 +36,7 @@ export type MapDraftAction =
   /** Without position, changes apply to every zone of that eye. */
   | { type: 'editZone'; side: EyeSide; position?: number; changes: ZoneChanges };
 
-export const DEFAULT_MAP_NAME = 'New map';
+const DEFAULT_MAP_NAME = 'New map';
 
 const DEFAULT_DESIGN: LashDesign = {
   zones: [7, 8, 9, 10, 11, 11, 10].map((lengthMm, position) => ({

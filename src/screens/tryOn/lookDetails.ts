@@ -1,6 +1,6 @@
 import { boolean, object, string, type InferType } from 'yup';
 
-export const MAXIMUM_NAME_LENGTH = 80;
+const MAXIMUM_NAME_LENGTH = 80;
 export const SAVE_FAILURE_MESSAGE = 'The look could not be saved. Try again.';
 
 export const lookDetailsSchema = object({

@@ -92,7 +92,7 @@ export interface VectorEyeOptions {
 }
 
 /** Mirrors a rectangle of the left eye's frame for side. */
-export function orientRect(rect: Rect, side: EyeSide): Rect {
+function orientRect(rect: Rect, side: EyeSide): Rect {
   return side === 'left' ? rect : { ...rect, x: -rect.x - rect.width };
 }
 

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
+import { showToast } from '../../../components/ToastBanner';
 import { useApi } from '../../../hooks/useServices';
 import { useAppStore, useIsOnline, useRecord } from '../../../hooks/useStore';
 import { createAnalysis, fetchAnalysis } from '../../../services/api/analyses';
-import { getErrorMessage } from '../../../services/api/errors';
+import { getErrorMessage, OFFLINE_MESSAGE } from '../../../services/api/errors';
 import {
   deleteRecord,
   receiveRecord,
@@ -29,6 +30,8 @@ interface AnalysisRun {
   analysis?: Analysis;
   errorMessage?: string;
   retry(): void;
+  /** Replaces the analysis of a one-eye photo with one that reads it as the eye on eyeSide. */
+  changeEyeSide(eyeSide: EyeSide): void;
 }
 
 function findPhotoAnalysis(state: RootState, photoId: string): Analysis | undefined {
@@ -45,13 +48,14 @@ function findPreviousAnswers(state: RootState, photoId: string): ConsultationAns
 
 /** Reopens the photo's analysis or starts one. It starts again when the connection returns. */
 export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
-  const { photoId, analysisId, eyeSide } = target;
+  const { photoId, analysisId } = target;
   const api = useApi();
   const store = useAppStore();
   const isOnline = useIsOnline();
   const [attempt, setAttempt] = useState(() => ({
     id: analysisId ?? findPhotoAnalysis(store.getState(), photoId)?.id ?? createId(),
     answers: target.answers ?? findPreviousAnswers(store.getState(), photoId),
+    eyeSide: target.eyeSide,
   }));
   const [requestError, setRequestError] = useState<string>();
   const hasPhoto = useRecord('photos', photoId) !== undefined;
@@ -61,7 +65,7 @@ export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
   useEffect(() => {
     if (!isRunning) return undefined;
     const controller = new AbortController();
-    const { id, answers } = attempt;
+    const { id, answers, eyeSide } = attempt;
 
     async function runAnalysis() {
       await store.dispatch(waitUntilUploaded('photos', photoId));
@@ -76,7 +80,7 @@ export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
       if (!controller.signal.aborted) setRequestError(getErrorMessage(error));
     });
     return () => controller.abort();
-  }, [api, attempt, eyeSide, isOnline, isRunning, photoId, store]);
+  }, [api, attempt, isOnline, isRunning, photoId, store]);
 
   function retry() {
     setRequestError(undefined);
@@ -86,6 +90,12 @@ export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
     setAttempt({ ...attempt, id: hasFailed ? createId() : attempt.id });
   }
 
-  if (analysis?.status === 'done') return { analysis, retry };
-  return { errorMessage: analysis?.error ?? requestError, retry };
+  function changeEyeSide(eyeSide: EyeSide) {
+    if (!isOnline) return showToast(OFFLINE_MESSAGE, 'danger');
+    store.dispatch(deleteRecord('analyses', attempt.id));
+    setAttempt({ id: createId(), answers: analysis?.answers, eyeSide });
+  }
+
+  if (analysis?.status === 'done') return { analysis, retry, changeEyeSide };
+  return { errorMessage: analysis?.error ?? requestError, retry, changeEyeSide };
 }

@@ -9,7 +9,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { spacing } from '../../../config/theme';
 import { useIsArtist, useRecord } from '../../../hooks/useStore';
-import type { Analysis, Client } from '../../../types/api.generated';
+import type { Analysis, Client, EyeSide } from '../../../types/api.generated';
 import type { DesignSource } from '../../../types/navigation';
 import { summarizeAnswers } from '../refine/questions';
 import { QuestionsSheet } from '../refine/QuestionsSheet';
@@ -31,6 +31,7 @@ interface AnalysisResultProps {
   /** Returns the footer's buttons for the selected style. */
   renderActions(source: DesignSource): ReactNode;
   onRetake(): void;
+  onChangeEyeSide(eyeSide: EyeSide): void;
   onShowAllStyles?(): void;
 }
 
@@ -45,6 +46,7 @@ export function AnalysisResult({
   preferredStyleId,
   renderActions,
   onRetake,
+  onChangeEyeSide,
   onShowAllStyles,
 }: AnalysisResultProps) {
   const { eyeShape, features, measurements, recommendations, photoQualityWarnings } = analysis;
@@ -71,7 +73,9 @@ export function AnalysisResult({
             subject={formatSubject(client, isArtist)}
             eyeShape={eyeShape}
             features={features}
+            closeUpSide={analysis.eyes.length === 1 ? analysis.eyes[0]?.side : undefined}
             onCorrect={() => setOpenSheet('shape')}
+            onChangeEyeSide={onChangeEyeSide}
           />
         )}
         <View>
