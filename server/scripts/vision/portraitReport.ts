@@ -57,6 +57,7 @@ function printLidTypes(samples: AnalyzedSample[]): void {
     [
       ...reportHooded('sure labels', selectSamples(heldOut, { isLabelSure: true })),
       ...reportHooded('all labels', heldOut),
+      reportFalseMonolids('sure labels', selectSamples(heldOut, { isLabelSure: true })),
       reportFalseMonolids('all labels', heldOut),
     ],
   );

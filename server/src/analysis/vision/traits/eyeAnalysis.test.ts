@@ -100,7 +100,10 @@ describe('proportions', () => {
   });
 
   it('scores a slight upturn as a trait without making it the primary shape', () => {
-    const { shapeScores, detectedEyeShape } = analyzeFeatures({ tiltDegrees: 4.55 });
+    const { median, deviation } = traitModels.norms.tiltDegrees;
+    const tiltDegrees = median + 1.35 * deviation;
+
+    const { shapeScores, detectedEyeShape } = analyzeFeatures({ tiltDegrees });
 
     expect(shapeScores.upturned).toBeGreaterThan(0.5);
     expect(detectedEyeShape).toBe('almond');

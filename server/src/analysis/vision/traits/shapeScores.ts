@@ -5,7 +5,7 @@ import { predictLidProbability, type ProportionName, type TraitModels } from './
 
 const PRESENT_SCORE = 0.5;
 /** How many deviations from the median make a trait present. */
-const THRESHOLDS = { round: 1.3, tilt: 1.15, spacing: 1.15, socketDepth: 0.75 };
+const THRESHOLDS = { round: 1.3, tilt: 1.15, spacing: 1.3, socketDepth: 0.9 };
 const LOGITS_PER_DEVIATION = 2.5;
 
 /** These limit the choice of lashes the most, so they come before any other trait. */
