@@ -21,6 +21,19 @@ test("pulls another phone's edit within 10 s", async () => {
   expect(getLocalNotes()).toEqual(['from another phone']);
 });
 
+test("pulls another phone's edit within 10 s during a slow upload", async () => {
+  const { api, client, saveLook, getLocalNotes, listWrites } = await setUpPollingDevice();
+  api.handlers['POST /media'] = () => new Promise<never>(() => {});
+  await saveLook({});
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  api.state.putRecord('clients', { ...client, notes: 'from another phone' });
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(listWrites()).toEqual(['POST /media']);
+  expect(getLocalNotes()).toEqual(['from another phone']);
+});
+
 test('sends the queue once an unreachable server answers again', async () => {
   const { api, editNotes, getServerNotes } = await setUpPollingDevice();
   api.isOffline = true;

@@ -2,10 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { AppStore } from './createAppStore';
 import { setNetworkConnected } from './slices/syncSlice';
-import { refreshUser, synchronize } from './thunks/sync';
+import { POLL_INTERVAL_MS, refreshUser, synchronize } from './thunks/sync';
 
-/** Short enough that an open app shows a new booking within 30 s, even if one pull fails. */
-const POLL_INTERVAL_MS = 10_000;
 const USER_REFRESH_INTERVAL_MS = 60_000;
 
 /** Synchronizes on reconnect, on return to the app and periodically. Returns a stop function. */

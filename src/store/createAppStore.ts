@@ -8,7 +8,7 @@ import { createCoalescingRunner, createMutex } from '../utils/tasks';
 import { createPersistence } from './persistence/createPersistence';
 import { rootReducer, type RootState } from './rootReducer';
 import { setServerReachable, setStorageError } from './slices/syncSlice';
-import { endSession } from './thunks/session';
+import { handleUnauthorized } from './thunks/session';
 import type { StoreServices } from './types';
 
 export interface AppStoreOptions {
@@ -26,7 +26,7 @@ export function createAppStore({ services, openStorage, apiAdapter }: AppStoreOp
     adapter: apiAdapter,
     getToken: () => getState().session.token,
     onUnauthorized() {
-      void store.dispatch(endSession({ wipeData: false, reason: 'expired' }));
+      void store.dispatch(handleUnauthorized());
     },
     onReachabilityChange(isReachable) {
       store.dispatch(setServerReachable(isReachable));
@@ -48,6 +48,7 @@ export function createAppStore({ services, openStorage, apiAdapter }: AppStoreOp
     persistence,
     sessionToken,
     runExclusive: createMutex(),
+    runExclusivePush: createMutex(),
     runSyncRound: createCoalescingRunner(),
   };
 

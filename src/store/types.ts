@@ -11,8 +11,10 @@ export interface StoreServices {
   mediaCache: MediaCache;
   persistence: Persistence;
   sessionToken: DeviceServices['sessionToken'];
-  /** Pushes and pulls take turns, so that an older page cannot overwrite a push's response. */
+  /** Record writes and pulls take turns, so that an older page cannot overwrite a push's response. */
   runExclusive: Mutex;
+  /** Edits are sent one at a time. It is also held during an image upload, unlike runExclusive. */
+  runExclusivePush: Mutex;
   runSyncRound(round: () => Promise<void>): Promise<void>;
 }
 

@@ -1,6 +1,6 @@
-// Both thunks keep a concurrent sync from receiving a 401. That would end the session as expired,
-// which leaves the user's data on the phone.
 import { deleteAccount, logOut } from '../../services/api/accounts';
+import { getErrorStatus } from '../../services/api/errors';
+import { setDeletionStatus } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 import { endSession } from './session';
 
@@ -8,16 +8,26 @@ import { endSession } from './session';
 export function signOutOfAccount(options: { wipeData: boolean }): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
     const { token } = getState().session;
+    // Ending the session first keeps a concurrent request's 401 from marking it as expired.
     const sessionEnd = dispatch(endSession(options));
     void Promise.allSettled([logOut(api, token)]);
     await sessionEnd;
   };
 }
 
+/** Wipes the phone's data even if a concurrent request answers 401 first; see handleUnauthorized. */
 export function deleteAccountAndCache(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { api, runExclusive }) =>
     runExclusive(async () => {
-      await deleteAccount(api);
+      dispatch(setDeletionStatus('pending'));
+      try {
+        await deleteAccount(api);
+      } catch (error) {
+        const isSessionExpired = getErrorStatus(error) === 401;
+        if (isSessionExpired) await dispatch(endSession({ wipeData: false, reason: 'expired' }));
+        else dispatch(setDeletionStatus('unconfirmed'));
+        throw error;
+      }
       await dispatch(endSession({ wipeData: true }));
     });
 }

@@ -44,13 +44,17 @@ function finishPut(edit: PutEdit, lossCause?: LostEdit['cause']): AppThunk {
   };
 }
 
-function pushPut(edit: PutEdit): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, mediaCache }) => {
+function uploadNewImage(edit: PutEdit): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { mediaCache }) => {
     const mediaId = getMediaId(edit.record);
     if (mediaId && mediaId !== getMediaId(findServerRecord(getState().records, edit))) {
       await mediaCache.uploadImage(mediaId);
     }
-    if (!isLatestEdit(getState(), edit)) return;
+  };
+}
+
+function pushPut(edit: PutEdit): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
     const storedRecord = await sendPut(api, clearDeletedReferences(getState(), edit));
     dispatch(applyServerChanges({ changes: { [edit.collection]: [storedRecord] } }));
     // The server never stores an applied edit with a later time than the edit's own.
@@ -59,15 +63,25 @@ function pushPut(edit: PutEdit): AppThunk<Promise<void>> {
   };
 }
 
+function pushDeletion(edit: Exclude<Edit, PutEdit>): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    await sendDeletion(api, edit);
+    dispatch(setEdits([{ ...edit, status: 'awaitingPull' }]));
+  };
+}
+
 function pushEdit(edit: Edit): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, persistence }) => {
+  return async (dispatch, getState, { persistence, runExclusive }) => {
     // Otherwise a restart could resend an older edit of this phone and report it as lost.
     await Promise.allSettled([persistence.saveChanges()]);
     if (!isLatestEdit(getState(), edit)) return;
     try {
-      if (edit.operation === 'put') return await dispatch(pushPut(edit));
-      await sendDeletion(api, edit);
-      dispatch(setEdits([{ ...edit, status: 'awaitingPull' }]));
+      // The upload changes no record, so pulls may run during it.
+      if (edit.operation === 'put') await dispatch(uploadNewImage(edit));
+      await runExclusive(async () => {
+        if (!isLatestEdit(getState(), edit)) return;
+        await dispatch(edit.operation === 'put' ? pushPut(edit) : pushDeletion(edit));
+      });
     } catch (error) {
       const status = getErrorStatus(error);
       if (!isRejection(status)) throw error;
@@ -89,7 +103,7 @@ function pushEdit(edit: Edit): AppThunk<Promise<void>> {
  * failure that a later attempt can overcome.
  */
 export function pushEdits(shouldStop = () => false): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { runExclusive }) => {
+  return async (dispatch, getState, { runExclusivePush }) => {
     async function pushNextEdit(): Promise<boolean> {
       const edit = findNextEdit(selectEdits(getState()));
       if (!edit || shouldStop()) return false;
@@ -98,6 +112,6 @@ export function pushEdits(shouldStop = () => false): AppThunk<Promise<void>> {
     }
 
     let hasMore = true;
-    while (hasMore) hasMore = await runExclusive(pushNextEdit);
+    while (hasMore) hasMore = await runExclusivePush(pushNextEdit);
   };
 }

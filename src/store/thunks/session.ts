@@ -55,3 +55,14 @@ export function endSession(options: EndSessionOptions): AppThunk<Promise<void>> 
     if (user && options.wipeData) await persistence.deleteUserData(user.id);
   };
 }
+
+/** Handles a 401 for the current token, which means either expiry or a deleted account. */
+export function handleUnauthorized(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { deletionStatus } = getState().session;
+    // deleteAccountAndCache ends the session once its own request has settled.
+    if (deletionStatus === 'pending') return;
+    if (deletionStatus === 'unconfirmed') await dispatch(endSession({ wipeData: true }));
+    else await dispatch(endSession({ wipeData: false, reason: 'expired' }));
+  };
+}

@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { getErrorMessage, isNetworkError, UserFacingError } from '../../services/api/errors';
 import { fetchCatalogue, fetchSyncPage, fetchUser } from '../../services/api/records';
 import type { QueuedCollection } from '../../types/records';
+import { createCoalescingRunner } from '../../utils/tasks';
 import { applyServerChanges } from '../actions';
 import { selectEdit, selectEdits, selectUser } from '../selectors';
 import { setCatalogue } from '../slices/catalogueSlice';
@@ -10,6 +11,9 @@ import { updateUser } from '../slices/sessionSlice';
 import { setSyncError } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
 import { pushEdits } from './push';
+
+/** Short enough that an open app shows a new booking within 30 s, even if one pull fails. */
+export const POLL_INTERVAL_MS = 10_000;
 
 /** Resolves to whether more pages follow. */
 function pullPage(): AppThunk<Promise<boolean>> {
@@ -37,6 +41,22 @@ function pullChanges(): AppThunk<Promise<void>> {
   };
 }
 
+/** Pulls every POLL_INTERVAL_MS during the push, and once after it, even if it fails. */
+function pushAndPull(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const runCoalesced = createCoalescingRunner();
+    const requestPull = () => runCoalesced(() => dispatch(pullChanges()));
+    // Only the final pull's failure is reported.
+    const pollTimer = setInterval(() => requestPull().catch(() => {}), POLL_INTERVAL_MS);
+    try {
+      await dispatch(pushEdits());
+    } finally {
+      clearInterval(pollTimer);
+      await requestPull();
+    }
+  };
+}
+
 /** Fetches the name and the role, which GET /sync does not deliver. */
 export function refreshUser(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
@@ -61,9 +81,8 @@ function exchangeChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { session, sync } = getState();
     if (session.status !== 'signedIn' || !sync.isNetworkConnected) return;
-    // A failed push must not keep new bookings from arriving, so every step runs.
     const results = await Promise.allSettled([
-      dispatch(pushEdits()).finally(() => dispatch(pullChanges())),
+      dispatch(pushAndPull()),
       dispatch(refreshReferenceData()),
     ]);
     // A network error shows as the offline state.

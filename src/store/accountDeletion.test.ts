@@ -1,0 +1,76 @@
+import { ApiRefusal } from '../../dev/inMemoryApi';
+import { setUpDevice } from '../../tests/setUpDevice';
+import { deleteAccountAndCache } from './thunks/account';
+import { refreshUser } from './thunks/sync';
+
+function throwUnauthorized(): never {
+  throw new ApiRefusal(401, 'unauthorized', 'Sign in again.');
+}
+
+async function setUpDeviceWithLook() {
+  const { api, device, saveLook } = await setUpDevice();
+  await saveLook({});
+  await device.waitUntilSaved();
+  const storage = device.databases.get(`lashline-${api.state.user.id}`);
+
+  return {
+    api,
+    device,
+    async receiveUnauthorized() {
+      api.handlers['GET /account'] = throwUnauthorized;
+      await expect(device.dispatch(refreshUser())).rejects.toThrow('Sign in again.');
+    },
+    async failDeletionOffline() {
+      api.isOffline = true;
+      await expect(device.dispatch(deleteAccountAndCache())).rejects.toThrow('Network Error');
+      api.isOffline = false;
+    },
+    async getOutcome() {
+      // The in-memory storage answers in microtasks, which all run before this macrotask.
+      await new Promise<void>((resolve) => setTimeout(resolve));
+      const { status } = device.state.session;
+      return { status, hasCache: !!storage?.size, hasFiles: device.files.size > 0 };
+    },
+  };
+}
+
+const WIPED = { status: 'signedOut', hasCache: false, hasFiles: false };
+const EXPIRED = { status: 'expired', hasCache: true, hasFiles: true };
+
+test('wipes the phone when another request answers 401 during the deletion', async () => {
+  const { api, device, receiveUnauthorized, getOutcome } = await setUpDeviceWithLook();
+  api.handlers['DELETE /account'] = receiveUnauthorized;
+
+  await device.dispatch(deleteAccountAndCache());
+
+  expect(await getOutcome()).toEqual(WIPED);
+});
+
+test('wipes the phone when a 401 follows a deletion without a response', async () => {
+  const { failDeletionOffline, receiveUnauthorized, getOutcome } = await setUpDeviceWithLook();
+  await failDeletionOffline();
+
+  await receiveUnauthorized();
+
+  expect(await getOutcome()).toEqual(WIPED);
+});
+
+test('keeps the data on a 401 once a sync has shown that the deletion failed', async () => {
+  const { device, failDeletionOffline, receiveUnauthorized, getOutcome } =
+    await setUpDeviceWithLook();
+  await failDeletionOffline();
+  await device.synchronize();
+
+  await receiveUnauthorized();
+
+  expect(await getOutcome()).toEqual(EXPIRED);
+});
+
+test('keeps the data when the deletion itself answers 401', async () => {
+  const { api, device, getOutcome } = await setUpDeviceWithLook();
+  api.handlers['DELETE /account'] = throwUnauthorized;
+
+  await expect(device.dispatch(deleteAccountAndCache())).rejects.toThrow('Sign in again.');
+
+  expect(await getOutcome()).toEqual(EXPIRED);
+});
