@@ -9,7 +9,8 @@ export type MainTabParamList = {
   Home: undefined;
   Library: { section?: LibrarySection } | undefined;
   Clients: undefined;
-  Calendar: undefined;
+  /** date (YYYY-MM-DD) selects the week. The default is today. */
+  Calendar: { date?: string } | undefined;
   Settings: undefined;
 };
 
@@ -78,6 +79,8 @@ export type RootStackParamList = {
         mapId?: string;
         date?: string;
         time?: string;
+        /** Finishes on the Calendar tab, at the week of the new appointment. */
+        returnsToCalendar?: boolean;
       }
     | undefined;
   Availability: undefined;

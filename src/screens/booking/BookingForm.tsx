@@ -12,6 +12,7 @@ import type { Appointment } from '../../types/api.generated';
 import { MAX_NOTES_LENGTH } from '../../utils/appointments';
 import { createId } from '../../utils/createId';
 import { convertToTimestamp } from '../../utils/dateTime';
+import { BookedSet } from './BookedSet';
 import { BookingFooter } from './BookingFooter';
 import { ClientField } from './ClientField';
 import { ServicePicker } from './ServicePicker';
@@ -56,8 +57,8 @@ export function BookingForm({
   const [isRequest, setIsRequest] = useState(false);
   const { allowLeaving } = useUnsavedChangesGuard(notes.trim() !== '');
   const client = useRecord('clients', clientId);
-  const lookId = useRecord('looks', preset.lookId)?.id;
-  const mapId = useRecord('maps', preset.mapId)?.id;
+  const look = useRecord('looks', preset.lookId);
+  const map = useRecord('maps', preset.mapId);
   const service = services.find((candidate) => candidate.id === serviceId) ?? services[0];
 
   async function submitBooking(chosenTime: { start: string; ignoreBuffer: boolean }) {
@@ -69,8 +70,8 @@ export function BookingForm({
       serviceId: service.id,
       status: isRequest ? 'requested' : 'confirmed',
       notes: notes.trim(),
-      lookId,
-      mapId,
+      lookId: look?.id,
+      mapId: map?.id,
       consultationId,
     });
     allowLeaving();
@@ -81,6 +82,7 @@ export function BookingForm({
     <>
       <ScreenScrollView>
         <ClientField client={client} onSelect={preset.clientId ? undefined : setClientId} />
+        <BookedSet look={look} map={map} />
         <ServicePicker
           services={services}
           selectedServiceId={service?.id}

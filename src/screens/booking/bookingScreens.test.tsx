@@ -5,6 +5,7 @@ import {
   storeAvailability,
   storeService,
 } from '../../../dev/inMemoryApi/bookingHandlers';
+import { addLook, addMap } from '../../../tests/libraryRecords';
 import { fillField, openScreen, pressControl, renderApp } from '../../../tests/renderApp';
 import type { Appointment, Client } from '../../types/api.generated';
 import { addDays, convertToTimestamp, getToday } from '../../utils/dateTime';
@@ -37,6 +38,18 @@ describe('Booking', () => {
     await renderApp({ api });
     await openScreen('Booking', { clientId, date: DATE });
   }
+
+  test('shows the look and the map being booked', async () => {
+    const { api, clientId } = createStudioApi();
+    const lookId = addLook(api, { name: 'Weekend', clientId }).id;
+    const mapId = addMap(api, { name: 'Bridal', clientId }).id;
+    await renderApp({ api });
+
+    await openScreen('Booking', { clientId, lookId, mapId });
+
+    expect(screen.getByText('Weekend')).toBeOnTheScreen();
+    expect(screen.getByText('Bridal')).toBeOnTheScreen();
+  });
 
   test('a lost race shows the message and keeps the notes', async () => {
     const studio = createStudioApi();
@@ -184,6 +197,20 @@ describe('Calendar', () => {
     await pressControl('Next week');
 
     expect(screen.getByLabelText(/^Priya Nair, .*10:00, Confirmed$/)).toBeOnTheScreen();
+  });
+
+  test('shows the week of a booking that was started from it', async () => {
+    await renderApp({ api: createStudioApi().api });
+    await openScreen('Main', { screen: 'Calendar' });
+    await pressControl('New booking');
+    await pressControl('Choose a client');
+    await pressControl(/^Priya Nair/);
+    await pressControl('Next week');
+    await pressControl('14:00');
+
+    await pressControl('Book this time');
+
+    expect(await screen.findByLabelText(/^Priya Nair, .*14:00, Confirmed$/)).toBeOnTheScreen();
   });
 
   test('confirms a pending request from its card', async () => {

@@ -21,22 +21,26 @@ import { useWeekLayout } from './week/useWeekLayout';
 import { WeekGrid } from './week/WeekGrid';
 import { WeekStrip } from './week/WeekStrip';
 
-export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
+export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>) {
   const timeZone = useTimeZone();
   const currentTime = useNow();
   const hasHours = !!useAvailability()?.weekly.length;
   const paddingBottom = useBottomInset() + sizes.tabBar + spacing.sm;
   const today = getLocalDate(currentTime, timeZone);
-  const [chosenDate, setChosenDate] = useState<string>();
   const [daySheet, setDaySheet] = useState({ date: today, isVisible: false });
-  const date = chosenDate ?? today;
+  const date = route.params?.date ?? today;
   const days = useWeekLayout(date, timeZone);
   const isCurrentWeek = days.some((day) => day.date === today);
   const isCurrentYear = formatDate(date, 'YYYY') === formatDate(today, 'YYYY');
 
+  function setChosenDate(chosenDate: string | undefined) {
+    navigation.setParams({ date: chosenDate });
+  }
+
   function openBooking() {
     navigation.navigate('Booking', {
       date: isCurrentWeek || date < today ? undefined : days[0]?.date,
+      returnsToCalendar: true,
     });
   }
 
@@ -91,7 +95,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
             hasHours={hasHours}
             now={{ date: today, minute: convertTimeToMinutes(formatTime(currentTime, timeZone)) }}
             onPressTime={(pressedDate, time) =>
-              navigation.navigate('Booking', { date: pressedDate, time })
+              navigation.navigate('Booking', { date: pressedDate, time, returnsToCalendar: true })
             }
             onPressAppointment={(appointmentId) =>
               navigation.navigate('Appointment', { appointmentId })
