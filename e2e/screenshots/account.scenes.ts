@@ -21,6 +21,13 @@ scene('signing up', async ({ page, capture }) => {
   await capture('sign-up-errors');
 });
 
+scene('expired session', async ({ page, artist, capture }) => {
+  await openApp(page, artist);
+  await artist.request('POST', '/auth/logout');
+  await getText(page, /^You've been signed out/).waitFor();
+  await capture('welcome-expired');
+});
+
 scene('first Apple sign-in', async ({ page, capture }) => {
   await openApp(page);
   await getButton(page, 'Continue with Apple').click();

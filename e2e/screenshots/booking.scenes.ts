@@ -87,6 +87,9 @@ scene('appointment', async ({ page, artist, capture }) => {
   });
   await artist.request('PATCH', `/appointments/${confirmed.id}`, { lookId, mapId: map.id });
   await openApp(page, artist);
+  await openScreen(page, 'Booking', { clientId, lookId, mapId: map.id });
+  await capture('booking-look-and-map');
+  await getButton(page, 'Back').click();
 
   for (const [name, { id }] of Object.entries({ requested, done, cancelled, flagged, confirmed })) {
     await openScreen(page, 'Appointment', { appointmentId: id });

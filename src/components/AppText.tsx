@@ -9,7 +9,7 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-const MAX_FONT_SCALE = { display: 1.4, text: 2 };
+export const MAX_FONT_SCALE = { display: 1.4, text: 2 };
 
 export function AppText({
   variant = 'body',

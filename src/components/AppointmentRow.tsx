@@ -17,6 +17,7 @@ import { Avatar } from './Avatar';
 import { DateBadge } from './DateBadge';
 import { ListRow } from './ListRow';
 import { StatusLabel } from './StatusLabel';
+import { useIsLargeText } from './useIsLargeText';
 
 interface AppointmentRowProps {
   appointment: Appointment;
@@ -49,6 +50,18 @@ export function AppointmentRow({
   const subtitle = hasDate
     ? `${formatDayName(date, getToday(timeZone))}, ${formatTimeRange(appointment, timeZone)}`
     : `${serviceName} · ${formatDuration(getDurationMinutes(appointment))}`;
+  const isLargeText = useIsLargeText();
+  const timeAndStatus = (
+    <View style={isLargeText ? styles.footer : styles.trailing}>
+      {!hasDate && <AppText font="semiBold">{formatTime(start, timeZone)}</AppText>}
+      <StatusLabel status={status} />
+      {hasFailedEmail(appointment) && (
+        <AppText variant="caption" color="danger" maxFontSizeMultiplier={1.4}>
+          {FAILED_EMAIL_LABEL}
+        </AppText>
+      )}
+    </View>
+  );
 
   return (
     <ListRow
@@ -56,17 +69,8 @@ export function AppointmentRow({
       subtitle={subtitle}
       accessibilityLabel={describeAppointment(appointment, clientName, timeZone)}
       leading={hasDate ? <DateBadge date={date} /> : <Avatar name={title} />}
-      trailing={
-        <View style={styles.trailing}>
-          {!hasDate && <AppText font="semiBold">{formatTime(start, timeZone)}</AppText>}
-          <StatusLabel status={status} />
-          {hasFailedEmail(appointment) && (
-            <AppText variant="caption" color="danger" maxFontSizeMultiplier={1.4}>
-              {FAILED_EMAIL_LABEL}
-            </AppText>
-          )}
-        </View>
-      }
+      trailing={isLargeText ? null : timeAndStatus}
+      footer={isLargeText && timeAndStatus}
       onPress={onPress}
     />
   );
@@ -74,4 +78,5 @@ export function AppointmentRow({
 
 const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end', gap: 2 },
+  footer: { alignItems: 'flex-start', gap: 2 },
 });

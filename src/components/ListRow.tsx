@@ -4,6 +4,7 @@ import { spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable } from './ScalePressable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -11,12 +12,14 @@ interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
-  /** A short text at the trailing edge, such as a setting's current value. */
+  /** A short text at the trailing edge, such as a setting's value. Large text moves it under the title. */
   value?: string;
   icon?: IconName;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. Pass null for nothing. */
   trailing?: ReactNode;
+  /** Shown under the texts. */
+  footer?: ReactNode;
   onPress?(): void;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   value,
   icon,
   leading,
+  footer,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textTertiary" />,
   isDestructive = false,
@@ -36,12 +40,17 @@ export function ListRow({
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
       {leading}
       <View style={styles.texts}>
-        <AppText font="semiBold" color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={2}>
+        <AppText
+          font="semiBold"
+          color={isDestructive ? 'danger' : 'textPrimary'}
+          numberOfLines={isLargeText ? 4 : 2}
+        >
           {title}
         </AppText>
         {!!subtitle && (
@@ -49,8 +58,14 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {!!value && isLargeText && (
+          <AppText variant="small" color="textSecondary">
+            {value}
+          </AppText>
+        )}
+        {footer}
       </View>
-      {!!value && (
+      {!!value && !isLargeText && (
         <AppText
           variant="small"
           color="textSecondary"

@@ -5,6 +5,7 @@ import { parseDecimal } from '../utils/parseDecimal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { InlineMessage } from './InlineMessage';
+import { useIsLargeText } from './useIsLargeText';
 
 interface NumberStepperProps {
   label: string;
@@ -34,6 +35,7 @@ export function NumberStepper({
 }: NumberStepperProps) {
   const [edit, setEdit] = useState<{ text: string; previousValue: number } | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const isLargeText = useIsLargeText();
   const range = `${formatValue(min)} to ${formatValue(max)} ${unit}`.trim();
   const rangeError = `${label} must be ${range}.`;
 
@@ -68,8 +70,12 @@ export function NumberStepper({
 
   return (
     <View style={styles.stepper}>
-      <View style={styles.row}>
-        <AppText color="textSecondary" style={styles.label} aria-hidden>
+      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+        <AppText
+          color="textSecondary"
+          style={isLargeText ? styles.fullWidthLabel : styles.label}
+          aria-hidden
+        >
           {label}
         </AppText>
         <IconButton
@@ -118,6 +124,8 @@ const styles = StyleSheet.create({
   stepper: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1, paddingRight: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap' },
+  fullWidthLabel: { width: '100%' },
   valueBox: {
     width: 100,
     flexDirection: 'row',

@@ -14,7 +14,13 @@ export function PhotoLabel({ label, icon, style }: PhotoLabelProps) {
   return (
     <View style={[styles.badge, style]}>
       {icon && <Icon name={icon} size={16} />}
-      <AppText variant="caption" font="medium" numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="caption"
+        font="medium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

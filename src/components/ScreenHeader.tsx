@@ -37,7 +37,13 @@ export function ScreenHeader({
         />
       </View>
       {!!title && (
-        <AppText variant="navigationTitle" role="heading" numberOfLines={1} style={styles.title}>
+        <AppText
+          variant="navigationTitle"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

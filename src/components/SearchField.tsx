@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, radii, spacing } from '../config/theme';
+import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -20,6 +21,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         placeholderTextColor={colors.textTertiary}
         selectionColor={colors.accent}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.text}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   style,
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={[styles.track, style]}>
       {options.map((option) => {
@@ -32,7 +34,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[styles.segment, isLargeText && styles.narrow, isSelected && styles.selected]}
+            >
               <AppText
                 variant="label"
                 font={isSelected ? 'semiBold' : 'medium'}
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  narrow: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.selected },
 });

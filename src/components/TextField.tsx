@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../config/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { InlineMessage } from './InlineMessage';
 
@@ -41,6 +41,7 @@ export function TextField({
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.text}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {
             setIsFocused(true);

@@ -26,7 +26,7 @@ interface ZoneDiagramProps {
   /** Counted from 0 at the inner corner. */
   selectedIndex?: number;
   onSelectZone?(index: number): void;
-  /** full adds curls and the corners' names to the lengths. compact is for cards. */
+  /** full adds curls and the corners' names. lengths has no margin. compact is for cards. */
   variant?: 'full' | 'lengths' | 'compact';
   hasBackground?: boolean;
   /** Sets the size. The diagram is centred and scaled to fit. */
@@ -78,7 +78,9 @@ export function ZoneDiagram({
 }: ZoneDiagramProps) {
   const zones = getEyeZones(design, side);
   const detail = variant === 'compact' ? 'thumbnail' : 'full';
-  const { sectors, bounds } = useMemo(() => buildZoneFan(zones, side), [zones, side]);
+  const fan = useMemo(() => buildZoneFan(zones, side), [zones, side]);
+  const { sectors } = fan;
+  const bounds = variant === 'lengths' ? fan.tightBounds : fan.bounds;
   const { groups } = useMemo(
     () => buildVectorEye({ design, side, hasBrow: false, detail }),
     [design, side, detail],

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.sheet,
     overflow: 'hidden',
   },
-  diagram: { flexGrow: 1, minHeight: 140, marginHorizontal: spacing.sm },
+  diagram: { flexGrow: 1, minHeight: 140, marginTop: spacing.sm, marginHorizontal: spacing.xl },
   texts: { gap: spacing.md, paddingHorizontal: spacing.xl },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   secondaryAction: { minHeight: sizes.touchTarget, justifyContent: 'center' },

@@ -86,7 +86,7 @@ export function BookingFooter({
           <AppText
             variant="small"
             color={missingChoice ? 'warning' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={missingChoice ? 2 : 1}
             maxFontSizeMultiplier={1.3}
           >
             {missingChoice ?? summary}

@@ -7,6 +7,7 @@ import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { TabHeader } from '../../components/TabHeader';
 import { useBottomInset } from '../../components/useBottomClearance';
 import { WeekNavigator } from '../../components/WeekNavigator';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { sizes, spacing } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
 import { useAvailability } from '../../hooks/useStore';
@@ -24,6 +25,7 @@ import { WeekStrip } from './week/WeekStrip';
 export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>) {
   const timeZone = useTimeZone();
   const currentTime = useNow();
+  const isLargeText = useIsLargeText();
   const hasHours = !!useAvailability()?.weekly.length;
   const paddingBottom = useBottomInset() + sizes.tabBar + spacing.sm;
   const today = getLocalDate(currentTime, timeZone);
@@ -35,6 +37,10 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
 
   function setChosenDate(chosenDate: string | undefined) {
     navigation.setParams({ date: chosenDate });
+  }
+
+  function openAvailability() {
+    navigation.navigate('Availability');
   }
 
   function openBooking() {
@@ -50,12 +56,20 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
         title={formatDate(date, isCurrentYear ? 'MMMM' : 'MMM YYYY')}
         actions={
           <>
-            <ActionButton
-              label="Availability"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate('Availability')}
-            />
+            {isLargeText ? (
+              <IconButton
+                icon="clock-outline"
+                accessibilityLabel="Availability"
+                onPress={openAvailability}
+              />
+            ) : (
+              <ActionButton
+                label="Availability"
+                variant="secondary"
+                isCompact
+                onPress={openAvailability}
+              />
+            )}
             <IconButton
               icon="plus"
               variant="primary"

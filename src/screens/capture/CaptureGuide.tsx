@@ -18,6 +18,8 @@ const WINDOW = { maxWidth: 342, aspectRatio: 342 / 140, radius: 36, edgeWidth: 3
 const ONE_EYE_WINDOW_WIDTH_RATIO = 0.7;
 /** The height of the texts above the window, and of the controls under it. */
 const CAPTION_HEIGHT = 64;
+/** Keeps both texts within CAPTION_HEIGHT. */
+const MAX_CAPTION_FONT_SCALE = 1.15;
 const SCRIM_OPACITY = 0.64;
 
 /** An eye 100 wide, centred on the origin. */
@@ -99,10 +101,10 @@ export function CaptureGuide({ eyeSide, topInset, children }: CaptureGuideProps)
         </G>
       </Svg>
       <View style={[styles.overlay, { bottom: area.height - frame.y + spacing.md }]}>
-        <AppText variant="heading" align="center">
+        <AppText variant="heading" align="center" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
           {eyeSide ? `Line up the ${eyeSide} eye` : 'Line up both eyes'}
         </AppText>
-        <AppText variant="small" align="center">
+        <AppText variant="small" align="center" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
           {eyeSide ? 'Eye open, brow in the frame' : 'Look straight ahead, face relaxed'}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/ToastBanner';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { spacing } from '../../config/theme';
 import { useDeviceServices } from '../../hooks/useServices';
 import type { Client } from '../../types/api.generated';
@@ -23,6 +24,7 @@ function createMailtoUrl(email: string): string {
 
 export function ClientHeader({ client }: ClientHeaderProps) {
   const { sharing } = useDeviceServices();
+  const isLargeText = useIsLargeText();
   const { name, email, phone } = client;
 
   /** A tablet may have no app for calls, and a phone none for mail. */
@@ -35,9 +37,15 @@ export function ClientHeader({ client }: ClientHeaderProps) {
     }
   }
 
-  const hasLongName = name.length > MAX_INLINE_NAME_LENGTH;
+  const isStacked = isLargeText || name.length > MAX_INLINE_NAME_LENGTH;
   const contactLines = [email, phone].filter(Boolean).map((contact) => (
-    <AppText key={contact} variant="small" color="textSecondary" numberOfLines={1} selectable>
+    <AppText
+      key={contact}
+      variant="small"
+      color="textSecondary"
+      numberOfLines={isLargeText ? 3 : 1}
+      selectable
+    >
       {contact}
     </AppText>
   ));
@@ -68,11 +76,11 @@ export function ClientHeader({ client }: ClientHeaderProps) {
           <AppText variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
             {name}
           </AppText>
-          {!hasLongName && contactLines}
+          {!isStacked && contactLines}
         </View>
-        {!hasLongName && buttons}
+        {!isStacked && buttons}
       </View>
-      {hasLongName && contactLines.length > 0 && (
+      {isStacked && contactLines.length > 0 && (
         <View style={styles.row}>
           <View style={styles.texts}>{contactLines}</View>
           {buttons}

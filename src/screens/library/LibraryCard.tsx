@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScalePressable } from '../../components/ScalePressable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useIsArtist, useRecord } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -42,6 +43,7 @@ export function LibraryCard({
   onDelete,
 }: LibraryCardProps) {
   const isArtist = useIsArtist();
+  const isLargeText = useIsLargeText();
   const client = useRecord('clients', record.clientId);
   const day = formatRelativeDay(record.createdAt, useTimeZone());
   const ownerName = client?.name ?? (isArtist ? 'Mine' : undefined);
@@ -73,11 +75,15 @@ export function LibraryCard({
             {title}
           </AppText>
           {!!detail && (
-            <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            <AppText
+              variant="small"
+              color="textSecondary"
+              numberOfLines={isLargeText ? undefined : 2}
+            >
               {detail}
             </AppText>
           )}
-          <View style={styles.byline}>
+          <View style={!isLargeText && styles.byline}>
             {!!shownName && (
               <AppText
                 variant="caption"
@@ -89,7 +95,7 @@ export function LibraryCard({
               </AppText>
             )}
             <AppText variant="caption" color="textSecondary" style={styles.day}>
-              {shownName ? `· ${day}` : day}
+              {shownName && !isLargeText ? `· ${day}` : day}
             </AppText>
           </View>
         </View>

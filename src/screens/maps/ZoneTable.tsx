@@ -14,6 +14,9 @@ interface ZoneTableProps {
   onSelectPosition(position: number): void;
 }
 
+/** Above this, the four columns do not fit a 360 pt screen. */
+const MAX_CELL_FONT_SCALE = 1.2;
+
 /** The zones in type large enough to read at arm's length. */
 export function ZoneTable({ zones, method, selectedPosition, onSelectPosition }: ZoneTableProps) {
   return (
@@ -32,19 +35,37 @@ export function ZoneTable({ zones, method, selectedPosition, onSelectPosition }:
             onPress={() => onSelectPosition(position)}
             style={[styles.row, isSelected && styles.selected]}
           >
-            <AppText color={isSelected ? 'accent' : 'textSecondary'} style={styles.cell}>
+            <AppText
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              color={isSelected ? 'accent' : 'textSecondary'}
+              style={styles.cell}
+            >
               {zoneName}
             </AppText>
             <View style={styles.wideCell}>
-              <AppText variant="title" font="bold">
-                {lengthMm} <AppText color="textSecondary">mm</AppText>
+              <AppText maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} variant="title" font="bold">
+                {lengthMm}{' '}
+                <AppText maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} color="textSecondary">
+                  mm
+                </AppText>
               </AppText>
             </View>
-            <AppText variant="heading" font="semiBold" style={styles.curlCell}>
+            <AppText
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              variant="heading"
+              font="semiBold"
+              style={styles.curlCell}
+            >
               {curl}
             </AppText>
             {thickness !== '' && (
-              <AppText variant="heading" font="medium" align="right" style={styles.cell}>
+              <AppText
+                maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+                variant="heading"
+                font="medium"
+                align="right"
+                style={styles.cell}
+              >
                 {thickness}
               </AppText>
             )}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { sizes, spacing } from '../../config/theme';
 import type { Eye } from '../../types/api.generated';
 import type { EyeSelection } from './adjustment';
@@ -26,6 +27,7 @@ export function FitControls({
   onSelect,
   onToggleMirror,
 }: FitControlsProps) {
+  const isLargeText = useIsLargeText();
   const hasBothEyes = eyes.length > 1;
   return (
     <View style={styles.row}>
@@ -41,7 +43,7 @@ export function FitControls({
       <ActionButton
         label="Mirror"
         accessibilityLabel={isMirrored ? 'Mirror, on' : 'Mirror'}
-        icon="flip-horizontal"
+        icon={isLargeText ? undefined : 'flip-horizontal'}
         variant={isMirrored ? 'light' : 'secondary'}
         isCompact
         isExpanded={!hasBothEyes}

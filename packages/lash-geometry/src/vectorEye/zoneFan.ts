@@ -14,6 +14,8 @@ const ARC_SEGMENT_COUNT = 6;
 /** The bounds always fit this length, so that the diagram keeps its scale through most edits. */
 const FRAMED_LENGTH_MM = 13;
 const MARGIN_MM = 4.2;
+/** The margin of tightBounds, which leaves no room for curl labels or longer lashes. */
+const TIGHT_MARGIN_MM = 0.5;
 const BOTTOM_MM = 10;
 
 export interface ZoneSector {
@@ -28,7 +30,7 @@ export interface ZoneSector {
 export function buildZoneFan(
   zones: readonly Zone[],
   side: EyeSide,
-): { sectors: ZoneSector[]; bounds: Rect } {
+): { sectors: ZoneSector[]; bounds: Rect; tightBounds: Rect } {
   const lid = createCurve(UPPER_LID);
   const getHeight = (lengthMm: number) => BASE_HEIGHT_MM + lengthMm * HEIGHT_PER_LENGTH;
   const getRayPoint = (zoneOffset: number, distanceMm: number): Point => {
@@ -53,10 +55,17 @@ export function buildZoneFan(
       curlLabelCenter: getRayPoint(index + 0.5, heightMm + CURL_LABEL_OFFSET_MM),
     };
   });
-  const outline = zones.flatMap((zone, index) =>
-    buildArc(index, getHeight(Math.max(zone.lengthMm, FRAMED_LENGTH_MM)) + MARGIN_MM),
-  );
-  return { sectors, bounds: getBounds([...outline, { x: 0, y: BOTTOM_MM }]) };
+  const computeBounds = (minLengthMm: number, marginMm: number) => {
+    const outline = zones.flatMap((zone, index) =>
+      buildArc(index, getHeight(Math.max(zone.lengthMm, minLengthMm)) + marginMm),
+    );
+    return getBounds([...outline, { x: 0, y: BOTTOM_MM }]);
+  };
+  return {
+    sectors,
+    bounds: computeBounds(FRAMED_LENGTH_MM, MARGIN_MM),
+    tightBounds: computeBounds(0, TIGHT_MARGIN_MM),
+  };
 }
 
 /** Returns the index of the sector whose center line passes closest to point. */
