@@ -16,6 +16,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  // With a cold cache, every further worker would transform the same modules again.
+  maxWorkers: 1,
   // The first test of a file also transforms the app's modules when the cache is cold.
   testTimeout: 120_000,
 };
