@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AccountState, GoogleEvent } from './accounts';
 
-export type GoogleTestAccount = Awaited<ReturnType<typeof connectGoogleAccount>>;
-
 async function requestJson<Body>(
   method: string,
   url: string,
