@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable } from './ScalePressable';
 import { STATUS_TONES, type StatusTone } from './statusTones';
+import { useIsLargeText } from './useIsLargeText';
 
 interface NoticeBannerProps {
   message: string;
@@ -15,8 +16,15 @@ interface NoticeBannerProps {
 
 export function NoticeBanner({ message, title, tone = 'info', icon, action }: NoticeBannerProps) {
   const { icon: toneIcon, foreground, background } = STATUS_TONES[tone];
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.banner,
+        isLargeText && styles.wrappingBanner,
+        { backgroundColor: colors[background] },
+      ]}
+    >
       <Icon name={icon ?? toneIcon} size={20} color={foreground} />
       <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.texts}>
         {!!title && <AppText variant="label">{title}</AppText>}
@@ -26,7 +34,7 @@ export function NoticeBanner({ message, title, tone = 'info', icon, action }: No
         <ScalePressable
           accessibilityLabel={action.label}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={[styles.action, isLargeText && styles.fullWidthAction]}
         >
           <AppText variant="label" color={tone === 'info' ? 'accent' : foreground}>
             {action.label}
@@ -45,6 +53,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
   },
+  wrappingBanner: { flexWrap: 'wrap', rowGap: 0 },
+  fullWidthAction: { width: '100%', paddingBottom: spacing.sm },
   texts: { flex: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
