@@ -34,6 +34,10 @@ function selectOriginals<Item extends Sample>(samples: Item[], criteria: Partial
   return selectSamples(samples, { ...criteria, variantName: 'original' });
 }
 
+function listMeasuredSets(samples: Sample[], setNames: string[]): string[] {
+  return setNames.filter((setName) => selectSamples(samples, { setName }).length > 0);
+}
+
 function selectFittingSamples(samples: AcceptedSample[]): AcceptedSample[] {
   return samples.filter(
     ({ setName, variantName }) =>
@@ -50,8 +54,9 @@ function analyzeLeftOutSet(samples: AcceptedSample[], setName: string): Analyzed
   });
 }
 
-function printLidTypes(samples: AnalyzedSample[]): void {
+function printHeldOutLidTypes(samples: AnalyzedSample[]): void {
   const heldOut = selectOriginals(samples, { setName: HELD_OUT_SET_NAME });
+  if (heldOut.length === 0) return;
   printRows(
     `Lid type against model labels: committed models on the held-out ${HELD_OUT_SET_NAME}`,
     [
@@ -61,7 +66,10 @@ function printLidTypes(samples: AnalyzedSample[]): void {
       reportFalseMonolids('all labels', heldOut),
     ],
   );
-  for (const setName of FITTING_SET_NAMES) {
+}
+
+function printLidTypes(samples: AnalyzedSample[]): void {
+  for (const setName of listMeasuredSets(samples, FITTING_SET_NAMES)) {
     const leftOut = analyzeLeftOutSet(samples, setName);
     const originals = selectOriginals(leftOut);
     printRows(`Lid type against model labels: ${setName}, with models refitted without it`, [
@@ -135,10 +143,11 @@ export async function printPortraitReport(samples: Sample[]): Promise<void> {
   );
   printRows(
     'Portraits accepted',
-    [...FITTING_SET_NAMES, HELD_OUT_SET_NAME].map((setName) =>
+    listMeasuredSets(samples, [...FITTING_SET_NAMES, HELD_OUT_SET_NAME]).map((setName) =>
       createRateRow(setName, selectOriginals(samples, { setName }).map(isAccepted), '>= 99%'),
     ),
   );
+  printHeldOutLidTypes(analyzed);
   printLidTypes(analyzed);
   printStability(analyzed);
   printWarnings(analyzed);

@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 import { readPhotoFeatures } from '../../src/analysis/vision/analyzePhoto';
 import type { Networks } from '../../src/analysis/vision/landmarks/networks';
 import type { PhotoFeatures } from '../../src/analysis/vision/traits/photoFeatures';
-import { FITTING_SET_NAMES, type LabelledPortrait, listPortraits } from './photoSets';
+import { type LabelledPortrait, listPortraits } from './photoSets';
 
 const SIDE_SHADOW = Buffer.from(
   `<svg viewBox="0 0 1 1"><linearGradient id="g"><stop offset="0.3" stop-opacity="0.2"/>
@@ -66,9 +66,11 @@ export async function measureSamples(
   return samples;
 }
 
-export async function measureFittingSamples(networks: Networks, photoDirectory: string) {
-  const sets = await Promise.all(
-    FITTING_SET_NAMES.map((name) => listPortraits(photoDirectory, name)),
-  );
+export async function measureFittingSamples(
+  networks: Networks,
+  photoDirectory: string,
+  setNames: string[],
+) {
+  const sets = await Promise.all(setNames.map((name) => listPortraits(photoDirectory, name)));
   return measureSamples(networks, sets.flat(), FITTING_VARIANT_NAMES);
 }
