@@ -2,9 +2,6 @@ import * as tf from '@tensorflow/tfjs-core';
 import { OnnxGraphBuilder } from './onnxGraphBuilder';
 import type { TensorFlowGraph, TensorFlowNode } from './tensorFlowGraph';
 
-/** The TensorFlow axis (NHWC) of each ONNX axis (NCHW). */
-const NCHW_AXES = [0, 3, 1, 2];
-
 /**
  * ONNX Runtime's fast layout needs a multiple of 16 channels. BlazeFace's 24 are extended with
  * zeros, which changes no output.
@@ -42,11 +39,15 @@ export class GraphConverter {
   constructor(private readonly graph: TensorFlowGraph) {}
 
   convertValue(name: string): string {
-    const node = this.graph.nodes.get(name);
-    if (!node) throw new Error(`The graph has no node named ${name}`);
-    const convertedName = this.convertedNames.get(name) ?? this.convertNode(node);
+    const convertedName = this.convertedNames.get(name) ?? this.convertNode(this.getNode(name));
     this.convertedNames.set(name, convertedName);
     return convertedName;
+  }
+
+  private getNode(name: string): TensorFlowNode {
+    const node = this.graph.nodes.get(name);
+    if (!node) throw new Error(`The graph has no node named ${name}`);
+    return node;
   }
 
   private getWeight(node: TensorFlowNode, inputIndex: number): tf.Tensor {
@@ -60,18 +61,46 @@ export class GraphConverter {
   }
 
   private addChannelScale(input: string, factors: tf.Tensor): string {
-    return this.builder.addNode('Mul', [input, this.addWeight(tf.reshape(factors, [1, -1, 1, 1]))]);
+    const filter = this.addWeight(tf.reshape(factors, [-1, 1, 1, 1]));
+    return this.builder.addNode('Conv', [input, filter], { group: factors.size });
   }
 
   /**
-   * PReLU(x) = slope * x + (1 - slope) * ReLU(x). ONNX Runtime keeps this form in its blocked
-   * memory layout, whereas its PRelu operator needs a reorder before and after.
+   * PReLU(x) = x + (1 - slope) * ReLU(-x). ONNX Runtime fuses this form into two convolutions in
+   * its blocked memory layout, whereas its PRelu operator needs a reorder before and after.
    */
   private addPrelu(input: string, slopes: tf.Tensor): string {
+    const negated = this.addChannelScale(input, tf.fill([slopes.size], -1));
+    const negativePart = this.builder.addNode('Relu', [negated]);
     return this.builder.addNode('Add', [
-      this.addChannelScale(input, slopes),
-      this.addChannelScale(this.builder.addNode('Relu', [input]), tf.sub(1, slopes)),
+      this.addChannelScale(negativePart, tf.sub(1, slopes)),
+      input,
     ]);
+  }
+
+  /** Follows the first input of each node back to the convolution that sets the channel count. */
+  private getChannelCount(name: string): number {
+    const node = this.getNode(name);
+    if (node.op === '_FusedConv2D') return this.getWeight(node, 2).size;
+    if (node.op === 'Pad') return this.getPaddedChannelCount(node);
+    return this.getChannelCount(node.input?.[0] ?? '');
+  }
+
+  /** MediaPipe's Pad nodes only append channels. */
+  private getPaddedChannelCount(node: TensorFlowNode): number {
+    const appendedCount = this.getWeight(node, 1).dataSync().at(-1)!;
+    const inputCount = this.getChannelCount(node.input?.[0] ?? '');
+    // Padding from 24 to 48 channels starts from the aligned 32.
+    const isAligned = appendedCount === UNALIGNED_CHANNEL_COUNT;
+    return inputCount + appendedCount - (isAligned ? ADDED_CHANNEL_COUNT : 0);
+  }
+
+  /** An identity convolution, because the Pad operator would leave the blocked memory layout. */
+  private addChannelPadding(node: TensorFlowNode, input: string): string {
+    const inputCount = this.getChannelCount(node.input?.[0] ?? '');
+    const identity = tf.eye(this.getPaddedChannelCount(node), inputCount);
+    const filter = this.addWeight(tf.reshape(identity, [-1, inputCount, 1, 1]));
+    return this.builder.addNode('Conv', [input, filter]);
   }
 
   private addFusedConvolution(node: TensorFlowNode, input: string): string {
@@ -113,15 +142,8 @@ export class GraphConverter {
           ...getWindowAttributes(node),
           kernel_shape: getSpatialAttribute(node, 'ksize'),
         });
-      case 'Pad': {
-        const paddings = this.getWeight(node, 1).dataSync();
-        const pads = [0, 1].flatMap((end) => NCHW_AXES.map((axis) => paddings[axis * 2 + end]!));
-        // Padding from 24 to 48 channels now starts from 32.
-        const alignedPads = pads.map((count) =>
-          count === UNALIGNED_CHANNEL_COUNT ? count - ADDED_CHANNEL_COUNT : count,
-        );
-        return builder.addNode('Pad', [input, builder.addIntegers(alignedPads)]);
-      }
+      case 'Pad':
+        return this.addChannelPadding(node, input);
       case 'Reshape': {
         const channelsLast = builder.addNode('Transpose', [input], { perm: [0, 2, 3, 1] });
         const shape = builder.addIntegers([...this.getWeight(node, 1).dataSync()]);

@@ -15,6 +15,8 @@ export interface Photo {
 }
 
 const MAX_SAMPLES_PER_AXIS = 3;
+/** Averaged samples this far apart read the nearest pixel, which is faster than interpolating. */
+const MIN_NEAREST_SPACING_PIXELS = 2;
 const TARGET_MEAN_VALUE = 0.45;
 const MAX_EXPOSURE_GAIN = 4;
 
@@ -66,7 +68,7 @@ function interpolateChannel(
 
 /**
  * Resamples the square from -0.5 to 0.5 of `region` as planar RGB from 0 to 1, `size` pixels on
- * each side. A reduction averages up to `maxSamplesPerAxis` squared bilinear samples per pixel.
+ * each side. A reduction averages up to `maxSamplesPerAxis` squared samples per pixel.
  */
 export function sampleRegion(
   photo: Photo,
@@ -78,12 +80,17 @@ export function sampleRegion(
   const { xAxis, yAxis } = region;
   const reduction = getFrameSize(region) / size;
   const samplesPerAxis = clampValue(Math.round(Math.sqrt(reduction)), 1, maxSamplesPerAxis);
+  const isInterpolated =
+    samplesPerAxis === 1 || reduction / samplesPerAxis < MIN_NEAREST_SPACING_PIXELS;
   const step = 1 / (size * samplesPerAxis);
   const firstSample = mapToPhoto(region, { x: step / 2 - 0.5, y: step / 2 - 0.5 });
   // Pixel centres are at half-integer coordinates.
-  const [startX, startY] = [firstSample.x - 0.5, firstSample.y - 0.5];
-  const [columnStepX, columnStepY] = [xAxis.x * step, xAxis.y * step];
-  const [rowStepX, rowStepY] = [yAxis.x * step, yAxis.y * step];
+  const startX = firstSample.x - 0.5;
+  const startY = firstSample.y - 0.5;
+  const columnStepX = xAxis.x * step;
+  const columnStepY = xAxis.y * step;
+  const rowStepX = yAxis.x * step;
+  const rowStepY = yAxis.y * step;
   const sampleWeight = 1 / (255 * samplesPerAxis ** 2);
   const planeLength = size * size;
   const planes = new Float32Array(3 * planeLength);
@@ -99,7 +106,11 @@ export function sampleRegion(
         for (let u = column * samplesPerAxis; u < (column + 1) * samplesPerAxis; u += 1) {
           const x = startX + u * columnStepX + v * rowStepX;
           const y = startY + u * columnStepY + v * rowStepY;
-          if (x >= 0 && y >= 0 && x < width - 1 && y < height - 1) {
+          if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) {
+            red += fillColor[0];
+            green += fillColor[1];
+            blue += fillColor[2];
+          } else if (isInterpolated) {
             const left = Math.floor(x);
             const top = Math.floor(y);
             const offset = top * rowLength + left * 3;
@@ -107,9 +118,10 @@ export function sampleRegion(
             green += interpolateChannel(pixels, offset + 1, rowLength, x - left, y - top);
             blue += interpolateChannel(pixels, offset + 2, rowLength, x - left, y - top);
           } else {
-            red += fillColor[0];
-            green += fillColor[1];
-            blue += fillColor[2];
+            const offset = Math.floor(y + 0.5) * rowLength + Math.floor(x + 0.5) * 3;
+            red += pixels[offset]!;
+            green += pixels[offset + 1]!;
+            blue += pixels[offset + 2]!;
           }
         }
       }

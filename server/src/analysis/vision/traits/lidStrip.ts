@@ -1,7 +1,7 @@
 import { interpolatePolyline, mapToFrame } from '../geometry';
 import { type EyeLandmarks, getEyeFrame } from '../landmarks/eyeLandmarks';
 import { type LumaSampler, toLogLuma } from '../lumaSampler';
-import { clampValue, createRange, getDotProduct, getSum } from '../statistics';
+import { clampValue, createRange, getSum } from '../statistics';
 
 /** The skin above the lash line, straightened so that the lash line is one row. */
 export interface LidStrip {
@@ -19,16 +19,18 @@ export const ROW_SPACING = 0.01;
 
 const ROW_SMOOTHING_SIGMA = 1.3;
 const COLUMN_SMOOTHING_SIGMA = 1;
+const SMOOTHING_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 
 function smoothValues(values: number[], sigma: number): number[] {
-  const offsets = [-3, -2, -1, 0, 1, 2, 3];
-  const weights = offsets.map((offset) => Math.exp(-(offset ** 2) / (2 * sigma ** 2)));
+  const weights = SMOOTHING_OFFSETS.map((offset) => Math.exp(-(offset ** 2) / (2 * sigma ** 2)));
   const weightSum = getSum(weights);
   return values.map((_, index) => {
-    const window = offsets.map(
-      (offset) => values[clampValue(index + offset, 0, values.length - 1)]!,
-    );
-    return getDotProduct(window, weights) / weightSum;
+    let sum = 0;
+    for (let tap = 0; tap < weights.length; tap += 1) {
+      const sourceIndex = clampValue(index + SMOOTHING_OFFSETS[tap]!, 0, values.length - 1);
+      sum += values[sourceIndex]! * weights[tap]!;
+    }
+    return sum / weightSum;
   });
 }
 

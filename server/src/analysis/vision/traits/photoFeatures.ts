@@ -51,6 +51,10 @@ export interface PhotoFeatures {
 }
 
 const PATCH_SIZE_PIXELS = 120;
+/** In the eye's frame. */
+const SHARPNESS_POINTS = createRange(-0.2, 0.3, 26).flatMap((y) =>
+  createRange(0.1, 0.9, 41).map((x) => ({ x, y })),
+);
 
 /** The angle against the line through both eyes, which removes the roll of the head. */
 function getTiltDegrees(eye: EyeLandmarks, otherEye: EyeLandmarks): number {
@@ -94,14 +98,13 @@ function measureBrightness(sampleLuma: LumaSampler, eye: EyeLandmarks): number {
 
 /** Compares the luma steps over a short and a long distance. Blur weakens the short ones more. */
 function measureSharpness(sampleLuma: LumaSampler): number {
+  const logLumas = SHARPNESS_POINTS.map((point) => toLogLuma(sampleLuma(point)));
   const getStepEnergy = (xStep: number, yStep: number) =>
     getMean(
-      createRange(-0.2, 0.3, 26).flatMap((y) =>
-        createRange(0.1, 0.9, 41).map((x) => {
-          const nextLuma = sampleLuma({ x: x + xStep, y: y + yStep });
-          return (toLogLuma(nextLuma) - toLogLuma(sampleLuma({ x, y }))) ** 2;
-        }),
-      ),
+      SHARPNESS_POINTS.map(({ x, y }, index) => {
+        const nextLuma = sampleLuma({ x: x + xStep, y: y + yStep });
+        return (toLogLuma(nextLuma) - logLumas[index]!) ** 2;
+      }),
     );
   const horizontal = getStepEnergy(0.03, 0) / getStepEnergy(0.09, 0);
   const vertical = getStepEnergy(0, 0.03) / getStepEnergy(0, 0.09);
