@@ -4,12 +4,11 @@ import '@tensorflow/tfjs-backend-wasm';
 import * as tf from '@tensorflow/tfjs-core';
 import { resolveServerPath } from '../../src/serverPaths';
 import { GraphConverter } from './graphConversion';
-import type { InputShape } from './onnxGraphBuilder';
 import { readTensorFlowGraph } from './tensorFlowGraph';
 
 interface ModelDefinition {
   name: string;
-  inputShape: InputShape;
+  inputSize: number;
   /** The TensorFlow node of each ONNX output. */
   outputNodes: Record<string, string>;
 }
@@ -17,7 +16,7 @@ interface ModelDefinition {
 const MODELS: ModelDefinition[] = [
   {
     name: 'blazeface',
-    inputShape: [1, 3, 256, 256],
+    inputSize: 256,
     outputNodes: {
       fineLogits: 'Identity',
       coarseLogits: 'Identity_1',
@@ -27,19 +26,19 @@ const MODELS: ModelDefinition[] = [
   },
   {
     name: 'facemesh',
-    inputShape: [1, 3, 192, 192],
+    inputSize: 192,
     outputNodes: { landmarks: 'Identity_2', probability: 'Identity_1' },
   },
-  { name: 'iris', inputShape: ['batch', 3, 64, 64], outputNodes: { landmarks: 'Identity' } },
+  { name: 'iris', inputSize: 64, outputNodes: { landmarks: 'Identity' } },
 ];
 
 await tf.setBackend('wasm');
-for (const { name, inputShape, outputNodes } of MODELS) {
+for (const { name, inputSize, outputNodes } of MODELS) {
   const converter = new GraphConverter(await readTensorFlowGraph(name));
   const outputs = Object.fromEntries(
     Object.entries(outputNodes).map(([output, node]) => [output, converter.convertValue(node)]),
   );
-  const modelBytes = converter.builder.encodeModel(name, inputShape, outputs);
+  const modelBytes = converter.builder.encodeModel(name, inputSize, outputs);
   await writeFile(resolveServerPath(`models/${name}.onnx`), modelBytes);
   console.log(`models/${name}.onnx: ${modelBytes.length} bytes`);
 }

@@ -7,8 +7,6 @@ const OPSET_VERSION = 13;
 const IR_VERSION = 7;
 
 export type Attributes = Record<string, number | number[] | string>;
-/** NCHW. A string names a dimension of variable size. */
-export type InputShape = (number | string)[];
 
 function encodeAttribute([name, value]: [string, Attributes[string]]) {
   if (typeof value === 'string') return { name, type: AttributeType.STRING, s: Buffer.from(value) };
@@ -41,10 +39,8 @@ export class OnnxGraphBuilder {
   }
 
   /** The input is named `image`. `outputs` maps each public output name to a value name. */
-  encodeModel(name: string, inputShape: InputShape, outputs: Record<string, string>): Uint8Array {
-    const inputDimensions = inputShape.map((size) =>
-      typeof size === 'string' ? { dimParam: size } : { dimValue: size },
-    );
+  encodeModel(name: string, inputSize: number, outputs: Record<string, string>): Uint8Array {
+    const inputDimensions = [1, 3, inputSize, inputSize].map((dimValue) => ({ dimValue }));
     const tensorType = { elemType: DataType.FLOAT };
     const outputNodes = Object.entries(outputs).map(([outputName, valueName]) => ({
       opType: 'Identity',

@@ -86,19 +86,14 @@ export async function predictCrops(
   region: Frame,
   crops: Frame[],
 ): Promise<Point[][]> {
-  const cropRegions = crops.map((crop) => composeFrames(region, crop));
-  const inputLength = 3 * IRIS_INPUT_SIZE ** 2;
-  const batch = new Float32Array(crops.length * inputLength);
-  cropRegions.forEach((cropRegion, index) => {
+  const predictions: Point[][] = [];
+  for (const crop of crops) {
+    const cropRegion = composeFrames(region, crop);
     const planes = normalizeExposure(sampleRegion(photo, cropRegion, IRIS_INPUT_SIZE));
-    batch.set(planes, index * inputLength);
-  });
-  const { landmarks } = await networks.runIris(batch);
-  const outputLength = landmarks.length / crops.length;
-  return cropRegions.map((cropRegion, index) => {
-    const values = landmarks.subarray(index * outputLength, (index + 1) * outputLength);
-    return decodeLandmarks(values, cropRegion, IRIS_INPUT_SIZE);
-  });
+    const { landmarks } = await networks.runIris(planes);
+    predictions.push(decodeLandmarks(landmarks, cropRegion, IRIS_INPUT_SIZE));
+  }
+  return predictions;
 }
 
 export function averagePredictions(side: EyeSide, predictions: Point[][]): EyeLandmarks {

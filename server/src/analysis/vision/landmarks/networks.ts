@@ -2,7 +2,7 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { resolveServerPath } from '../../../serverPaths';
 import { type Frame, mapToPhoto, type Point } from '../geometry';
 
-/** Takes planar RGB and resolves to the named outputs. Only `runIris` accepts a batch of images. */
+/** Takes planar RGB and resolves to the named outputs. */
 type Network<OutputName extends string> = (
   planes: Float32Array,
 ) => Promise<Record<OutputName, Float32Array>>;
@@ -31,9 +31,7 @@ async function loadNetwork<OutputName extends string>(
     interOpNumThreads: 1,
   });
   return async (planes) => {
-    const batchSize = planes.length / (3 * inputSize ** 2);
-    const image = new Tensor(planes, [batchSize, 3, inputSize, inputSize]);
-    const outputs = await session.run({ image });
+    const outputs = await session.run({ image: new Tensor(planes, [1, 3, inputSize, inputSize]) });
     const entries = Object.entries(outputs).map(([name, tensor]) => [name, tensor.data]);
     return Object.fromEntries(entries);
   };
