@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 const USAGE =
-  'Usage: npm run screenshots -- OUTPUT_DIRECTORY [PHOTO_DIRECTORY] [--file NAME] [--title PATTERN] [--size 360x640|430x932]';
+  'Usage: npm run screenshots -- OUTPUT_DIRECTORY [PHOTO_DIRECTORY] [--file NAME] [--title PATTERN] [--size 360x640|430x932|large-text]';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,

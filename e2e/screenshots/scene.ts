@@ -4,6 +4,8 @@ import { test } from '../fixtures';
 
 export interface SceneOptions {
   safeAreaInsets: { top: number; bottom: number };
+  /** The system font scale, or undefined for the default size. */
+  fontScale: number | undefined;
 }
 
 interface SceneFixtures {
@@ -16,7 +18,9 @@ const ANIMATION_DELAY_MS = 700;
 
 export const scene = test.extend<SceneOptions & SceneFixtures>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
-  async page({ page, safeAreaInsets }, provide) {
+  fontScale: [undefined, { option: true }],
+  async page({ page, safeAreaInsets, fontScale }, provide) {
+    await page.addInitScript((scale) => (window.previewFontScale = scale), fontScale);
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     await provide(page);
