@@ -16,7 +16,7 @@ export function ActivityPill({ label, tone = 'info', onPress }: ActivityPillProp
   const pill = (
     <View role="status" aria-live="polite" style={styles.pill}>
       <View style={[styles.dot, { backgroundColor: colors[STATUS_TONES[tone].foreground] }]} />
-      <AppText variant="caption" font="medium" style={styles.label}>
+      <AppText variant="caption" font="medium" maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </AppText>
       {onPress && <Icon name="chevron-right" size={16} color="textSecondary" />}

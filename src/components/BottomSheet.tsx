@@ -96,7 +96,7 @@ function SheetPanel({ isVisible, title, onClose, children, footer, hasOwnList }:
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <AppText variant="heading" role="heading" numberOfLines={2} style={styles.expanded}>
+              <AppText variant="heading" role="heading" numberOfLines={3} style={styles.expanded}>
                 {title}
               </AppText>
               <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />

@@ -37,7 +37,6 @@ export function ChoiceChip({
           variant="label"
           font={isSelected ? 'semiBold' : 'medium'}
           color={color}
-          numberOfLines={1}
           style={styles.label}
         >
           {label}
@@ -48,7 +47,7 @@ export function ChoiceChip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: { maxWidth: '100%', paddingVertical: (sizes.touchTarget - sizes.chip) / 2 },
   chip: {
     minHeight: sizes.chip,
     minWidth: sizes.touchTarget,

@@ -55,12 +55,12 @@ function ConfirmationAlert({
         onAccessibilityEscape={cancel}
         style={[styles.card, entryStyle]}
       >
-        <ScrollView contentContainerStyle={styles.texts}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.texts}>
           <AppText variant="heading" role="heading" align="center">
             {title}
           </AppText>
           {!!message && (
-            <AppText color="textSecondary" align="center">
+            <AppText color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
               {message}
             </AppText>
           )}
@@ -101,11 +101,11 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
   const confirm = useCallback<Confirm>(
     (options) =>
       new Promise((resolve) => {
-        function onAnswer(isConfirmed: boolean) {
+        function handleAnswer(isConfirmed: boolean) {
           setAlert(null);
           resolve(isConfirmed);
         }
-        setAlert({ ...options, onAnswer });
+        setAlert({ ...options, onAnswer: handleAnswer });
       }),
     [],
   );

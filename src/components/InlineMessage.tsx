@@ -22,6 +22,6 @@ export function InlineMessage({ message, tone = 'danger' }: InlineMessageProps) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   message: { flex: 1 },
 });

@@ -49,7 +49,7 @@ export function ListRow({
         <AppText
           font="semiBold"
           color={isDestructive ? 'danger' : 'textPrimary'}
-          numberOfLines={isLargeText ? 4 : 2}
+          numberOfLines={isLargeText ? undefined : 2}
         >
           {title}
         </AppText>

@@ -14,6 +14,7 @@ import { InlineMessage } from './InlineMessage';
 import { EyeIllustration, ILLUSTRATION_DESIGN } from './lashes/EyeIllustration';
 import { ZoneDiagram } from './lashes/ZoneDiagram';
 import { ScalePressable } from './ScalePressable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface RolePickerProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -29,6 +30,7 @@ interface RoleCardProps {
 }
 
 function RoleCard({ title, description, isSelected, onSelect, children }: RoleCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <ScalePressable
       role="radio"
@@ -37,9 +39,9 @@ function RoleCard({ title, description, isSelected, onSelect, children }: RoleCa
       aria-checked={isSelected}
       hasHaptic
       onPress={onSelect}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={[styles.card, !isLargeText && styles.column, isSelected && styles.selectedCard]}
     >
-      {children}
+      {!isLargeText && children}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <AppText variant="label" style={styles.title}>
@@ -62,9 +64,14 @@ function RoleCard({ title, description, isSelected, onSelect, children }: RoleCa
 /** Two illustrated cards bound to a form's role field. */
 export function RolePicker<Values extends FieldValues>({ control, name }: RolePickerProps<Values>) {
   const { field, fieldState } = useController({ control, name });
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View role="radiogroup" accessibilityLabel="How you use Lashline" style={styles.cards}>
+      <View
+        role="radiogroup"
+        accessibilityLabel="How you use Lashline"
+        style={[styles.cards, !isLargeText && styles.row]}
+      >
         <RoleCard
           title="Lash artist"
           description="Clients, lash maps and bookings"
@@ -89,9 +96,10 @@ export function RolePicker<Values extends FieldValues>({ control, name }: RolePi
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  cards: { flexDirection: 'row', gap: spacing.sm },
+  cards: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   card: {
-    flex: 1,
     padding: 6,
     borderRadius: radii.card,
     borderWidth: 1.5,

@@ -40,7 +40,8 @@ export function ScreenHeader({
         <AppText
           variant="navigationTitle"
           role="heading"
-          numberOfLines={1}
+          align="center"
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >

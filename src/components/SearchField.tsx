@@ -1,6 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, radii, spacing } from '../config/theme';
-import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -21,7 +20,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         placeholderTextColor={colors.textTertiary}
         selectionColor={colors.accent}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.text}
+        maxFontSizeMultiplier={1.3}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

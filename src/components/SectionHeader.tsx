@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../config/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { ScalePressable } from './ScalePressable';
 
 interface SectionHeaderProps {
@@ -20,7 +20,12 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
           onPress={() => action.onPress()}
           style={styles.action}
         >
-          <AppText variant="label" font="medium" color="accent">
+          <AppText
+            variant="label"
+            font="medium"
+            color="accent"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+          >
             {action.label}
           </AppText>
         </ScalePressable>

@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 font={isSelected ? 'semiBold' : 'medium'}
                 color={isSelected ? 'onAccent' : 'textSecondary'}
-                numberOfLines={1}
+                align="center"
                 maxFontSizeMultiplier={1.4}
               >
                 {option.label}

@@ -19,7 +19,7 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps) {
             {overline}
           </AppText>
         )}
-        <AppText variant="title" role="heading" numberOfLines={1}>
+        <AppText variant="title" role="heading" numberOfLines={2}>
           {title}
         </AppText>
       </View>

@@ -20,7 +20,7 @@ function ToastBanner({ message, tone }: ToastBannerProps) {
   return (
     <View style={styles.banner}>
       <Icon name={icon} color={foreground} />
-      <AppText variant="label" font="medium" style={styles.message}>
+      <AppText variant="label" font="medium" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </AppText>
     </View>
