@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { afterAll, expect } from 'vitest';
+import { afterAll, expect, vi } from 'vitest';
 import type { GoogleEvent } from '../dev/google/accounts';
 import { startGoogleStandIn } from '../dev/google/googleStandIn';
 import { connectGoogleAccount } from '../dev/google/testAccount';
@@ -34,15 +34,17 @@ export async function setUpServerWithGoogle() {
     return queryRows<{ id: number; hasFailed: boolean }>(
       server.pool,
       sql`SELECT id, last_error IS NOT NULL AND locked_at IS NULL AS has_failed
-          FROM graphile_worker.jobs WHERE queue_name = ${`google:${user.id}`}`,
+          FROM graphile_worker._private_jobs
+          WHERE job_queue_id IS NOT NULL AND payload ->> 'ownerId' = ${user.id}`,
     );
   }
 
   /** Waits until each of the account's Google writes has succeeded or is waiting for a retry. */
   async function waitForWrites(account: TestAccount): Promise<void> {
-    await expect
-      .poll(async () => (await listJobs(account)).every(({ hasFailed }) => hasFailed), POLL_OPTIONS)
-      .toBe(true);
+    await vi.waitUntil(
+      async () => (await listJobs(account)).every(({ hasFailed }) => hasFailed),
+      POLL_OPTIONS,
+    );
   }
 
   return {

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
-import { cancelFutureAppointments } from '../booking/appointmentDeletion';
+import { cancelAndDeleteAppointments } from '../booking/appointmentDeletion';
+import { selectUpcomingAppointments } from '../booking/appointmentQueries';
 import { enqueueGoogleDisconnect } from '../calendars/enqueue';
 import { runOwnerTransaction } from '../database/transaction';
 import { enqueueJob } from '../jobs/enqueue';
@@ -9,7 +10,8 @@ import { deleteUser } from './userQueries';
 /** Every owned row cascades from the user. The jobs carry what they need and run afterwards. */
 export function deleteAccountData(pool: Pool, ownerId: string): Promise<void> {
   return runOwnerTransaction(pool, ownerId, async (transaction) => {
-    await cancelFutureAppointments(transaction, ownerId);
+    const appointments = await selectUpcomingAppointments(transaction, ownerId);
+    await cancelAndDeleteAppointments(transaction, ownerId, appointments);
     await enqueueGoogleDisconnect(transaction, ownerId);
     const encryptedToken = await selectAppleRefreshToken(transaction, ownerId);
     if (encryptedToken) await enqueueJob(transaction, 'revoke_apple_grant', { encryptedToken });

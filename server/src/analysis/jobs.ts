@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { runOwnerTransaction } from '../database/transaction';
+import { runOwnerTransaction, runTransaction } from '../database/transaction';
 import type { JobDefinitions } from '../jobs/jobDefinitions';
 import { getMediaFilePath } from '../media/files';
 import type { Analysis, EyeSide } from '../types/api.generated';
@@ -7,8 +7,8 @@ import type { Dependencies } from '../types/dependencies';
 import type { EyeAnalysis } from '../types/eyeAnalyzer';
 import { announceAnalysisEnd } from './completion';
 import {
+  failPendingAnalyses,
   selectAnalysis,
-  selectPendingAnalysesBefore,
   selectPendingMediaId,
   updateAnalysis,
 } from './queries';
@@ -49,9 +49,9 @@ async function endAnalysis(
 
 export async function failStaleAnalyses(pool: Pool): Promise<void> {
   const createdBefore = new Date(Date.now() - STALE_ANALYSIS_AGE_MS);
-  for (const analysis of await selectPendingAnalysesBefore(pool, createdBefore)) {
-    await endAnalysis(pool, analysis, { error: ANALYSIS_FAULT_MESSAGE });
-  }
+  await runTransaction(pool, (transaction) =>
+    failPendingAnalyses(transaction, createdBefore, ANALYSIS_FAULT_MESSAGE),
+  );
 }
 
 export function createAnalysisJobs(dependencies: Dependencies): JobDefinitions {

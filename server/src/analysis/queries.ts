@@ -7,6 +7,7 @@ import {
   queryRows,
   toJsonb,
 } from '../database/query';
+import type { Transaction } from '../database/transaction';
 import type { Analysis } from '../types/api.generated';
 
 type NewAnalysis = Pick<Analysis, 'id' | 'photoId' | 'answers'>;
@@ -51,14 +52,23 @@ export async function selectPendingMediaId(
   return row?.mediaId;
 }
 
-export function selectPendingAnalysesBefore(
-  database: Queryable,
+/** Fails the pending analyses of every owner that were created before createdBefore. */
+export async function failPendingAnalyses(
+  transaction: Transaction,
   createdBefore: Date,
-): Promise<Pick<Analysis, 'id' | 'ownerId'>[]> {
-  return queryRows(
-    database,
-    sql`SELECT id, owner_id FROM analyses
-        WHERE status = 'pending' AND created_at < ${createdBefore}`,
+  error: string,
+): Promise<void> {
+  const isStale = sql`status = 'pending' AND created_at < ${createdBefore}`;
+  // As in runOwnerTransaction, the owners are locked before their rows.
+  await executeStatement(
+    transaction,
+    sql`SELECT FROM users WHERE id IN (SELECT owner_id FROM analyses WHERE ${isStale})
+        ORDER BY id FOR NO KEY UPDATE`,
+  );
+  await executeStatement(
+    transaction,
+    sql`UPDATE analyses SET status = 'failed', error = ${error}, updated_at = clock_timestamp()
+        WHERE ${isStale}`,
   );
 }
 

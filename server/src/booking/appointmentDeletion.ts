@@ -1,21 +1,40 @@
 import { enqueueCalendarWrites } from '../calendars/enqueue';
 import type { Transaction } from '../database/transaction';
+import { enqueueAppointmentEmails } from '../email/appointmentEmails';
 import type { Appointment } from '../types/api.generated';
 import {
   anonymizeClientAppointments,
-  deleteAppointmentRow,
+  deleteAppointmentRows,
+  markAppointmentsCancelled,
   selectClientAppointments,
-  selectUpcomingAppointments,
 } from './appointmentQueries';
-import { isUpcoming } from './appointmentRules';
-import { changeAppointment } from './appointments';
+import { chooseEmailKind, isUpcoming } from './appointmentRules';
+
+function getIds(appointments: Appointment[]): string[] {
+  return appointments.map(({ id }) => id);
+}
+
+/** Deletes appointments, and mails the cancellation of those that are upcoming and confirmed. */
+export async function cancelAndDeleteAppointments(
+  transaction: Transaction,
+  ownerId: string,
+  appointments: Appointment[],
+): Promise<void> {
+  const announcedIds = getIds(
+    appointments
+      .filter(isUpcoming)
+      .filter((appointment) =>
+        chooseEmailKind(appointment, { ...appointment, status: 'cancelled' }),
+      ),
+  );
+  await markAppointmentsCancelled(transaction, ownerId, announcedIds);
+  await enqueueAppointmentEmails(transaction, ownerId, announcedIds, 'cancel');
+  await deleteAppointmentRows(transaction, ownerId, getIds(appointments));
+}
 
 /** Deletes the appointment and its calendar event. An upcoming one is cancelled first. */
 export async function deleteAppointment(transaction: Transaction, appointment: Appointment) {
-  if (isUpcoming(appointment)) {
-    await changeAppointment(transaction, appointment, { status: 'cancelled' });
-  }
-  await deleteAppointmentRow(transaction, appointment);
+  await cancelAndDeleteAppointments(transaction, appointment.ownerId, [appointment]);
   await enqueueCalendarWrites(transaction, appointment.ownerId, [appointment.id]);
 }
 
@@ -29,18 +48,9 @@ export async function deleteClientAppointments(
   clientId: string,
 ): Promise<void> {
   const appointments = await selectClientAppointments(transaction, ownerId, clientId);
-  for (const appointment of appointments.filter(({ start }) => Date.parse(start) > Date.now())) {
-    await deleteAppointment(transaction, appointment);
-  }
+  const futureAppointments = appointments.filter(({ start }) => Date.parse(start) > Date.now());
+  await cancelAndDeleteAppointments(transaction, ownerId, futureAppointments);
   await anonymizeClientAppointments(transaction, ownerId, clientId);
-  // The jobs rewrite the remaining calendar events without the client's name.
-  const appointmentIds = appointments.map(({ id }) => id);
-  await enqueueCalendarWrites(transaction, ownerId, appointmentIds);
-}
-
-/** Cancels every upcoming appointment. Call it before deleting the account. */
-export async function cancelFutureAppointments(transaction: Transaction, ownerId: string) {
-  for (const appointment of await selectUpcomingAppointments(transaction, ownerId)) {
-    await changeAppointment(transaction, appointment, { status: 'cancelled' });
-  }
+  // The jobs delete the future events, and rewrite the past ones without the client's name.
+  await enqueueCalendarWrites(transaction, ownerId, getIds(appointments));
 }

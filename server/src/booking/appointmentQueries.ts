@@ -150,10 +150,27 @@ export function updateAppointment(
   );
 }
 
-export async function deleteAppointmentRow(transaction: Transaction, { ownerId, id }: Appointment) {
+export async function markAppointmentsCancelled(
+  transaction: Transaction,
+  ownerId: string,
+  ids: string[],
+): Promise<void> {
   await executeStatement(
     transaction,
-    sql`DELETE FROM appointments WHERE owner_id = ${ownerId} AND id = ${id}`,
+    sql`UPDATE appointments
+        SET status = 'cancelled', sequence = sequence + 1, updated_at = clock_timestamp()
+        WHERE owner_id = ${ownerId} AND id = ANY (${ids}::uuid[])`,
+  );
+}
+
+export async function deleteAppointmentRows(
+  transaction: Transaction,
+  ownerId: string,
+  ids: string[],
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    sql`DELETE FROM appointments WHERE owner_id = ${ownerId} AND id = ANY (${ids}::uuid[])`,
   );
 }
 

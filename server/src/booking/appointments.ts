@@ -39,7 +39,7 @@ async function enqueueAnnouncements(
   next: NewAppointment,
 ): Promise<void> {
   const emailKind = chooseEmailKind(previous, next);
-  if (emailKind) await enqueueAppointmentEmails(transaction, next.id, emailKind);
+  if (emailKind) await enqueueAppointmentEmails(transaction, next.ownerId, [next.id], emailKind);
   await enqueueCalendarWrites(transaction, next.ownerId, [next.id]);
 }
 

@@ -1,7 +1,6 @@
-import sql from 'sql-template-tag';
-import { executeStatement, type Queryable } from '../database/query';
+import type { Queryable } from '../database/query';
 import type { Transaction } from '../database/transaction';
-import { enqueueJob } from '../jobs/enqueue';
+import { enqueueJob, enqueueJobs } from '../jobs/enqueue';
 import { deleteGoogleConnection, selectActiveGoogleConnection } from './connectionQueries';
 
 /** An owner's writes share one queue, so that they reach Google one at a time. */
@@ -19,13 +18,12 @@ export async function enqueueCalendarWrites(
   appointmentIds: string[],
 ): Promise<void> {
   if (!(await selectActiveGoogleConnection(transaction, ownerId))) return;
-  await executeStatement(
-    transaction,
-    sql`SELECT graphile_worker.add_job(
-          'write_google_event', json_build_object('ownerId', ${ownerId}::text, 'appointmentId', id),
-          job_key => 'write_google_event:' || id, queue_name => ${getQueueName(ownerId)})
-        FROM unnest(${appointmentIds}::text[]) AS id`,
-  );
+  const jobs = appointmentIds.map((appointmentId) => ({
+    payload: { ownerId, appointmentId },
+    jobKey: `write_google_event:${appointmentId}`,
+    queueName: getQueueName(ownerId),
+  }));
+  await enqueueJobs(transaction, 'write_google_event', jobs);
 }
 
 export function enqueueGoogleExport(database: Queryable, ownerId: string): Promise<void> {

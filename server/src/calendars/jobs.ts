@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { enqueueJob } from '../jobs/enqueue';
+import type { Pool } from 'pg';
+import { enqueueJobs } from '../jobs/enqueue';
 import type { JobDefinitions } from '../jobs/jobDefinitions';
 import type { Dependencies } from '../types/dependencies';
 import { type GoogleConnection, selectActiveGoogleOwners } from './connectionQueries';
@@ -23,24 +24,18 @@ declare global {
 const READ_JITTER_MS = 60_000;
 const READ_MAX_ATTEMPTS = 5;
 
+export async function scheduleGoogleReads(pool: Pool): Promise<void> {
+  const jobs = (await selectActiveGoogleOwners(pool)).map(({ ownerId }) => ({
+    payload: { ownerId },
+    jobKey: `read_google_busy_times:${ownerId}`,
+    runAt: new Date(Date.now() + randomInt(READ_JITTER_MS)),
+    maxAttempts: READ_MAX_ATTEMPTS,
+  }));
+  await enqueueJobs(pool, 'read_google_busy_times', jobs);
+}
+
 export function createCalendarJobs(dependencies: Dependencies): JobDefinitions {
   const { logger, pool } = dependencies;
-
-  async function scheduleGoogleReads() {
-    for (const { ownerId } of await selectActiveGoogleOwners(pool)) {
-      await enqueueJob(
-        pool,
-        'read_google_busy_times',
-        { ownerId },
-        {
-          jobKey: `read_google_busy_times:${ownerId}`,
-          runAt: new Date(Date.now() + randomInt(READ_JITTER_MS)),
-          maxAttempts: READ_MAX_ATTEMPTS,
-        },
-      );
-    }
-  }
-
   return {
     tasks: {
       write_google_event: ({ ownerId, appointmentId }) =>
@@ -51,7 +46,7 @@ export function createCalendarJobs(dependencies: Dependencies): JobDefinitions {
       export_google_events: ({ ownerId }) => exportGoogleEvents(dependencies, ownerId),
       disconnect_google: (connection) => disconnectGoogle(dependencies, connection),
       read_google_busy_times: ({ ownerId }) => readGoogleBusyTimes(dependencies, ownerId),
-      schedule_google_reads: scheduleGoogleReads,
+      schedule_google_reads: () => scheduleGoogleReads(pool),
     },
     cronItems: [{ task: 'schedule_google_reads', match: '*/15 * * * *' }],
   };

@@ -1,63 +1,74 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../booking/timeZone';
 import { checkCalendarConnected } from '../calendars/connectionQueries';
 import type { Transaction } from '../database/transaction';
 import { requireFound } from '../http/HttpError';
-import { enqueueJob, removeJob } from '../jobs/enqueue';
-import { deleteFailedEmailLogs, insertEmailLog, selectAppointmentDetails } from './queries';
-import type { AppointmentDetails, EmailKind, Party } from './types';
+import { enqueueJobs, removeJobs } from '../jobs/enqueue';
+import {
+  deleteFailedEmailLogs,
+  insertEmailLogs,
+  selectAppointmentDetails,
+  selectAppointmentDetailsByIds,
+} from './queries';
+import type { AppointmentDetails, AppointmentEmail, EmailKind, Party } from './types';
 
-/** Logs and enqueues one mail. A party without an address is skipped. */
-async function enqueueEmail(
+const PARTIES: Party[] = ['client', 'artist'];
+
+/** Logs and enqueues mails about one owner's appointments. A party without an address is skipped. */
+async function enqueueEmails(
   transaction: Transaction,
-  appointment: AppointmentDetails,
-  party: Party,
-  kind: EmailKind,
+  ownerId: string,
+  requests: Pick<AppointmentEmail, 'appointment' | 'party' | 'kind'>[],
 ): Promise<void> {
-  const recipient = party === 'artist' ? appointment.artistEmail : appointment.clientEmail;
-  if (!recipient) return;
-
-  const log = { appointmentId: appointment.id, recipient, party, kind };
-  await enqueueJob(transaction, 'send_appointment_email', {
-    emailLogId: await insertEmailLog(transaction, log),
-    kind,
-    party,
-    recipient,
+  const isCalendarConnected = await checkCalendarConnected(transaction, ownerId);
+  const emails = requests.flatMap(({ appointment, party, kind }): AppointmentEmail[] => {
+    const recipient = party === 'artist' ? appointment.artistEmail : appointment.clientEmail;
+    if (!recipient) return [];
     // A connected calendar already receives the event; an attachment would duplicate it.
-    hasCalendarAttachment:
-      party === 'client' || !(await checkCalendarConnected(transaction, appointment.ownerId)),
-    appointment,
+    const hasCalendarAttachment = party === 'client' || !isCalendarConnected;
+    const emailLogId = randomUUID();
+    return [{ emailLogId, kind, party, recipient, hasCalendarAttachment, appointment }];
   });
+  await insertEmailLogs(transaction, emails);
+  const jobs = emails.map((payload) => ({ payload }));
+  await enqueueJobs(transaction, 'send_appointment_email', jobs);
 }
 
-/** Replaces the appointment's waiting reminder. One that is cancelled or too near gets none. */
-async function scheduleReminder(transaction: Transaction, appointment: AppointmentDetails) {
-  const { id, ownerId, start, status } = appointment;
-  const jobKey = `remind_client:${id}`;
-  const runAt = new Date(Date.parse(start) - DAY_MS);
-  if (status === 'cancelled' || runAt.getTime() <= Date.now()) {
-    return removeJob(transaction, jobKey);
-  }
-  await enqueueJob(
-    transaction,
-    'remind_client',
-    { ownerId, appointmentId: id, start },
-    { runAt, jobKey },
-  );
+/** Replaces the appointments' waiting reminders. One that is cancelled or too near gets none. */
+async function replaceReminders(transaction: Transaction, appointments: AppointmentDetails[]) {
+  const getJobKey = ({ id }: AppointmentDetails) => `remind_client:${id}`;
+  const jobs = appointments
+    .filter(({ status }) => status !== 'cancelled')
+    .map((appointment) => ({
+      payload: {
+        ownerId: appointment.ownerId,
+        appointmentId: appointment.id,
+        start: appointment.start,
+      },
+      runAt: new Date(Date.parse(appointment.start) - DAY_MS),
+      jobKey: getJobKey(appointment),
+    }))
+    .filter(({ runAt }) => runAt.getTime() > Date.now());
+  await removeJobs(transaction, appointments.map(getJobKey));
+  await enqueueJobs(transaction, 'remind_client', jobs);
 }
 
 /**
- * Enqueues the mails to both parties and schedules the client's reminder. Call it after the
- * appointment is changed, and before its client or its owner is deleted.
+ * Enqueues the mails to both parties and schedules the clients' reminders. Call it after the
+ * appointments are changed, and before their client or their owner is deleted.
  */
 export async function enqueueAppointmentEmails(
   transaction: Transaction,
-  appointmentId: string,
+  ownerId: string,
+  appointmentIds: string[],
   kind: Exclude<EmailKind, 'reminder'>,
 ): Promise<void> {
-  const appointment = requireFound(await selectAppointmentDetails(transaction, appointmentId));
-  await enqueueEmail(transaction, appointment, 'client', kind);
-  await enqueueEmail(transaction, appointment, 'artist', kind);
-  await scheduleReminder(transaction, appointment);
+  const appointments = await selectAppointmentDetailsByIds(transaction, appointmentIds);
+  const requests = appointments.flatMap((appointment) =>
+    PARTIES.map((party) => ({ appointment, party, kind })),
+  );
+  await enqueueEmails(transaction, ownerId, requests);
+  await replaceReminders(transaction, appointments);
 }
 
 /** Enqueues the reminder only if the appointment is still confirmed for `start`, in the future. */
@@ -68,9 +79,10 @@ export async function enqueueReminderEmail(
 ): Promise<void> {
   const appointment = await selectAppointmentDetails(transaction, appointmentId);
   if (appointment?.status !== 'confirmed' || appointment.start !== start) return;
-  if (Date.parse(start) > Date.now()) {
-    await enqueueEmail(transaction, appointment, 'client', 'reminder');
-  }
+  if (Date.parse(start) <= Date.now()) return;
+  await enqueueEmails(transaction, appointment.ownerId, [
+    { appointment, party: 'client', kind: 'reminder' },
+  ]);
 }
 
 function getResendKind(failedKind: EmailKind, { status }: AppointmentDetails): EmailKind {
@@ -87,7 +99,8 @@ export async function resendFailedEmails(
   appointmentId: string,
 ): Promise<void> {
   const appointment = requireFound(await selectAppointmentDetails(transaction, appointmentId));
-  for (const { party, kind } of await deleteFailedEmailLogs(transaction, appointmentId)) {
-    await enqueueEmail(transaction, appointment, party, getResendKind(kind, appointment));
-  }
+  const requests = (await deleteFailedEmailLogs(transaction, appointmentId)).map(
+    ({ party, kind }) => ({ appointment, party, kind: getResendKind(kind, appointment) }),
+  );
+  await enqueueEmails(transaction, appointment.ownerId, requests);
 }

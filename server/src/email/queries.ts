@@ -1,20 +1,14 @@
 import sql from 'sql-template-tag';
-import {
-  executeStatement,
-  type Queryable,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-} from '../database/query';
+import { executeStatement, type Queryable, queryRows } from '../database/query';
 import type { Transaction } from '../database/transaction';
 import type { EmailLog } from '../types/api.generated';
-import type { AppointmentDetails, EmailKind, Party } from './types';
+import type { AppointmentDetails, AppointmentEmail, EmailKind, Party } from './types';
 
-export function selectAppointmentDetails(
+export function selectAppointmentDetailsByIds(
   database: Queryable,
-  appointmentId: string,
-): Promise<AppointmentDetails | undefined> {
-  return queryOptionalRow(
+  appointmentIds: string[],
+): Promise<AppointmentDetails[]> {
+  return queryRows(
     database,
     sql`SELECT appointments.id, appointments.owner_id, status, appointments.source,
                starts_at AS start, ends_at AS "end", sequence, service_name, price_text,
@@ -31,21 +25,33 @@ export function selectAppointmentDetails(
         LEFT JOIN clients ON clients.id = appointments.client_id
         LEFT JOIN studios ON studios.owner_id = users.id
         LEFT JOIN availability ON availability.owner_id = users.id
-        WHERE appointments.id = ${appointmentId}`,
+        WHERE appointments.id = ANY (${appointmentIds}::uuid[])
+        ORDER BY starts_at`,
   );
 }
 
-export async function insertEmailLog(
+export async function selectAppointmentDetails(
+  database: Queryable,
+  appointmentId: string,
+): Promise<AppointmentDetails | undefined> {
+  const [appointment] = await selectAppointmentDetailsByIds(database, [appointmentId]);
+  return appointment;
+}
+
+export async function insertEmailLogs(
   transaction: Transaction,
-  log: { appointmentId: string; recipient: string; party: Party; kind: EmailKind },
-): Promise<string> {
-  const { id } = await queryRow<{ id: string }>(
+  emails: AppointmentEmail[],
+): Promise<void> {
+  await executeStatement(
     transaction,
-    sql`INSERT INTO email_logs (appointment_id, recipient, party, kind)
-        VALUES (${log.appointmentId}, ${log.recipient}, ${log.party}, ${log.kind})
-        RETURNING id`,
+    sql`INSERT INTO email_logs (id, appointment_id, recipient, party, kind)
+        SELECT * FROM unnest(
+          ${emails.map(({ emailLogId }) => emailLogId)}::uuid[],
+          ${emails.map(({ appointment }) => appointment.id)}::uuid[],
+          ${emails.map(({ recipient }) => recipient)}::text[],
+          ${emails.map(({ party }) => party)}::text[],
+          ${emails.map(({ kind }) => kind)}::text[])`,
   );
-  return id;
 }
 
 export async function updateEmailLog(

@@ -7,28 +7,40 @@ type TaskName = keyof GraphileWorker.Tasks;
 interface JobOptions {
   maxAttempts?: number;
   runAt?: Date;
-  /** A new job replaces a waiting one with the same key, and removeJob removes it. */
+  /** A new job replaces a waiting one with the same key, and removeJobs removes it. */
   jobKey?: string;
   /** Jobs of one queue run one at a time. */
   queueName?: string;
 }
 
-/** Adds a job. Given a transaction, the job exists only if that transaction commits. */
-export async function enqueueJob<Name extends TaskName>(
+/** Adds jobs in one statement. Given a transaction, they exist only if it commits. */
+export async function enqueueJobs<Name extends TaskName>(
   database: Queryable,
   taskName: Name,
-  payload: GraphileWorker.Tasks[Name],
-  { maxAttempts, runAt, jobKey, queueName }: JobOptions = {},
+  jobs: (JobOptions & { payload: GraphileWorker.Tasks[Name] })[],
 ): Promise<void> {
   await executeStatement(
     database,
-    sql`SELECT graphile_worker.add_job(
-          ${taskName}, ${JSON.stringify(payload)}::json,
-          max_attempts => ${maxAttempts}, run_at => ${runAt},
-          job_key => ${jobKey}, queue_name => ${queueName})`,
+    sql`SELECT count(graphile_worker.add_job(
+          ${taskName}, payload, max_attempts => "maxAttempts", run_at => "runAt",
+          job_key => "jobKey", queue_name => "queueName"))
+        FROM json_to_recordset(${JSON.stringify(jobs)}) AS job (
+          payload json, "maxAttempts" integer, "runAt" timestamptz, "jobKey" text, "queueName" text)`,
   );
 }
 
-export async function removeJob(database: Queryable, jobKey: string): Promise<void> {
-  await executeStatement(database, sql`SELECT graphile_worker.remove_job(${jobKey})`);
+export function enqueueJob<Name extends TaskName>(
+  database: Queryable,
+  taskName: Name,
+  payload: GraphileWorker.Tasks[Name],
+  options?: JobOptions,
+): Promise<void> {
+  return enqueueJobs(database, taskName, [{ payload, ...options }]);
+}
+
+export async function removeJobs(database: Queryable, jobKeys: string[]): Promise<void> {
+  await executeStatement(
+    database,
+    sql`SELECT count(graphile_worker.remove_job(job_key)) FROM unnest(${jobKeys}::text[]) AS job_key`,
+  );
 }

@@ -41,6 +41,14 @@ export function createSampleFields(
   const { mediaId, clientId, photoId, mapId, lookId, serviceId, analysisId, consultationId } = ids;
   const updatedAt = new Date().toISOString();
   const today = updatedAt.slice(0, 10);
+  const availability = {
+    weekly: [],
+    slotMinutes: 60,
+    bufferMinutes: 0,
+    timezone: 'Europe/London',
+    acceptingBookings: true,
+    updatedAt,
+  };
   const samples: Partial<Record<keyof operations, Record<string, unknown>>> = {
     putClient: { name: 'Priya Nair', updatedAt },
     putPhoto: { clientId, mediaId, width: 600, height: 800, updatedAt },
@@ -65,14 +73,8 @@ export function createSampleFields(
     putConsultation: { clientId, photoId, analysisId, lookId, mapId, status: 'draft', updatedAt },
     createAnalysis: { id: randomUUID(), photoId },
     updateAnalysis: { clientId },
-    putAvailability: {
-      weekly: [],
-      slotMinutes: 60,
-      bufferMinutes: 0,
-      timezone: 'Europe/London',
-      acceptingBookings: true,
-      updatedAt,
-    },
+    putAvailability: availability,
+    listAvailabilityConflicts: availability,
     listBusyBlocks: { from: updatedAt, to: updatedAt },
     listOwnSlots: { serviceId, from: today, to: today },
     createAppointment: {
@@ -86,6 +88,7 @@ export function createSampleFields(
     },
     updateAppointment: { lookId, mapId },
     putDeviceBusyBlocks: { busyBlocks: [] },
+    getSlugAvailability: { slug: 'maya' },
     putStudio: { slug: `studio-${randomInt(1e12)}`, showcaseLookIds: [lookId], updatedAt },
   };
   return samples[operationId] ?? {};
