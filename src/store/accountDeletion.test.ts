@@ -11,7 +11,6 @@ async function setUpDeviceWithLook() {
   const { api, device, saveLook } = await setUpDevice();
   await saveLook({});
   await device.waitUntilSaved();
-  const storage = device.databases.get(`lashline-${api.state.user.id}`);
 
   return {
     api,
@@ -28,6 +27,7 @@ async function setUpDeviceWithLook() {
     async getOutcome() {
       // The in-memory storage answers in microtasks, which all run before this macrotask.
       await new Promise<void>((resolve) => setTimeout(resolve));
+      const storage = device.databases.get(`lashline-${api.state.user.id}`);
       const { status } = device.state.session;
       return { status, hasCache: !!storage?.size, hasFiles: device.files.size > 0 };
     },
@@ -49,6 +49,29 @@ test('wipes the phone when another request answers 401 during the deletion', asy
 test('wipes the phone when a 401 follows a deletion without a response', async () => {
   const { failDeletionOffline, receiveUnauthorized, getOutcome } = await setUpDeviceWithLook();
   await failDeletionOffline();
+
+  await receiveUnauthorized();
+
+  expect(await getOutcome()).toEqual(WIPED);
+});
+
+test('wipes the phone when a 401 follows a deletion without a response and a restart', async () => {
+  const { device, failDeletionOffline, receiveUnauthorized, getOutcome } =
+    await setUpDeviceWithLook();
+  await failDeletionOffline();
+  await device.restart();
+
+  await receiveUnauthorized();
+
+  expect(await getOutcome()).toEqual(WIPED);
+});
+
+test('wipes the phone when a 401 follows a restart during the deletion', async () => {
+  const { api, device, receiveUnauthorized, getOutcome } = await setUpDeviceWithLook();
+  await new Promise<void>((resolve) => {
+    api.handlers['DELETE /account'] = () => new Promise(() => resolve(device.restart()));
+    void device.dispatch(deleteAccountAndCache());
+  });
 
   await receiveUnauthorized();
 

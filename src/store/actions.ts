@@ -22,10 +22,16 @@ export interface ServerChanges {
   hasMore?: boolean;
 }
 
+export interface OpenedSession extends Session {
+  userData: UserData;
+  /** Whether a previous process sent DELETE /account without learning the outcome. */
+  isDeletionUnconfirmed: boolean;
+}
+
 export type SessionEndReason = 'signedOut' | 'expired';
 
 // Actions that several slices handle.
-export const openSession = createAction<Session & { userData: UserData }>('session/open');
+export const openSession = createAction<OpenedSession>('session/open');
 export const closeSession = createAction<SessionEndReason>('session/close');
 export const addDeferredRecords = createAction<RecordsByCollection>('records/addDeferredRecords');
 export const applyServerChanges = createAction<ServerChanges>('records/applyServerChanges');

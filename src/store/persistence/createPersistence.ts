@@ -21,6 +21,12 @@ interface PersistenceOptions {
   getState(): RootState;
 }
 
+interface AppData {
+  user?: User;
+  catalogue?: Catalogue;
+  isDeletionRequested?: boolean;
+}
+
 export type Persistence = ReturnType<typeof createPersistence>;
 
 /** Mirrors the store to one database for the app and one for each user, a key per record. */
@@ -36,7 +42,12 @@ export function createPersistence({ openStorage, mediaCache, getState }: Persist
   async function saveAppChanges() {
     const { session, catalogue } = getState();
     if (session.status === 'restoring') return;
-    const entries = new Map(Object.entries({ user: session.user ?? undefined, catalogue }));
+    const appData: AppData = {
+      user: session.user ?? undefined,
+      catalogue,
+      isDeletionRequested: session.deletionStatus === 'none' ? undefined : true,
+    };
+    const entries = new Map(Object.entries(appData));
     const changes = [...entries].filter(([key, value]) => savedAppEntries.get(key) !== value);
     await writeEntries(appStorage, new Map(changes));
     savedAppEntries = entries;
@@ -60,7 +71,7 @@ export function createPersistence({ openStorage, mediaCache, getState }: Persist
     async loadAppData() {
       await migrateStorage(appStorage);
       savedAppEntries = await readEntries(appStorage);
-      return Object.fromEntries(savedAppEntries) as { user?: User; catalogue?: Catalogue };
+      return Object.fromEntries(savedAppEntries) as AppData;
     },
 
     /** Reads everything except the deferred collections. */

@@ -35,11 +35,11 @@ export const sessionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(openSession, (_, { payload: { token, user } }) => ({
+      .addCase(openSession, (_, { payload: { token, user, isDeletionUnconfirmed } }) => ({
         status: 'signedIn',
         token,
         user,
-        deletionStatus: 'none',
+        deletionStatus: isDeletionUnconfirmed ? 'unconfirmed' : 'none',
       }))
       .addCase(applyServerChanges, (state) => {
         // A successful response shows that the account still exists.

@@ -17,9 +17,11 @@ export function signOutOfAccount(options: { wipeData: boolean }): AppThunk<Promi
 
 /** Wipes the phone's data even if a concurrent request answers 401 first; see handleUnauthorized. */
 export function deleteAccountAndCache(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { api, runExclusive }) =>
+  return (dispatch, _getState, { api, persistence, runExclusive }) =>
     runExclusive(async () => {
       dispatch(setDeletionStatus('pending'));
+      // The stored status survives a restart. A full storage must not prevent the deletion.
+      await Promise.allSettled([persistence.saveChanges()]);
       try {
         await deleteAccount(api);
       } catch (error) {

@@ -34,7 +34,7 @@ function movePhoto(record: QueuedRecord, previousRecord: QueuedRecord | undefine
   };
 }
 
-export function queueRecord<Collection extends QueuedCollection>(
+function queueRecord<Collection extends QueuedCollection>(
   collection: Collection,
   id: string,
   fields: object,

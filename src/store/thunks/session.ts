@@ -7,11 +7,14 @@ import { setToken } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 import { synchronize } from './sync';
 
-function loadSession({ token, user }: Session): AppThunk<Promise<void>> {
+function loadSession(
+  { token, user }: Session,
+  isDeletionUnconfirmed = false,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
     const userData = await persistence.loadUserData(user.id);
     persistence.detachUser();
-    dispatch(openSession({ token, user, userData }));
+    dispatch(openSession({ token, user, userData, isDeletionUnconfirmed }));
     persistence.attachUser(user.id);
     void dispatch(synchronize());
   };
@@ -33,7 +36,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (token) dispatch(setToken(token));
     // The iOS keychain outlives a reinstall, so a token can exist without a stored user.
     const user = token && (appData.user ?? (await fetchUser(api).catch(() => null)));
-    if (token && user) await dispatch(loadSession({ token, user }));
+    if (token && user) await dispatch(loadSession({ token, user }, appData.isDeletionRequested));
     else dispatch(closeSession('signedOut'));
   };
 }
