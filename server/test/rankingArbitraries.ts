@@ -4,7 +4,7 @@ import type { ConsultationAnswers } from '../src/types/api.generated';
 import { createEyeAnalysis } from './eyeAnalyses';
 
 export const scoreArbitrary = fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100);
-export const shapeArbitrary = fc.constantFrom(...EYE_SHAPES);
+const shapeArbitrary = fc.constantFrom(...EYE_SHAPES);
 
 export const eyeAnalysisArbitrary = fc
   .tuple(

@@ -123,6 +123,16 @@ describe('agreement with lash guides', () => {
 });
 
 describe('answers', () => {
+  test('without answers, a wide-set monolid does not start with a bold style', () => {
+    const eyes = createEyeAnalysis(
+      'monolid',
+      { monolid: 1, 'wide-set': 1 },
+      { apertureRatio: 0.32, browGapMm: 15 },
+    );
+
+    expect(listTopStyles(eyes)[0]?.intensity).not.toBe('bold');
+  });
+
   test.each(['subtle', 'medium', 'bold'] as const)(
     'asking for %s puts such a style first for every shape',
     (intensity) => {

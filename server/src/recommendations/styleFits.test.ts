@@ -81,6 +81,16 @@ describe('reasons', () => {
     expect(joinSentences(fits)).not.toMatch(/\bwing|outwards|sweep/i);
   });
 
+  test('a relaxed curl that fitting replaced is not warned of', () => {
+    const traits = deriveTraits(createEyeAnalysis('hooded'));
+
+    const fits = listStyleFits(traits, { method: 'clusters' });
+
+    expect(joinSentences(fits.filter(({ zones }) => zones[0]?.curl === 'D'))).not.toMatch(
+      /relaxed curl/,
+    );
+  });
+
   test('an unsuitable style is explained by its drawback', () => {
     const fits = listStyleFits(deriveTraits(createEyeAnalysis('downturned')), {});
 

@@ -30,8 +30,9 @@ export function listStyleFits(traits: EyeTraits, answers: ConsultationAnswers): 
     const { zones, fitNotes } = fitZones(style.zones, { traits, answers });
     const design = { zones, texture: style.texture, method: answers.method ?? 'extensions' };
     const formatBenefit = ({ template }: Benefit) => fillTemplate(template, design);
-    const benefits = listBenefits(contributions, measureStyle({ ...style, zones }));
-    const drawbacks = listDrawbacks(contributions);
+    const fittedProfile = measureStyle({ ...style, zones });
+    const benefits = listBenefits(contributions, fittedProfile);
+    const drawbacks = listDrawbacks(contributions, fittedProfile);
 
     let benefit: Benefit | undefined;
     let reason = createGeneralReason(rankedStyle, traits);

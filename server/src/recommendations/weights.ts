@@ -36,7 +36,7 @@ export const WEIGHTS: Record<Factor, Partial<Record<Attribute, number>>> = {
   highBrow: { length: 0.15, lift: 0.45 },
 
   // Answers
-  noIntensityPreference: { medium: 0.05, bold: -1.05 },
+  noIntensityPreference: { medium: 0.05, bold: -1.25 },
   prefersSubtle: { subtle: 1.4, bold: -1.6 },
   prefersMedium: { medium: 1.1, bold: -0.4 },
   prefersBold: { bold: 1.5, subtle: -1.4 },

@@ -5,7 +5,7 @@ export const NATURAL_STYLES = [
     id: 'natural',
     name: 'Natural',
     category: 'natural',
-    description: 'One fine lash on each natural lash, following the way they grow.',
+    description: 'Fine and light, following the way the natural lashes grow.',
     texture: 'classic',
     intensity: 'subtle',
     lengthsMm: [7, 8, 9, 10, 10, 10, 9],

@@ -38,7 +38,7 @@ export const SQUIRREL_STYLES = [
     id: 'lifted-squirrel',
     name: 'Lifted squirrel',
     category: 'squirrel',
-    description: 'A steep, full peak in L curl: the strongest lift in the catalogue.',
+    description: 'A steep, full peak under the brow arch, for the strongest lift.',
     texture: 'volume',
     intensity: 'bold',
     lengthsMm: [7, 8, 9, 11, 13, 12, 9],

@@ -1,5 +1,5 @@
-import type { Zone } from '../../types/api.generated';
-import { getMaxLengthMm, getMean } from '../zoneStatistics';
+import type { Curl, Zone } from '../../types/api.generated';
+import { getMaxLengthMm, getMean, getPeakZone } from '../zoneStatistics';
 import type { Wearer } from './adjustment';
 import { needsGentleCurl } from './curlAdjustments';
 
@@ -13,6 +13,12 @@ const CLUSTER_ZONE_INDEXES = [[1, 2], [3], [4], [5], [6, 7]];
 
 function roundToClusterSize(lengthMm: number): number {
   return CLUSTER_SIZE_STEP_MM * Math.round(lengthMm / CLUSTER_SIZE_STEP_MM);
+}
+
+/** A tray holds one curl, so every cluster takes the tray curl nearest to that of the peak. */
+function chooseTrayCurl(zones: Zone[], wearer: Wearer): Curl {
+  const isStrong = ['CC', 'D', 'L'].includes(getPeakZone(zones).curl);
+  return isStrong && !needsGentleCurl(wearer) ? 'D' : 'C';
 }
 
 /** Converts a seven-zone map to five clusters with the same outline. */
@@ -29,16 +35,16 @@ export function convertToClusters(zones: Zone[], wearer: Wearer): Zone[] {
     (group) => peakSizeMm - roundToClusterSize(peakLengthMm - getGroupLengthMm(group)),
   );
 
-  return zoneGroups.map((group, groupIndex) => {
+  const curl = chooseTrayCurl(zones, wearer);
+  return sizesMm.map((_sizeMm, groupIndex) => {
     // Neighbouring clusters differ by one size at most.
     const minSizesMm = sizesMm.map(
       (sizeMm, otherIndex) => sizeMm - CLUSTER_SIZE_STEP_MM * Math.abs(otherIndex - groupIndex),
     );
-    const hasStrongCurl = group.every(({ curl }) => curl === 'CC' || curl === 'D' || curl === 'L');
     return {
       index: groupIndex + 1,
       lengthMm: Math.max(MIN_CLUSTER_SIZE_MM, ...minSizesMm),
-      curl: hasStrongCurl && !needsGentleCurl(wearer) ? 'D' : 'C',
+      curl,
       thicknessMm: CLUSTER_THICKNESS_MM,
     };
   });

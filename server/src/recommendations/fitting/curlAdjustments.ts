@@ -45,13 +45,13 @@ export const CURL_ADJUSTMENTS: Adjustment[] = [
     appliesTo: ({ traits, answers }) => hasTrait(traits, 'upturned') && answers.goal !== 'lift',
     adjustZone: ({ index, curl }) =>
       OUTER_ZONE_INDEXES.includes(index) && (curl === 'CC' || curl === 'D') ? { curl: 'C' } : {},
-    note: 'A softer outer curl, as the corners already lift by themselves.',
+    note: 'A softer curl, as the corners already lift by themselves.',
   },
   {
     appliesTo: ({ traits }) => hasTrait(traits, 'downturned'),
     adjustZone: ({ index, curl }) =>
       index >= ARCH_ZONE_INDEX && SOFT_CURLS.includes(curl) ? { curl: 'CC' } : {},
-    note: 'More curl from the arch outwards raises the corner.',
+    note: 'More curl raises the lash line towards the corner.',
   },
   {
     appliesTo: (wearer) => hasCoveredLid(wearer) && !hasFlatLashes(wearer),
@@ -59,7 +59,7 @@ export const CURL_ADJUSTMENTS: Adjustment[] = [
       COVERED_ZONE_INDEXES.includes(index) && curl !== 'L'
         ? { curl: SOFT_CURLS.includes(curl) ? 'CC' : 'D' }
         : {},
-    note: 'A stronger curl only where the lid covers the lash line.',
+    note: 'A stronger curl lifts the lashes where the lid covers them.',
   },
   {
     appliesTo: (wearer) => hasCoveredLid(wearer) && hasFlatLashes(wearer),

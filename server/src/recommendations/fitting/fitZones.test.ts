@@ -91,6 +91,15 @@ describe('safety limits', () => {
 });
 
 describe('adjustments', () => {
+  test('all clusters come from a tray of one curl', () => {
+    assertForEveryWearer((catalogueZones, { traits, answers }) => {
+      const wearer: Wearer = { traits, answers: { ...answers, method: 'clusters' } };
+      const { zones } = fitZones(catalogueZones, wearer);
+
+      expect(new Set(zones.map(({ curl }) => curl)).size).toBe(1);
+    });
+  });
+
   test('average almond eyes keep the catalogue map', () => {
     expect(fitStyle('cat-eye', createEyeAnalysis())).toMatchObject({
       lengthsMm: [7, 8, 9, 10, 11, 12, 11],

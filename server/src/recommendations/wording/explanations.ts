@@ -37,15 +37,22 @@ function findPhrases({ factor, attribute, isClear }: Contribution): Phrases {
   return (isClear && (TRAIT_PHRASES[factor] ?? ANSWER_PHRASES[factor])?.[attribute]) || {};
 }
 
+function holdsAfterFitting(
+  { attribute, attributeValue }: Contribution,
+  fittedProfile: StyleProfile,
+): boolean {
+  return fittedProfile[attribute] * Math.sign(attributeValue) >= MIN_FITTED_ATTRIBUTE_VALUE;
+}
+
 /** Returns the statements in the style's favour that still hold after fitting, strongest first. */
 export function listBenefits(
   contributions: Contribution[],
   fittedProfile: StyleProfile,
 ): Benefit[] {
-  const holdsAfterFitting = ({ attribute, attributeValue }: Contribution) =>
-    fittedProfile[attribute] * Math.sign(attributeValue) >= MIN_FITTED_ATTRIBUTE_VALUE;
   return contributions
-    .filter((contribution) => contribution.value > 0 && holdsAfterFitting(contribution))
+    .filter(
+      (contribution) => contribution.value > 0 && holdsAfterFitting(contribution, fittedProfile),
+    )
     .flatMap((contribution) =>
       (findPhrases(contribution).benefits ?? []).map((template, alternativeIndex) => ({
         contribution,
@@ -56,10 +63,20 @@ export function listBenefits(
     .sort((first, second) => second.priority - first.priority);
 }
 
-/** Returns the statements against the style, strongest first and one per attribute. */
-export function listDrawbacks(contributions: Contribution[]): Drawback[] {
+/**
+ * Returns the statements against the style, strongest first and one per attribute. A fitted curl
+ * removes its drawback, whereas a fitted length or outline costs the style its character.
+ */
+export function listDrawbacks(
+  contributions: Contribution[],
+  fittedProfile: StyleProfile,
+): Drawback[] {
   return contributions
     .filter(({ value }) => value <= MAX_DRAWBACK_VALUE)
+    .filter(
+      (contribution) =>
+        contribution.attribute !== 'lift' || holdsAfterFitting(contribution, fittedProfile),
+    )
     .sort((first, second) => first.value - second.value)
     .flatMap((contribution) => {
       const text = findPhrases(contribution).drawback;
