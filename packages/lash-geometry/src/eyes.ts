@@ -66,7 +66,7 @@ export function transformEye(eye: Eye, transform: EyeTransform): Eye {
 }
 
 /** Returns the bounds of the eyes and their lashes, in photo pixels. */
-export function getLashBounds(eyes: readonly Eye[]): Rect {
+function getLashBounds(eyes: readonly Eye[]): Rect {
   const { outer, inner, top, bottom } = CROP_MARGINS_MM;
   const corners = eyes.flatMap((eye) => {
     const lids = getBounds([...eye.upperLidPoints, ...eye.lowerLidPoints]);

@@ -1,12 +1,10 @@
 export {
   getEyeCrop,
   getHeadRoll,
-  getLashBounds,
   getLidCenter,
   getPixelsPerMm,
   IDENTITY_TRANSFORM,
   IDENTITY_TRANSFORMS,
-  IRIS_DIAMETER_MM,
   transformEye,
 } from './eyes';
 export { buildEyeLashes, buildLashes, DEFAULT_SEED, getEyeZones } from './lashes/buildLashes';

@@ -6,6 +6,7 @@ import {
   type Point,
   type Size,
 } from '@lashline/lash-geometry';
+import { clamp } from 'react-native-reanimated';
 
 export type EyeSelection = EyeSide | 'both';
 
@@ -39,11 +40,6 @@ export function createAdjustmentTarget(
 ): AdjustmentTarget {
   const lids = eyes.map((eye) => ({ side: eye.side, center: getLidCenter(eye) }));
   return { lids, isRigid, photoSize: { width, height } };
-}
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 /** Returns transforms after adjustment. Each lid's center stays inside the photo. */
