@@ -1,7 +1,7 @@
 import type { OverlayPreset } from '@lashline/lash-geometry';
 import type { LashDesign, LashMap, Zone } from '../types/api.generated';
 import type { DesignSource } from '../types/navigation';
-import { METHOD_LABELS, TEXTURE_LABELS } from './lashLabels';
+import { CLUSTER_TEXTURE_LABELS, TEXTURE_LABELS } from './lashLabels';
 
 /** The values of overlayAsset, which the renderer draws on top of an extension set's texture. */
 export const EFFECTS: { value: OverlayPreset; label: string }[] = [
@@ -40,9 +40,9 @@ export function createMapSource(map: LashMap): DesignSource {
   return { name: map.name, mapId: map.id, design: pickMapDesign(map) };
 }
 
-/** Returns "Volume extensions", "Wispy extensions · Manga" or "Clusters". */
+/** Returns "Volume extensions", "Wispy extensions · Manga" or "Spiky clusters". */
 export function describeSetType({ texture, method, overlayAsset }: LashDesign): string {
-  if (method === 'clusters') return METHOD_LABELS.clusters;
+  if (method === 'clusters') return `${CLUSTER_TEXTURE_LABELS[texture]} clusters`;
   const effect = EFFECTS.find(({ value }) => value === overlayAsset && value !== 'standard');
   return [`${TEXTURE_LABELS[texture]} extensions`, effect?.label].filter(Boolean).join(' · ');
 }

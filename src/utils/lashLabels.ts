@@ -37,6 +37,15 @@ export const TEXTURE_LABELS: Record<Texture, string> = {
   wet: 'Wet',
 };
 
+/** Cluster trays are sold by finish, not by the extension artist's terms. */
+export const CLUSTER_TEXTURE_LABELS: Record<Texture, string> = {
+  classic: 'Light',
+  hybrid: 'Soft',
+  volume: 'Dense',
+  wispy: 'Spiky',
+  wet: 'Glossy',
+};
+
 export const INTENSITY_LABELS: Record<Intensity, string> = {
   subtle: 'Subtle',
   medium: 'Medium',

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { colors, radii, spacing } from '../../config/theme';
 import type { LashDesign } from '../../types/api.generated';
 import { formatCount } from '../../utils/formatCount';
+import { describeSetType } from '../../utils/lashDesign';
 import { countClusterPieces } from './clusters';
 
 interface ClusterPiecesProps {
@@ -20,15 +21,15 @@ export function ClusterPieces({ design }: ClusterPiecesProps) {
           From your tray
         </AppText>
         <AppText variant="small" color="textSecondary">
-          {totalCount} pieces for both eyes
+          {describeSetType(design)} · {totalCount} pieces for both eyes
         </AppText>
       </View>
       <View style={styles.row}>
-        {counts.map(({ lengthMm, pieceCount }) => (
+        {counts.map(({ lengthMm, curl, pieceCount }) => (
           <View
-            key={lengthMm}
+            key={`${lengthMm}${curl}`}
             accessible
-            accessibilityLabel={`${formatCount(pieceCount, 'piece')} of ${lengthMm} mm`}
+            accessibilityLabel={`${formatCount(pieceCount, 'piece')} of ${lengthMm} mm, ${curl} curl`}
             style={styles.tile}
           >
             <AppText variant="navigationTitle" font="bold" color="accent">
@@ -36,6 +37,9 @@ export function ClusterPieces({ design }: ClusterPiecesProps) {
             </AppText>
             <AppText variant="small" font="medium" align="center">
               {lengthMm} mm
+            </AppText>
+            <AppText variant="caption" color="textSecondary" align="center">
+              {curl} curl
             </AppText>
           </View>
         ))}
@@ -46,11 +50,11 @@ export function ClusterPieces({ design }: ClusterPiecesProps) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.thumbnail,

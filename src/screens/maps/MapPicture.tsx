@@ -25,7 +25,7 @@ function describeThickness(design: LashDesign, side: EyeSide): string {
 
 function describePieces(design: LashDesign): string {
   const counts = countClusterPieces(design).map(
-    ({ pieceCount, lengthMm }) => `${pieceCount} × ${lengthMm} mm`,
+    ({ pieceCount, lengthMm, curl }) => `${pieceCount} × ${lengthMm} mm ${curl}`,
   );
   return `Both eyes: ${counts.join(', ')}`;
 }

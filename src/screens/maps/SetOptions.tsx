@@ -9,7 +9,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { spacing } from '../../config/theme';
 import type { LashDesign, Texture } from '../../types/api.generated';
 import { EFFECTS } from '../../utils/lashDesign';
-import { TEXTURE_LABELS } from '../../utils/lashLabels';
+import { CLUSTER_TEXTURE_LABELS, TEXTURE_LABELS } from '../../utils/lashLabels';
 import { ChipField } from './ChipField';
 import type { MapDraftAction } from './mapDraft';
 import { MethodControl } from './MethodControl';
@@ -20,15 +20,13 @@ interface SetOptionsProps {
   updateDraft: Dispatch<MapDraftAction>;
 }
 
-const TEXTURES = (Object.keys(TEXTURE_LABELS) as Texture[]).map((value) => ({
-  value,
-  label: TEXTURE_LABELS[value],
-}));
+const TEXTURES = Object.keys(TEXTURE_LABELS) as Texture[];
 
 /** The settings that apply to the whole map. */
 export function SetOptions({ design, updateDraft }: SetOptionsProps) {
   const confirm = useConfirm();
   const { zones, rightEyeZones, method } = design;
+  const textureLabels = method === 'clusters' ? CLUSTER_TEXTURE_LABELS : TEXTURE_LABELS;
 
   async function setSeparateEyes(hasSeparateEyes: boolean) {
     const doEyesDiffer = JSON.stringify(rightEyeZones ?? zones) !== JSON.stringify(zones);
@@ -60,23 +58,21 @@ export function SetOptions({ design, updateDraft }: SetOptionsProps) {
           value={zones.length}
           onChange={(zoneCount) => updateDraft({ type: 'setZoneCount', zoneCount })}
         />
+        <ChipField
+          label="Texture"
+          options={TEXTURES.map((value) => ({ value, label: textureLabels[value] }))}
+          value={design.texture}
+          onChange={(texture) => updateDraft({ type: 'setFinish', changes: { texture } })}
+        />
         {method === 'extensions' && (
-          <>
-            <ChipField
-              label="Texture"
-              options={TEXTURES}
-              value={design.texture}
-              onChange={(texture) => updateDraft({ type: 'setFinish', changes: { texture } })}
-            />
-            <ChipField
-              label="Effect"
-              options={EFFECTS}
-              value={design.overlayAsset}
-              onChange={(overlayAsset) =>
-                updateDraft({ type: 'setFinish', changes: { overlayAsset } })
-              }
-            />
-          </>
+          <ChipField
+            label="Effect"
+            options={EFFECTS}
+            value={design.overlayAsset}
+            onChange={(overlayAsset) =>
+              updateDraft({ type: 'setFinish', changes: { overlayAsset } })
+            }
+          />
         )}
       </Card>
       <ListCard>

@@ -1,10 +1,11 @@
-import type { LashDesign, Zone } from '../../types/api.generated';
+import type { Curl, LashDesign, Zone } from '../../types/api.generated';
 
 /** The lengths in which cluster trays are sold. */
 export const CLUSTER_SIZES_MM = [8, 10, 12, 14, 16];
 
 export interface ClusterCount {
   lengthMm: number;
+  curl: Curl;
   pieceCount: number;
 }
 
@@ -17,13 +18,12 @@ export function roundToClusterSize(zone: Zone): Zone {
   return { ...zone, lengthMm };
 }
 
-/** Counts the pieces of each length that both eyes need together, shortest first. */
+/** Counts the pieces of each length and curl that both eyes need together, shortest first. */
 export function countClusterPieces({ zones, rightEyeZones }: LashDesign): ClusterCount[] {
-  const lengths = [...zones, ...(rightEyeZones ?? zones)].map(({ lengthMm }) => lengthMm);
-  return [...new Set(lengths)]
-    .sort((first, second) => first - second)
-    .map((lengthMm) => ({
-      lengthMm,
-      pieceCount: lengths.filter((length) => length === lengthMm).length,
-    }));
+  const counts = new Map<string, ClusterCount>();
+  for (const { lengthMm, curl } of [...zones, ...(rightEyeZones ?? zones)]) {
+    const key = `${lengthMm}${curl}`;
+    counts.set(key, { lengthMm, curl, pieceCount: (counts.get(key)?.pieceCount ?? 0) + 1 });
+  }
+  return [...counts.values()].sort((first, second) => first.lengthMm - second.lengthMm);
 }

@@ -115,8 +115,22 @@ test('cluster pieces are counted over two different eyes', () => {
   const design = { ...editDraft([8, 10, 10]).design, rightEyeZones: createZones([10, 12, 8]) };
 
   expect(countClusterPieces(design)).toEqual([
-    { lengthMm: 8, pieceCount: 2 },
-    { lengthMm: 10, pieceCount: 3 },
-    { lengthMm: 12, pieceCount: 1 },
+    { lengthMm: 8, curl: 'C', pieceCount: 2 },
+    { lengthMm: 10, curl: 'C', pieceCount: 3 },
+    { lengthMm: 12, curl: 'C', pieceCount: 1 },
+  ]);
+});
+
+test('cluster pieces of one length are counted by curl', () => {
+  const { design } = editDraft([10, 10, 10], {
+    type: 'editZone',
+    side: 'left',
+    position: 2,
+    changes: { curl: 'D' },
+  });
+
+  expect(countClusterPieces(design)).toEqual([
+    { lengthMm: 10, curl: 'C', pieceCount: 4 },
+    { lengthMm: 10, curl: 'D', pieceCount: 2 },
   ]);
 });

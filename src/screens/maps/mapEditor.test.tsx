@@ -98,7 +98,7 @@ test('a map made from a style keeps the style’s effect through a change of zon
 test('a cluster map lists the pieces for both eyes', async () => {
   await openEditor({ mapId: addMap(api, { method: 'clusters', lengthsMm: [10, 12, 12] }).id });
 
-  expect(screen.getByLabelText('4 pieces of 12 mm')).toBeOnTheScreen();
+  expect(screen.getByLabelText('4 pieces of 12 mm, C curl')).toBeOnTheScreen();
 });
 
 test('a map is saved to the chosen client', async () => {

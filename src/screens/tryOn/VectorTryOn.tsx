@@ -10,8 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { radii, sizes, spacing } from '../../config/theme';
 import { useStyle } from '../../hooks/useStore';
 import type { DesignSource } from '../../types/navigation';
-import { describeDesign } from '../../utils/lashDesign';
-import { TEXTURE_LABELS } from '../../utils/lashLabels';
+import { describeDesign, describeSetType } from '../../utils/lashDesign';
 import { StyleCarousel } from './StyleCarousel';
 import type { TryOnInputs } from './useTryOnInputs';
 
@@ -26,7 +25,7 @@ export function VectorTryOn({ inputs, initialSource }: VectorTryOnProps) {
   const [source, setSource] = useState(initialSource);
   const catalogueStyle = useStyle(source.styleId);
   const clientId = inputs.clientId ?? undefined;
-  const summary = `${TEXTURE_LABELS[source.design.texture]} · ${describeDesign(source.design)}`;
+  const summary = `${describeSetType(source.design)} · ${describeDesign(source.design)}`;
 
   return (
     <Screen>

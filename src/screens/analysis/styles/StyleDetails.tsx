@@ -5,7 +5,8 @@ import { FeatureTag } from '../../../components/FeatureTag';
 import { Icon, type IconName } from '../../../components/Icon';
 import { ZoneDiagram } from '../../../components/lashes/ZoneDiagram';
 import { type ColorName, radii, spacing } from '../../../config/theme';
-import { INTENSITY_LABELS, METHOD_LABELS, TEXTURE_LABELS } from '../../../utils/lashLabels';
+import { describeSetType, formatThickness } from '../../../utils/lashDesign';
+import { INTENSITY_LABELS } from '../../../utils/lashLabels';
 import type { StyleOption } from './styleOption';
 
 interface StyleDetailsProps {
@@ -40,15 +41,17 @@ function NoteList({ title, icon, color, notes = [] }: NoteListProps) {
 
 /** A style's map as fitted to the person, with the rest of the consultation notes. */
 export function StyleDetails({ option: { style, fit, source } }: StyleDetailsProps) {
-  const { method, zones } = source.design;
+  const { design } = source;
+  const [firstZone] = design.zones;
+  const tags = [INTENSITY_LABELS[style.intensity], describeSetType(design)];
   // Cluster trays are not labelled with a diameter.
-  const material =
-    method === 'clusters' ? METHOD_LABELS.clusters : `${zones[0]?.thicknessMm.toFixed(2)} mm thick`;
-  const tags = [INTENSITY_LABELS[style.intensity], TEXTURE_LABELS[style.texture], material];
+  if (design.method === 'extensions' && firstZone) {
+    tags.push(`${formatThickness(firstZone.thicknessMm)} mm thick`);
+  }
 
   return (
     <View style={styles.details}>
-      <ZoneDiagram design={source.design} style={styles.diagram} />
+      <ZoneDiagram design={design} style={styles.diagram} />
       <Card>
         <AppText>{style.description}</AppText>
         <View style={styles.tags}>
