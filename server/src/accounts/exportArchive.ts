@@ -1,8 +1,12 @@
+import { once } from 'node:events';
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { ZipArchive } from 'archiver';
 import { stringify } from 'csv-stringify/sync';
-import { getMediaFilePath } from '../media/files';
-import { readSyncPage } from '../sync/syncPage';
-import type { Client, SyncPage } from '../types/api.generated';
+import type { Config } from '../config';
+import { readMediaFile } from '../media/files';
+import { readAllRecords } from '../sync/syncPage';
+import type { Client, SyncPage, User } from '../types/api.generated';
 import type { Dependencies } from '../types/dependencies';
 import { selectUser } from './userQueries';
 
@@ -29,38 +33,48 @@ function formatClientsCsv(clients: Client[]): string {
   });
 }
 
-/** Reads the whole sync feed, so that a new collection is exported without a change here. */
-async function readAllRecords(dependencies: Dependencies, ownerId: string) {
-  const records: Record<string, object[]> = {};
-  let page: SyncPage | undefined;
-  do {
-    page = await readSyncPage(dependencies, ownerId, page?.cursor ?? 0);
-    for (const [collection, items] of Object.entries(page.changes)) {
-      (records[collection] ??= []).push(...items);
-    }
-  } while (page.hasMore);
-  return records as SyncPage['changes'];
-}
-
-/** Returns a ZIP stream. Image files are read one at a time, as the stream is consumed. */
-export async function createExportArchive(dependencies: Dependencies, ownerId: string) {
-  const account = await selectUser(dependencies.pool, ownerId);
-  const records = await readAllRecords(dependencies, ownerId);
-  const { clients = [], photos = [], looks = [] } = records;
-  const archive = new ZipArchive();
-
-  for (const [name, content] of Object.entries({ account, ...records })) {
-    archive.append(JSON.stringify(content, null, 2), { name: `${name}.json` });
-  }
-  archive.append(formatClientsCsv(clients), { name: 'clients.csv' });
-
-  const mediaIds = [
+function listMediaIds({ photos = [], looks = [], studio = [] }: SyncPage['changes']): Set<string> {
+  return new Set([
     ...photos.map((photo) => photo.mediaId),
     ...looks.map((look) => look.renderMediaId),
-  ];
-  for (const mediaId of new Set(mediaIds)) {
-    const entry = { name: `media/${mediaId}.jpg`, store: true };
-    archive.file(getMediaFilePath(dependencies.config, mediaId), entry);
+    ...studio.flatMap(({ showcaseMediaIds }) => showcaseMediaIds),
+  ]);
+}
+
+/** Reads each image only when its turn comes, and omits one that has been deleted by then. */
+async function* generateEntries(config: Config, account: User, records: SyncPage['changes']) {
+  for (const [name, value] of Object.entries({ account, ...records })) {
+    yield { name: `${name}.json`, content: JSON.stringify(value, null, 2) };
   }
-  return archive;
+  yield { name: 'clients.csv', content: formatClientsCsv(records.clients ?? []) };
+  for (const mediaId of listMediaIds(records)) {
+    const content = await readMediaFile(config, mediaId);
+    if (content) yield { name: `media/${mediaId}.jpg`, content, store: true };
+  }
+}
+
+/** Writes the owner's account, records and images to destination as a ZIP file. */
+export async function writeExportArchive(
+  dependencies: Dependencies,
+  ownerId: string,
+  destination: Writable,
+): Promise<void> {
+  const account = await selectUser(dependencies.pool, ownerId);
+  const records = await readAllRecords(dependencies, ownerId);
+  const archive = new ZipArchive();
+
+  async function appendEntries() {
+    for await (const { content, ...entry } of generateEntries(
+      dependencies.config,
+      account,
+      records,
+    )) {
+      archive.append(content, entry);
+      // The event waits for the destination, so a slow download holds one image in memory.
+      await once(archive, 'entry');
+    }
+    await archive.finalize();
+  }
+
+  await Promise.all([pipeline(archive, destination), appendEntries()]);
 }

@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { getOwnerId } from '../http/authentication';
 import type { Handler } from '../http/handler';
@@ -6,7 +5,7 @@ import { requireFound } from '../http/HttpError';
 import type { Dependencies } from '../types/dependencies';
 import { createAppleRouter } from './apple/routes';
 import { deleteAccountData } from './deletion';
-import { createExportArchive } from './exportArchive';
+import { writeExportArchive } from './exportArchive';
 import { createPasswordRouter } from './passwordRoutes';
 import { selectUser, updateUser } from './userQueries';
 
@@ -29,9 +28,8 @@ export function createAccountRouter(dependencies: Dependencies): Router {
   };
 
   const exportAccount: Handler<'exportAccount'> = async (request, response) => {
-    const archive = await createExportArchive(dependencies, getOwnerId(request));
     response.attachment('lashline-export.zip').set('Cache-Control', 'no-store');
-    await Promise.all([pipeline(archive, response), archive.finalize()]);
+    await writeExportArchive(dependencies, getOwnerId(request), response);
   };
 
   return Router()

@@ -52,7 +52,8 @@ function convertToHttpError(error: Error & { status?: number }): HttpError | und
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const httpError = convertToHttpError(error);
-    if (!httpError) logger.error({ err: error }, 'Request failed');
+    const isCancelledDownload = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!httpError && !isCancelledDownload) logger.error({ err: error }, 'Request failed');
     if (response.headersSent) {
       response.destroy();
       return;

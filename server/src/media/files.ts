@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Config } from '../config';
 import type { NormalizedImage } from './imageNormalization';
@@ -13,6 +13,14 @@ export function getMediaFilePath(
   size: MediaSize = 'full',
 ): string {
   return path.resolve(config.mediaDirectory, mediaId.slice(0, 2), `${mediaId}-${size}.jpg`);
+}
+
+/** Returns the full-size image, or undefined when it has been deleted. */
+export function readMediaFile(config: Config, mediaId: string): Promise<Buffer | undefined> {
+  return readFile(getMediaFilePath(config, mediaId)).catch((error) => {
+    if (error.code !== 'ENOENT') throw error;
+    return undefined;
+  });
 }
 
 export async function writeMediaFiles(

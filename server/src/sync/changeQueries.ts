@@ -31,6 +31,17 @@ export function selectChangesAfter(
   );
 }
 
+export function selectExistingRecordKeys(
+  database: Queryable,
+  ownerId: string,
+): Promise<RecordKey[]> {
+  return queryRows(
+    database,
+    sql`SELECT owner_id, collection, record_id AS id FROM sync_changes
+        WHERE owner_id = ${ownerId} AND NOT is_deleted`,
+  );
+}
+
 export async function checkIsDeleted(database: Queryable, key: RecordKey): Promise<boolean> {
   const rowCount = await executeStatement(
     database,

@@ -4,11 +4,11 @@ import { selectAvailability } from '../booking/availabilityQueries';
 import { selectStudio } from '../studio/queries';
 import type { CollectionName, SyncPage } from '../types/api.generated';
 import type { Dependencies } from '../types/dependencies';
-import { selectChangesAfter } from './changeQueries';
+import { type RecordKey, selectChangesAfter, selectExistingRecordKeys } from './changeQueries';
 import { RECORD_DEFINITIONS } from './collections';
 import { selectRecordsByIds } from './recordQueries';
 
-export const SYNC_PAGE_SIZE = 1000;
+const SYNC_PAGE_SIZE = 1000;
 
 type SyncDependencies = Pick<Dependencies, 'pool' | 'config'>;
 
@@ -29,6 +29,26 @@ async function selectCollectionRecords(
   return record ? [record] : [];
 }
 
+/** Reads the records with one query per collection. */
+async function readRecords(
+  dependencies: SyncDependencies,
+  ownerId: string,
+  keys: Pick<RecordKey, 'collection' | 'id'>[],
+): Promise<SyncPage['changes']> {
+  const recordsByCollection: SyncPage['changes'] = {};
+  for (const collection of new Set(keys.map((key) => key.collection))) {
+    const ids = keys.filter((key) => key.collection === collection).map(({ id }) => id);
+    const records = await selectCollectionRecords(dependencies, ownerId, collection, ids);
+    Object.assign(recordsByCollection, { [collection]: records });
+  }
+  return recordsByCollection;
+}
+
+export async function readAllRecords(dependencies: SyncDependencies, ownerId: string) {
+  const keys = await selectExistingRecordKeys(dependencies.pool, ownerId);
+  return readRecords(dependencies, ownerId, keys);
+}
+
 /**
  * Reads the changes after cursor, oldest first. No snapshot is needed: a record that changes
  * during the read gets a later version, so a later page delivers it again.
@@ -42,17 +62,10 @@ export async function readSyncPage(
   const pageRows = rows.slice(0, SYNC_PAGE_SIZE);
   const changedRows = pageRows.filter(({ isDeleted }) => !isDeleted);
 
-  const changes: SyncPage['changes'] = {};
-  for (const collection of new Set(changedRows.map((row) => row.collection))) {
-    const ids = changedRows.filter((row) => row.collection === collection).map(({ id }) => id);
-    const records = await selectCollectionRecords(dependencies, ownerId, collection, ids);
-    Object.assign(changes, { [collection]: records });
-  }
-
   return {
     cursor: pageRows.at(-1)?.version ?? cursor,
     hasMore: rows.length > SYNC_PAGE_SIZE,
-    changes,
+    changes: await readRecords(dependencies, ownerId, changedRows),
     deletions: pageRows
       .filter(({ isDeleted }) => isDeleted)
       .map(({ collection, id }) => ({ collection, id })),
