@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { createOwnedRecords } from '../../test/guards/ownedRecords';
+import { setUpServerWithGoogle } from '../../test/googleCalendar';
 import { createWallImage } from '../../test/images';
-import { setUpTestServer } from '../../test/setUpTestServer';
-import { createOpenStudio } from '../../test/visitors';
+import { createOpenStudio, getFutureStart } from '../../test/visitors';
 import { getMediaFilePath } from '../media/files';
 
-const server = await setUpTestServer();
+const server = await setUpServerWithGoogle();
 const JOB_TIMEOUT = { timeout: 15_000 };
 
 async function createFilledAccount() {
@@ -33,6 +33,15 @@ test('no row refers to a deleted account', async () => {
   await api.delete('/account').expect(204);
 
   await expect.poll(() => listTablesContaining(user.id), JOB_TIMEOUT).toEqual([]);
+});
+
+test('no row refers to a deleted account that was connected to Google', async () => {
+  const { studio } = await server.createConnectedStudio();
+  await studio.bookAsArtist(getFutureStart(10));
+
+  await studio.api.delete('/account').expect(204);
+
+  await expect.poll(() => listTablesContaining(studio.user.id), JOB_TIMEOUT).toEqual([]);
 });
 
 test("no row refers to a deleted account's image", async () => {

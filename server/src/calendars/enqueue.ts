@@ -3,9 +3,12 @@ import type { Transaction } from '../database/transaction';
 import { enqueueJob, enqueueJobs } from '../jobs/enqueue';
 import { deleteGoogleConnection, selectActiveGoogleConnection } from './connectionQueries';
 
-/** An owner's writes share one queue, so that they reach Google one at a time. */
+/**
+ * An owner's writes share a queue, so that they reach Google one at a time. graphile-worker keeps
+ * every queue name and scans them all for each job, so there are 256 and none identifies an owner.
+ */
 function getQueueName(ownerId: string): string {
-  return `google:${ownerId}`;
+  return `google:${ownerId.slice(0, 2)}`;
 }
 
 /**
@@ -16,12 +19,14 @@ export async function enqueueCalendarWrites(
   transaction: Queryable,
   ownerId: string,
   appointmentIds: string[],
+  priority = 0,
 ): Promise<void> {
   if (!(await selectActiveGoogleConnection(transaction, ownerId))) return;
   const jobs = appointmentIds.map((appointmentId) => ({
     payload: { ownerId, appointmentId },
     jobKey: `write_google_event:${appointmentId}`,
     queueName: getQueueName(ownerId),
+    priority,
   }));
   await enqueueJobs(transaction, 'write_google_event', jobs);
 }

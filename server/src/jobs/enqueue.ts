@@ -11,6 +11,8 @@ interface JobOptions {
   jobKey?: string;
   /** Jobs of one queue run one at a time. */
   queueName?: string;
+  /** Lower numbers run first. The default is 0. */
+  priority?: number;
 }
 
 /** Adds jobs in one statement. Given a transaction, they exist only if it commits. */
@@ -23,9 +25,10 @@ export async function enqueueJobs<Name extends TaskName>(
     database,
     sql`SELECT count(graphile_worker.add_job(
           ${taskName}, payload, max_attempts => "maxAttempts", run_at => "runAt",
-          job_key => "jobKey", queue_name => "queueName"))
+          job_key => "jobKey", queue_name => "queueName", priority => priority))
         FROM json_to_recordset(${JSON.stringify(jobs)}) AS job (
-          payload json, "maxAttempts" integer, "runAt" timestamptz, "jobKey" text, "queueName" text)`,
+          payload json, "maxAttempts" integer, "runAt" timestamptz,
+          "jobKey" text, "queueName" text, priority integer)`,
   );
 }
 

@@ -16,6 +16,8 @@ type JobFactory = (dependencies: Dependencies) => JobDefinitions;
 const ANALYSIS_JOBS = [createAnalysisJobs, createStudioJobs];
 const GENERAL_JOBS = [createAccountJobs, createCalendarJobs, createEmailJobs, createMediaJobs];
 const GENERAL_CONCURRENCY = 4;
+/** A new job starts at once. Polling finds retries, and the next job of a named queue. */
+const POLL_INTERVAL_MS = 500;
 
 /** Starts the job runners, and returns the function that stops them after their current jobs. */
 export async function startJobRunners(dependencies: Dependencies): Promise<() => Promise<void>> {
@@ -42,6 +44,7 @@ export async function startJobRunners(dependencies: Dependencies): Promise<() =>
       taskList: Object.assign({}, ...definitions.map(({ tasks }) => tasks)),
       parsedCronItems: parseCronItems(definitions.flatMap(({ cronItems = [] }) => cronItems)),
       concurrency,
+      pollInterval: POLL_INTERVAL_MS,
       events,
       noHandleSignals: true,
       // Without batching, a failure to record a job's end is an unhandled rejection that ends

@@ -9,6 +9,7 @@ import {
   listBusyBlocks,
   setUpServerWithGoogle,
 } from '../../../test/googleCalendar';
+import { exportGoogleEvents } from './eventSync';
 
 const START = '2027-03-01T15:00:00.000Z';
 const LATER_START = '2027-03-01T18:00:00.000Z';
@@ -80,6 +81,24 @@ describe('writing events', () => {
     await server.waitForWrites(studio);
 
     expect(await google.listEvents()).toEqual([]);
+  });
+
+  test('a new booking is written before the appointments of a waiting export', async () => {
+    const { studio, google } = await server.createConnectedStudio();
+    const queueLockHolder = await server.pool.connect();
+    await queueLockHolder.query(
+      'BEGIN; SELECT FROM graphile_worker._private_job_queues FOR UPDATE',
+    );
+    await studio.bookAsArtist(START);
+    await exportGoogleEvents(server.dependencies, studio.user.id);
+
+    await studio.bookAsArtist(LATER_START);
+    await queueLockHolder.query('COMMIT');
+    queueLockHolder.release();
+    await server.waitForWrites(studio);
+
+    const starts = (await google.listEvents()).map(({ start }) => start?.dateTime);
+    expect(starts).toEqual([LATER_START, START]);
   });
 
   test('a rate-limited write is retried', async () => {

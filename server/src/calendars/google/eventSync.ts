@@ -14,6 +14,9 @@ import { runWithGoogleCalendar } from './connection';
 import { hasErrorStatus, isGrantInvalid } from './errors';
 import { deleteEvent, getEventId, listExportedAppointmentIds, upsertEvent } from './events';
 
+/** Below the default priority, so that a long export does not delay a new booking. */
+const EXPORT_PRIORITY = 1;
+
 /** Writes the appointment as it is now, so a repeated or late job never restores an old state. */
 export function writeGoogleEvent(
   dependencies: Dependencies,
@@ -39,7 +42,7 @@ export function exportGoogleEvents(dependencies: Dependencies, ownerId: string):
       ...(await selectFutureAppointmentIds(pool, ownerId)),
       ...(await listExportedAppointmentIds(client, ownerId)),
     ]);
-    await enqueueCalendarWrites(pool, ownerId, [...appointmentIds]);
+    await enqueueCalendarWrites(pool, ownerId, [...appointmentIds], EXPORT_PRIORITY);
   });
 }
 
