@@ -8,6 +8,10 @@ import { pullPage, sendEdit } from '../../test/records';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { createOpenStudio, getFutureStart } from '../../test/visitors';
 import { listWaitingJobs, runWaitingJobs } from '../../test/waitingJobs';
+import { requireFound } from '../http/HttpError';
+import { enqueueJob } from '../jobs/enqueue';
+import type { EmailLog } from '../types/api.generated';
+import { selectAppointmentDetails } from './queries';
 
 const server = await setUpTestServer();
 const { mails, refusedRecipients } = server.smtpCatcher;
@@ -148,6 +152,39 @@ test('a cancellation links to the studio', async () => {
 
   const texts = (await deliverMails(studio.clientEmail)).map(({ text }) => text);
   expect(texts.join()).toContain(`/book/${studio.slug}`);
+});
+
+describe('when a mail job runs again after a crash', () => {
+  async function deliverTwice(recordedState: EmailLog['state']): Promise<ParsedMail[]> {
+    const studio = await createOpenStudio(server);
+    const { id, emailLogs } = await studio.bookAsArtist(getFutureStart(10));
+    const { id: emailLogId, to: recipient } = requireFound(emailLogs[0]);
+    await deliverMails(recipient);
+    await server.pool.query('UPDATE email_logs SET state = $1 WHERE id = $2', [
+      recordedState,
+      emailLogId,
+    ]);
+
+    await enqueueJob(server.pool, 'send_appointment_email', {
+      emailLogId,
+      recipient,
+      kind: 'confirm',
+      party: 'client',
+      hasCalendarAttachment: true,
+      appointment: requireFound(await selectAppointmentDetails(server.pool, id)),
+    });
+    return deliverMails(recipient);
+  }
+
+  test('a mail that is recorded as sent is not sent again', async () => {
+    expect(await deliverTwice('sent')).toHaveLength(1);
+  });
+
+  test('the copy of an unrecorded mail has the same Message-ID', async () => {
+    const messageIds = (await deliverTwice('queued')).map(({ messageId }) => messageId);
+
+    expect(messageIds).toEqual([messageIds[0], messageIds[0]]);
+  });
 });
 
 describe('when the mail service refuses the client’s address', () => {

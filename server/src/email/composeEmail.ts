@@ -31,6 +31,8 @@ export function composeAppointmentEmail(config: Config, email: AppointmentEmail)
   });
 
   return {
+    // A mail that is sent again after a crash keeps its id, so that a mailbox can drop the copy.
+    messageId: `<${email.emailLogId}@${senderAddress.split('@').at(-1)}>`,
     to: { name: '', address: recipient },
     from: isForClient ? { name: appointment.studioName, address: senderAddress } : config.mailFrom,
     replyTo: (isForClient ? appointment.artistEmail : appointment.clientEmail) ?? undefined,

@@ -5,7 +5,7 @@ import type { EmailLog } from '../types/api.generated';
 import type { Dependencies } from '../types/dependencies';
 import { enqueueReminderEmail } from './appointmentEmails';
 import { composeAppointmentEmail } from './composeEmail';
-import { updateEmailLog } from './queries';
+import { checkEmailSent, updateEmailLog } from './queries';
 import type { AppointmentEmail } from './types';
 
 declare global {
@@ -39,6 +39,8 @@ export function createEmailJobs(dependencies: Dependencies): JobDefinitions {
    * that its payload, which holds personal data, is deleted.
    */
   async function sendEmail(email: AppointmentEmail, attempts: number) {
+    // The job runs again when its process ends before the queue has recorded its completion.
+    if (await checkEmailSent(pool, email.emailLogId)) return;
     try {
       await mailTransport.sendMail(composeAppointmentEmail(config, await refreshStudioSlug(email)));
     } catch (error) {

@@ -54,6 +54,11 @@ export async function insertEmailLogs(
   );
 }
 
+export async function checkEmailSent(database: Queryable, emailLogId: string): Promise<boolean> {
+  const query = sql`SELECT FROM email_logs WHERE id = ${emailLogId} AND state = 'sent'`;
+  return (await executeStatement(database, query)) > 0;
+}
+
 export async function updateEmailLog(
   transaction: Transaction,
   emailLogId: string,
