@@ -4,7 +4,7 @@ paths:
       operationId: getHealth
       summary: Report whether the database answers
       security: []
-      responses:
+      responses: &healthResponses
         '200':
           description: Success.
           content:
@@ -16,6 +16,11 @@ paths:
                 properties:
                   status: { type: string, enum: [ok] }
         default: { $ref: ./common.yaml#/responses/Error }
+    head:
+      operationId: checkHealth
+      summary: The same check without a body, for load balancers
+      security: []
+      responses: *healthResponses
 responses:
   Error:
     description: The request was refused or failed.

@@ -68,7 +68,7 @@ paths:
       operationId: getShowcaseImage
       summary: Read a showcase image
       security: []
-      parameters:
+      parameters: &showcaseImageParameters
         - name: slug
           in: path
           required: true
@@ -83,6 +83,14 @@ paths:
           content:
             image/jpeg:
               schema: { type: string, format: binary }
+        default: { $ref: ./common.yaml#/responses/Error }
+    head:
+      operationId: checkShowcaseImage
+      summary: Read the image's headers, as link previews do first
+      security: []
+      parameters: *showcaseImageParameters
+      responses:
+        '200': { description: Success. }
         default: { $ref: ./common.yaml#/responses/Error }
   publicSlots:
     get:

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { fixedEyeAnalyzer } from '../test/eyeAnalyses';
 import { createWallImage, uploadImage } from '../test/images';
@@ -5,9 +8,15 @@ import { setUpTestServer } from '../test/setUpTestServer';
 import { startTestServer, TEST_PASSWORD } from '../test/testServer';
 import { createLogger } from './logger';
 
+const HEALTH_REQUEST = 'HEAD /health HTTP/1.1\r\nHost: localhost\r\n';
+
 const logLines: string[] = [];
 const server = await setUpTestServer({
   logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+});
+
+test('HEAD /health answers 200', async () => {
+  expect((await server.api.head('/health')).status).toBe(200);
 });
 
 test('responses carry security headers', async () => {
@@ -54,4 +63,18 @@ test('stopping the server lets a running request finish', async () => {
   await stopPromise;
 
   expect(await responsePromise).toBe(200);
+});
+
+test('a busy keep-alive connection does not keep a stopping server running', async () => {
+  const stoppingServer = await startTestServer({ eyeAnalyzer: fixedEyeAnalyzer });
+  const socket = connect(stoppingServer.dependencies.config.port, '127.0.0.1');
+  // The second request is incomplete, so the connection is not idle when the server stops.
+  socket.write(`${HEALTH_REQUEST}\r\n${HEALTH_REQUEST}`);
+  await once(socket, 'data');
+
+  const stopPromise = stoppingServer.stop();
+  socket.write('\r\n');
+
+  expect(await text(socket)).toContain('Connection: close');
+  await stopPromise;
 });

@@ -16,6 +16,10 @@ export async function startServer(
   await once(httpServer, 'listening');
 
   return async () => {
+    // close() ends only idle connections, and a proxy can keep one busy indefinitely.
+    httpServer.prependListener('request', (_request, response) => {
+      response.setHeader('Connection', 'close');
+    });
     await promisify(httpServer.close).call(httpServer);
     await stopJobRunners();
     await closeDependencies(dependencies);

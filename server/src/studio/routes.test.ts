@@ -79,6 +79,15 @@ describe('the showcase', () => {
     await server.api.get(getImageUrl(photo.mediaId)).expect(404);
   });
 
+  test("answers a link preview's HEAD request", async () => {
+    const { look, getImageUrl } = await publishLook();
+
+    await server.api
+      .head(getImageUrl(look.renderMediaId))
+      .expect(200)
+      .expect('Content-Type', 'image/jpeg');
+  });
+
   test('keeps the confirmed image when the look is edited', async () => {
     const { studio, photo, look, getImageUrl } = await publishLook();
 

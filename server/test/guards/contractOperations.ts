@@ -26,7 +26,7 @@ export interface RequestField {
 
 export interface ContractOperation {
   operationId: keyof operations;
-  method: 'get' | 'put' | 'post' | 'patch' | 'delete';
+  method: 'get' | 'head' | 'put' | 'post' | 'patch' | 'delete';
   path: string;
   isPrivate: boolean;
   fields: RequestField[];

@@ -15,7 +15,7 @@ test('only sign-in, health and /public routes need no session', () => {
     .filter(({ isPrivate, path }) => !isPrivate && !/^\/(auth|public)\//.test(path))
     .map(({ path }) => path);
 
-  expect(otherPublicPaths).toEqual(['/health']);
+  expect(new Set(otherPublicPaths)).toEqual(new Set(['/health']));
 });
 
 describe.each(operations.filter(({ isPrivate }) => isPrivate))('$method $path', (operation) => {
