@@ -28,7 +28,7 @@ export async function cancelAndDeleteAppointments(
       ),
   );
   await markAppointmentsCancelled(transaction, ownerId, announcedIds);
-  await enqueueAppointmentEmails(transaction, ownerId, announcedIds, 'cancel');
+  await enqueueAppointmentEmails(transaction, ownerId, announcedIds, { kind: 'cancel' });
   await deleteAppointmentRows(transaction, ownerId, getIds(appointments));
 }
 

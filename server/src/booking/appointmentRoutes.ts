@@ -1,4 +1,4 @@
-import { type RequestHandler, Router } from 'express';
+import { Router } from 'express';
 import { runOwnerTransaction, type Transaction } from '../database/transaction';
 import { resendFailedEmails } from '../email/appointmentEmails';
 import { getOwnerId } from '../http/authentication';
@@ -13,17 +13,12 @@ import { bookAppointment, changeAppointment, requireAppointment } from './appoin
 
 export function createAppointmentRouter(dependencies: Dependencies): Router {
   const { pool } = dependencies;
+  // Counts the writes that can send mail, which goes to any address that the owner has typed.
   const limitWritesByOwner = createRateLimiter(dependencies, {
     name: 'appointment-owner',
     limit: 300,
     windowSeconds: SECONDS_PER_HOUR,
   });
-
-  /** A write can send mail to any address that the owner has typed. */
-  const limitWrites: RequestHandler = async (request, _response, next) => {
-    if (request.method !== 'GET') await limitWritesByOwner(getOwnerId(request));
-    next();
-  };
 
   function runWithAppointment<Result>(
     ownerId: string,
@@ -41,6 +36,7 @@ export function createAppointmentRouter(dependencies: Dependencies): Router {
 
   const createAppointment: Handler<'createAppointment'> = async (request, response) => {
     const ownerId = getOwnerId(request);
+    await limitWritesByOwner(ownerId);
     const appointment = await runOwnerTransaction(pool, ownerId, (transaction) =>
       bookAppointment(transaction, ownerId, request.body),
     );
@@ -53,8 +49,10 @@ export function createAppointmentRouter(dependencies: Dependencies): Router {
   };
 
   const updateAppointment: Handler<'updateAppointment'> = async (request, response) => {
+    const ownerId = getOwnerId(request);
+    if (request.body.start || request.body.status) await limitWritesByOwner(ownerId);
     const updatedAppointment = await runWithAppointment(
-      getOwnerId(request),
+      ownerId,
       request.params.id,
       (transaction, appointment) => changeAppointment(transaction, appointment, request.body),
     );
@@ -62,15 +60,19 @@ export function createAppointmentRouter(dependencies: Dependencies): Router {
   };
 
   const removeAppointment: Handler<'deleteAppointment'> = async (request, response) => {
-    await runWithAppointment(getOwnerId(request), request.params.id, deleteAppointment);
+    const ownerId = getOwnerId(request);
+    await limitWritesByOwner(ownerId);
+    await runWithAppointment(ownerId, request.params.id, deleteAppointment);
     response.status(204).end();
   };
 
   const resendEmails: Handler<'resendAppointmentEmails'> = async (request, response) => {
+    const ownerId = getOwnerId(request);
+    await limitWritesByOwner(ownerId);
     const updatedAppointment = await runWithAppointment(
-      getOwnerId(request),
+      ownerId,
       request.params.id,
-      async (transaction, { ownerId, id }) => {
+      async (transaction, { id }) => {
         await resendFailedEmails(transaction, id);
         return requireAppointment(transaction, ownerId, id);
       },
@@ -79,7 +81,6 @@ export function createAppointmentRouter(dependencies: Dependencies): Router {
   };
 
   return Router()
-    .use('/appointments', limitWrites)
     .get('/appointments', listAppointments)
     .post('/appointments', createAppointment)
     .get('/appointments/:id', getAppointment)

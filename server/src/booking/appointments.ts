@@ -38,8 +38,11 @@ async function enqueueAnnouncements(
   previous: Appointment | undefined,
   next: NewAppointment,
 ): Promise<void> {
-  const emailKind = chooseEmailKind(previous, next);
-  if (emailKind) await enqueueAppointmentEmails(transaction, next.ownerId, [next.id], emailKind);
+  const kind = chooseEmailKind(previous, next);
+  if (kind) {
+    const previousStart = kind === 'reschedule' ? previous?.start : undefined;
+    await enqueueAppointmentEmails(transaction, next.ownerId, [next.id], { kind, previousStart });
+  }
   await enqueueCalendarWrites(transaction, next.ownerId, [next.id]);
 }
 

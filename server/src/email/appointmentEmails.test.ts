@@ -84,6 +84,20 @@ test('both parties hear of a confirmation, a move and a cancellation', async () 
   }
 });
 
+test('the mail about a move names the time that was given up', async () => {
+  const studio = await createOpenStudio(server);
+  const { id } = await studio.bookAsArtist(getFutureStart(10));
+
+  await studio.patchAppointment(id, { start: getFutureStart(12) }).expect(200);
+
+  for (const recipient of [studio.clientEmail, studio.email]) {
+    const mail = (await deliverMails(recipient)).find(({ subject }) =>
+      subject?.startsWith('Moved'),
+    );
+    expect(mail?.text).toMatch(/Was: .* at 10:00/);
+  }
+});
+
 test('a client without an address is skipped', async () => {
   const studio = await createOpenStudio(server);
   await sendEdit(studio, 'clients', { id: studio.clientId, name: 'Priya Nair' }).expect(200);

@@ -18,16 +18,16 @@ const PARTIES: Party[] = ['client', 'artist'];
 async function enqueueEmails(
   transaction: Transaction,
   ownerId: string,
-  requests: Pick<AppointmentEmail, 'appointment' | 'party' | 'kind'>[],
+  requests: Pick<AppointmentEmail, 'appointment' | 'party' | 'kind' | 'previousStart'>[],
 ): Promise<void> {
   const isCalendarConnected = await checkCalendarConnected(transaction, ownerId);
-  const emails = requests.flatMap(({ appointment, party, kind }): AppointmentEmail[] => {
+  const emails = requests.flatMap((request): AppointmentEmail[] => {
+    const { appointment, party } = request;
     const recipient = party === 'artist' ? appointment.artistEmail : appointment.clientEmail;
     if (!recipient) return [];
     // A connected calendar already receives the event; an attachment would duplicate it.
     const hasCalendarAttachment = party === 'client' || !isCalendarConnected;
-    const emailLogId = randomUUID();
-    return [{ emailLogId, kind, party, recipient, hasCalendarAttachment, appointment }];
+    return [{ ...request, emailLogId: randomUUID(), recipient, hasCalendarAttachment }];
   });
   await insertEmailLogs(transaction, emails);
   const jobs = emails.map((payload) => ({ payload }));
@@ -61,11 +61,11 @@ export async function enqueueAppointmentEmails(
   transaction: Transaction,
   ownerId: string,
   appointmentIds: string[],
-  kind: Exclude<EmailKind, 'reminder'>,
+  change: Pick<AppointmentEmail, 'kind' | 'previousStart'>,
 ): Promise<void> {
   const appointments = await selectAppointmentDetailsByIds(transaction, appointmentIds);
   const requests = appointments.flatMap((appointment) =>
-    PARTIES.map((party) => ({ appointment, party, kind })),
+    PARTIES.map((party) => ({ ...change, appointment, party })),
   );
   await enqueueEmails(transaction, ownerId, requests);
   await replaceReminders(transaction, appointments);

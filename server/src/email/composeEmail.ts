@@ -13,14 +13,14 @@ function getSenderAddress({ mailFrom }: Config): string {
 }
 
 export function composeAppointmentEmail(config: Config, email: AppointmentEmail): SendMailOptions {
-  const { appointment, kind, recipient } = email;
+  const { appointment, recipient } = email;
   const isForClient = email.party === 'client';
   const { publicUrl, secretKey } = config;
   const bookingUrl = getBookingUrl(publicUrl, createBookingToken(appointment.id, secretKey));
   const studioUrl = appointment.slug && getStudioUrl(publicUrl, appointment.slug);
   const content = isForClient
-    ? createClientContent(appointment, kind, { bookingUrl, studioUrl })
-    : createArtistContent(appointment, kind);
+    ? createClientContent(email, { bookingUrl, studioUrl })
+    : createArtistContent(email);
   const senderAddress = getSenderAddress(config);
   const calendarEvent = createCalendarEvent(appointment, {
     summary: isForClient

@@ -1,6 +1,6 @@
 import { formatEventTime, formatService, listDetails } from '../studio/formatting';
 import type { MailContent } from './mailLayout';
-import type { AppointmentDetails, EmailKind } from './types';
+import type { AppointmentDetails, AppointmentEmail, EmailKind } from './types';
 
 export type SubjectAndContent = MailContent & { subject: string };
 
@@ -25,14 +25,18 @@ function createSharedContent(appointment: AppointmentDetails, kind: EmailKind, t
   };
 }
 
+function formatPreviousStart({ appointment, previousStart }: AppointmentEmail): string | null {
+  return previousStart ? formatEventTime({ ...appointment, start: previousStart }).summary : null;
+}
+
 export function createClientContent(
-  appointment: AppointmentDetails,
-  kind: EmailKind,
+  email: AppointmentEmail,
   { bookingUrl, studioUrl }: ClientLinks,
 ): SubjectAndContent {
+  const { appointment, kind } = email;
   const { clientName, studioName, serviceName, priceText, location, bookingPolicy } = appointment;
   const { heading, news } = {
-    confirm: { heading: 'You’re booked in', news: 'is confirmed' },
+    confirm: { heading: "You're booked in", news: 'is confirmed' },
     reschedule: { heading: 'Your appointment has moved', news: 'has a new time' },
     cancel: { heading: 'Your appointment is cancelled', news: 'has been cancelled' },
     reminder: { heading: 'See you soon', news: 'is nearly here' },
@@ -43,6 +47,7 @@ export function createClientContent(
     heading,
     introduction: `Hello ${clientName}, your appointment with ${studioName} ${news}.`,
     details: listDetails({
+      Was: formatPreviousStart(email),
       Service: formatService(serviceName, priceText),
       Where: !isCancelled && location,
       'Booking policy': !isCancelled && bookingPolicy,
@@ -58,10 +63,8 @@ export function createClientContent(
   };
 }
 
-export function createArtistContent(
-  appointment: AppointmentDetails,
-  kind: EmailKind,
-): SubjectAndContent {
+export function createArtistContent(email: AppointmentEmail): SubjectAndContent {
+  const { appointment, kind } = email;
   const { clientEmail, serviceName, priceText, source } = appointment;
   const clientName = appointment.clientName ?? 'A client';
   const bookingNews = source === 'studio' ? 'booked through your studio page' : 'is booked in';
@@ -75,8 +78,9 @@ export function createArtistContent(
     heading,
     introduction,
     details: listDetails({
+      Was: formatPreviousStart(email),
       Client: clientName,
-      'E-mail': clientEmail ?? 'No address, so we haven’t e-mailed them.',
+      'E-mail': clientEmail ?? "No address, so we haven't e-mailed them.",
       Service: formatService(serviceName, priceText),
     }),
     footnote: 'Open Lashline on your phone to see your calendar.',

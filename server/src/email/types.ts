@@ -33,5 +33,7 @@ export interface AppointmentEmail {
   party: Party;
   recipient: string;
   hasCalendarAttachment: boolean;
+  /** The time that a reschedule gave up. A resent mail has none. */
+  previousStart?: string;
   appointment: AppointmentDetails;
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { TEST_PASSWORD } from '../../test/testServer';
+import { createOpenStudio, getFutureStart } from '../../test/visitors';
 import { getClientAddress } from './rateLimit';
 
 const server = await setUpTestServer({ config: { rateLimitMultiplier: 1 } });
@@ -62,4 +63,15 @@ test('an account gets 300 appointment changes an hour', async () => {
   );
 
   expect(await countAcceptedRequests(send, 5)).toBe(2);
+});
+
+test("storing the phone's event id does not count as an appointment change", async () => {
+  const studio = await createOpenStudio(server);
+  const { id } = await studio.bookAsArtist(getFutureStart(10));
+  await server.pool.query(
+    "UPDATE rate_limits SET points = 300 WHERE key LIKE 'appointment-owner:%'",
+  );
+
+  expect((await studio.patchAppointment(id, { deviceEventId: '42' })).status).toBe(200);
+  expect((await studio.patchAppointment(id, { status: 'cancelled' })).status).toBe(429);
 });

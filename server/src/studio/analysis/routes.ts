@@ -48,7 +48,7 @@ export function createVisitorAnalysisRouter(dependencies: Dependencies): Router 
     name: 'visitor-analysis-ip',
     limit: 10,
     windowSeconds: SECONDS_PER_HOUR,
-    message: 'That’s a lot of photos. Please try again in an hour.',
+    message: "That's a lot of photos. Please try again in an hour.",
   });
 
   async function requireAnalysis(token: string) {

@@ -28,13 +28,13 @@ export function createBookingLimits(dependencies: Dependencies) {
     name: 'visitor-booking-ip',
     limit: 5,
     windowSeconds: SECONDS_PER_HOUR,
-    message: 'That’s a lot of bookings. Please try again in an hour.',
+    message: "That's a lot of bookings. Please try again in an hour.",
   });
   const limitByRecipient = createRateLimiter(dependencies, {
     name: 'visitor-booking-recipient',
     limit: 3,
     windowSeconds: SECONDS_PER_DAY,
-    message: 'That’s a lot of bookings for one e-mail address. Please try again tomorrow.',
+    message: "That's a lot of bookings for one e-mail address. Please try again tomorrow.",
   });
   const limitByStudio = createRateLimiter(dependencies, {
     name: 'visitor-booking-studio',
