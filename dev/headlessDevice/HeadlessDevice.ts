@@ -3,7 +3,7 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { selectRecords } from '../../src/store/selectors';
 import { setNetworkConnected } from '../../src/store/slices/syncSlice';
 import { restoreSession, startSession } from '../../src/store/thunks/session';
-import { synchronize } from '../../src/store/thunks/sync';
+import { synchronizeRecords } from '../../src/store/thunks/sync';
 import type { Session } from '../../src/types/api.generated';
 import type { ListCollection } from '../../src/types/records';
 import { createMemoryMediaFiles } from './memoryMediaFiles';
@@ -51,7 +51,7 @@ export class HeadlessDevice {
   async synchronize() {
     const { dispatch } = this;
     dispatch(setNetworkConnected(true));
-    const round = dispatch(synchronize());
+    const round = dispatch(synchronizeRecords());
     await round.finally(() => dispatch(setNetworkConnected(false)));
     await this.waitUntilSaved();
   }
@@ -62,7 +62,7 @@ export class HeadlessDevice {
 
   /** Without a connection, a sync round only loads the cache. */
   waitUntilLoaded() {
-    return this.dispatch(synchronize());
+    return this.dispatch(synchronizeRecords());
   }
 
   async restart() {

@@ -9,8 +9,8 @@ import { createRecordHandlers } from './recordHandlers';
 import { InMemoryState } from './state';
 import { createStudioHandlers } from './studioHandlers';
 
-export { ApiRefusal, type Handlers } from './handlers';
-export { InMemoryState, TEST_TOKEN } from './state';
+export { ApiRefusal } from './handlers';
+export { TEST_TOKEN } from './state';
 
 const HANDLER_FACTORIES = [
   createRecordHandlers,

@@ -13,6 +13,8 @@ interface ToastBannerProps {
 }
 
 const VISIBILITY_MS = { success: 2500, info: 4000, warning: 6000, danger: 6000 };
+/** The toast lies below the header, so that the title and the Back button stay visible. */
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.md;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastBanner({ message, tone }: ToastBannerProps) {
@@ -42,14 +44,14 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       animationConfig={animationConfig}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + HEADER_HEIGHT}
     />
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    // It lies over the header, whose buttons must stay usable.
+    // The controls under it must stay usable.
     pointerEvents: 'none',
     alignSelf: 'stretch',
     marginHorizontal: sizes.screenMargin,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { synchronize } from '../store';
+import { synchronizeRecords } from '../store';
 import { useAppDispatch } from './useStore';
 
 /** Returns the `refreshing` and `onRefresh` props of a RefreshControl that runs a sync. */
@@ -7,11 +7,11 @@ export function usePullToRefresh() {
   const dispatch = useAppDispatch();
   const [refreshing, setRefreshing] = useState(false);
 
-  async function onRefresh() {
+  async function refreshRecords() {
     setRefreshing(true);
-    await dispatch(synchronize());
+    await dispatch(synchronizeRecords());
     setRefreshing(false);
   }
 
-  return { refreshing, onRefresh };
+  return { refreshing, onRefresh: refreshRecords };
 }

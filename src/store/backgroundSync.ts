@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { AppStore } from './createAppStore';
 import { setNetworkConnected } from './slices/syncSlice';
-import { POLL_INTERVAL_MS, refreshUser, synchronize } from './thunks/sync';
+import { POLL_INTERVAL_MS, refreshUser, synchronizeRecords } from './thunks/sync';
 
 const USER_REFRESH_INTERVAL_MS = 60_000;
 
@@ -17,14 +17,14 @@ export function startBackgroundSync({ dispatch }: Pick<AppStore, 'dispatch'>): (
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
     dispatch(setNetworkConnected(isConnected !== false));
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
     if (appState === 'active') requestUserRefresh();
   });
   const pollTimer = setInterval(() => {
-    if (AppState.currentState !== 'background') void dispatch(synchronize());
+    if (AppState.currentState !== 'background') void dispatch(synchronizeRecords());
   }, POLL_INTERVAL_MS);
   const userTimer = setInterval(requestUserRefresh, USER_REFRESH_INTERVAL_MS);
 

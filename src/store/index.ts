@@ -11,5 +11,4 @@ export {
   updateRecord,
 } from './thunks/records';
 export { endSession, startSession } from './thunks/session';
-export { synchronize, waitUntilUploaded } from './thunks/sync';
-export type { AppThunk } from './types';
+export { synchronizeRecords, waitUntilUploaded } from './thunks/sync';

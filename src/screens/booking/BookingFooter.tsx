@@ -9,7 +9,7 @@ import { spacing } from '../../config/theme';
 import { useAppDispatch, useIsOnline } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getApiError, getErrorMessage, OFFLINE_MESSAGE } from '../../services/api/errors';
-import { synchronize } from '../../store';
+import { synchronizeRecords } from '../../store';
 import { formatDayAndTime, MINUTE_MS } from '../../utils/dateTime';
 import { useTimeWarning } from './useTimeWarning';
 
@@ -66,7 +66,7 @@ export function BookingFooter({
       const isSlotTaken = getApiError(error)?.code === 'slot_taken';
       setFailure({ message: getErrorMessage(error), start: isSlotTaken ? null : start });
       if (isSlotTaken) onSlotTaken();
-      void dispatch(synchronize());
+      void dispatch(synchronizeRecords());
     } finally {
       setIsSubmitting(false);
     }

@@ -11,7 +11,7 @@ import {
 } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { navigationRef } from '../../navigation/navigationRef';
-import { synchronize } from '../../store';
+import { synchronizeRecords } from '../../store';
 import { selectNamedAppointments, selectPreferences } from '../../store/connectionSelectors';
 import { exportAppointments, syncCalendars } from '../../store/thunks/calendarSync';
 import { loadPreferences } from '../../store/thunks/preferences';
@@ -75,7 +75,7 @@ export function BackgroundTasks() {
   useEffect(() => {
     if (!isSyncActive) return;
     async function syncEverything() {
-      await dispatch(synchronize());
+      await dispatch(synchronizeRecords());
       await Promise.all([dispatch(syncCalendars(calendar)), updateReminders()]);
     }
     const timer = setInterval(syncEverything, CALENDAR_SYNC_INTERVAL_MS);

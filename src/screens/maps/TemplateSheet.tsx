@@ -7,7 +7,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useAppDispatch } from '../../hooks/useStore';
-import { synchronize } from '../../store';
+import { synchronizeRecords } from '../../store';
 import { describeDesign } from '../../utils/lashDesign';
 import { EYE_SHAPE_LABELS, EYE_SHAPES } from '../../utils/lashLabels';
 import { ChipField } from './ChipField';
@@ -69,7 +69,7 @@ export function TemplateSheet({
       {templates.length === 0 && (
         <NoticeBanner
           message="The templates have not downloaded yet. You can still set each zone yourself."
-          action={{ label: 'Retry', onPress: () => dispatch(synchronize()) }}
+          action={{ label: 'Retry', onPress: () => dispatch(synchronizeRecords()) }}
         />
       )}
       <ScrollView

@@ -5,7 +5,7 @@ import { useDeviceServices } from '../../hooks/useServices';
 import { useAppStore, useAuthorizationHeaders, useIsOnline } from '../../hooks/useStore';
 import { ACCOUNT_EXPORT_PATH } from '../../services/api/accounts';
 import { OFFLINE_MESSAGE } from '../../services/api/errors';
-import { selectUnsentEditCount, synchronize } from '../../store';
+import { selectUnsentEditCount, synchronizeRecords } from '../../store';
 
 const FAILURE_MESSAGE = "The export didn't finish. Check your connection and try again.";
 
@@ -31,7 +31,7 @@ export function useAccountExport() {
   }
 
   async function shareExport(signal: AbortSignal) {
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
     if (signal.aborted || !(await confirmUnsentEdits())) return;
     await sharing.shareDownload({
       url: apiUrl + ACCOUNT_EXPORT_PATH,

@@ -5,7 +5,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { sizes, spacing } from '../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { synchronize } from '../../store';
+import { synchronizeRecords } from '../../store';
 
 interface CacheGateProps {
   children: ReactNode;
@@ -22,7 +22,7 @@ export function CacheGate({ children }: CacheGateProps) {
     <>
       <ScreenHeader />
       {syncError ? (
-        <ErrorState message={syncError} onRetry={() => dispatch(synchronize())} />
+        <ErrorState message={syncError} onRetry={() => dispatch(synchronizeRecords())} />
       ) : (
         <View style={styles.skeleton}>
           <SkeletonBlock height={68} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ErrorState } from '../../components/ErrorState';
 import { useAppDispatch, useAppSelector, useIsFirstSyncPending } from '../../hooks/useStore';
 import { OFFLINE_MESSAGE } from '../../services/api/errors';
-import { selectHasAllRecords, synchronize } from '../../store';
+import { selectHasAllRecords, synchronizeRecords } from '../../store';
 
 interface FirstSyncGateProps {
   skeleton: ReactNode;
@@ -27,7 +27,7 @@ export function FirstSyncGate({ skeleton, errorDetail, children }: FirstSyncGate
     <ErrorState
       message={syncError ?? OFFLINE_MESSAGE}
       detail={errorDetail}
-      onRetry={() => dispatch(synchronize())}
+      onRetry={() => dispatch(synchronizeRecords())}
     />
   );
 }

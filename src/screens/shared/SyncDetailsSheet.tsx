@@ -2,7 +2,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectLostEdits, synchronize } from '../../store';
+import { selectLostEdits, synchronizeRecords } from '../../store';
 import { selectRejectedEdits, selectSyncStatus } from '../../store/syncStatus';
 import { LostEditCard, RejectedEditCard } from './SyncProblemCards';
 
@@ -42,7 +42,7 @@ function SyncDetails() {
           tone="warning"
           title="Your changes are kept on this phone"
           message={syncError}
-          action={{ label: 'Retry', onPress: () => dispatch(synchronize()) }}
+          action={{ label: 'Retry', onPress: () => dispatch(synchronizeRecords()) }}
         />
       )}
       {rejectedEdits.map((edit) => (

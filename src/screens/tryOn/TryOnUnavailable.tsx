@@ -5,7 +5,7 @@ import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { sizes } from '../../config/theme';
 import { useAppDispatch, useIsFirstSyncPending, useIsOnline } from '../../hooks/useStore';
 import { OFFLINE_MESSAGE } from '../../services/api/errors';
-import { synchronize } from '../../store';
+import { synchronizeRecords } from '../../store';
 
 interface TryOnUnavailableProps {
   /** True when the photo or look is missing; false when the catalogue is. */
@@ -29,7 +29,7 @@ export function TryOnUnavailable({ isRecordMissing }: TryOnUnavailableProps) {
     <ErrorState
       message={isOnline ? 'The styles could not be loaded.' : OFFLINE_MESSAGE}
       detail="Once loaded, they work offline too."
-      onRetry={() => dispatch(synchronize())}
+      onRetry={() => dispatch(synchronizeRecords())}
     />
   );
 }

@@ -6,7 +6,7 @@ import type { RecordMap } from '../../types/records';
 import { applyServerChanges } from '../actions';
 import { findServerRecord } from '../slices/recordsReducer';
 import type { AppThunk } from '../types';
-import { synchronize } from './sync';
+import { synchronizeRecords } from './sync';
 
 /** Stores a record that the server returned, unless a pull has delivered a newer copy. */
 export function receiveRecord<Collection extends CollectionName>(
@@ -29,7 +29,7 @@ export function writeOnline<Collection extends CollectionName>(
   return async (dispatch, _getState, { api }) => {
     const record = await sendRequest(api);
     dispatch(receiveRecord(collection, record));
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
     return record;
   };
 }
@@ -38,6 +38,6 @@ export function deleteOnline(collection: CollectionName, id: string): AppThunk<P
   return async (dispatch, _getState, { api }) => {
     await sendDeletion(api, { collection, id });
     dispatch(applyServerChanges({ deletions: [{ collection, id }] }));
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
   };
 }

@@ -5,14 +5,14 @@ import { dismissLostEdit } from '../slices/lostEditsSlice';
 import { findServerRecord } from '../slices/recordsReducer';
 import type { AppThunk } from '../types';
 import { deleteRecord, updateRecord } from './records';
-import { synchronize } from './sync';
+import { synchronizeRecords } from './sync';
 
 /** Queues every rejected edit again, since one rejection can be the cause of another. */
 export function retryRejectedEdits(): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const edits = selectEdits(getState()).filter(({ status }) => status === 'rejected');
     dispatch(setEdits(edits.map((edit) => ({ ...edit, status: 'queued' }))));
-    return dispatch(synchronize());
+    return dispatch(synchronizeRecords());
   };
 }
 

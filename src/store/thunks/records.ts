@@ -13,7 +13,7 @@ import { selectDependents } from '../dependents';
 import { selectEdit, selectRecord, selectUser } from '../selectors';
 import { setEdits } from '../slices/editsSlice';
 import type { AppThunk } from '../types';
-import { synchronize } from './sync';
+import { synchronizeRecords } from './sync';
 
 function omitUndefined(fields: object): object {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
@@ -59,7 +59,7 @@ function queueRecord<Collection extends QueuedCollection>(
       setEdits([{ operation: 'put', collection, id, record, mutationId, status: 'queued' }]),
     );
     if (collection !== 'consultations') dispatch(movePhoto(record, previousRecord));
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
     return record;
   };
 }
@@ -97,7 +97,7 @@ export function deleteRecord(collection: QueuedCollection | 'analyses', id: stri
       }),
     );
     dispatch(setEdits([{ ...deletion, collection, id, status: 'queued' }, ...dependentEdits]));
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
   };
 }
 
@@ -106,7 +106,7 @@ export function deleteUnusedPhoto(id: string): AppThunk {
   return (dispatch) => {
     const deletion = { operation: 'delete', mutationId: createId(), status: 'queued' } as const;
     dispatch(setEdits([{ ...deletion, collection: 'photos', id, ifUnused: true }]));
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
   };
 }
 

@@ -5,7 +5,7 @@ import { selectUser } from '../selectors';
 import { setCatalogue } from '../slices/catalogueSlice';
 import { setToken } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
-import { synchronize } from './sync';
+import { synchronizeRecords } from './sync';
 
 function loadSession(
   { token, user }: Session,
@@ -16,7 +16,7 @@ function loadSession(
     persistence.detachUser();
     dispatch(openSession({ token, user, userData, isDeletionUnconfirmed }));
     persistence.attachUser(user.id);
-    void dispatch(synchronize());
+    void dispatch(synchronizeRecords());
   };
 }
 

@@ -94,7 +94,7 @@ function exchangeChanges(): AppThunk<Promise<void>> {
 }
 
 /** Finishes loading the cache, then pushes and pulls. Never rejects: a failure is stored. */
-export function synchronize(): AppThunk<Promise<void>> {
+export function synchronizeRecords(): AppThunk<Promise<void>> {
   return (dispatch, getState, { persistence, runSyncRound }) =>
     runSyncRound(async () => {
       try {
