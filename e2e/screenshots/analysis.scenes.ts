@@ -114,7 +114,7 @@ scene('own analysis', async ({ page, diyUser, capture }) => {
   await capture('analysis-result-measurements');
   await getButton(page, 'Change eye shape').click();
   await capture('analysis-shape');
-  await getButton(page, /^Hooded/).click();
+  await page.getByRole('radio', { name: /^Hooded/ }).click();
   await getButton(page, /^Fine-tune/).click();
   await getButton(page, 'Clusters').click();
   await getButton(page, 'Bold').click();

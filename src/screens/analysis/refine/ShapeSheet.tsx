@@ -5,6 +5,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import type { Analysis, EyeShape } from '../../../types/api.generated';
 import { EYE_SHAPE_LABELS, EYE_SHAPES } from '../../../utils/lashLabels';
+import { EyeShapeIcon } from './EyeShapeIcon';
 
 interface ShapeSheetProps {
   isVisible: boolean;
@@ -35,9 +36,12 @@ export function ShapeSheet({ isVisible, analysis, onSelect, onClose }: ShapeShee
         {EYE_SHAPES.map((shape) => (
           <ListRow
             key={shape}
+            leading={<EyeShapeIcon eyeShape={shape} />}
             title={EYE_SHAPE_LABELS[shape]}
             subtitle={SHAPE_DESCRIPTIONS[shape]}
             value={shape === analysis.detectedEyeShape ? 'Measured' : undefined}
+            role="radio"
+            aria-checked={shape === analysis.eyeShape}
             trailing={shape === analysis.eyeShape ? <Icon name="check" color="accent" /> : null}
             onPress={() => onSelect(shape)}
           />
