@@ -13,7 +13,7 @@ import { setCameraPhoto, setDeviceState } from './previewDevice';
 
 const SHAPE_HEADING = /^You have [a-z-]+ eyes$/;
 
-async function photograph(page: Page, jpeg: Buffer) {
+async function takePhoto(page: Page, jpeg: Buffer) {
   await setCameraPhoto(page, jpeg);
   await getButton(page, 'New analysis').click();
   await getButton(page, 'Take photo').click();
@@ -41,7 +41,7 @@ test('with the camera denied, the message shows and the picker still works', asy
 test('a clear photo gives one eye shape and three recommendations', async ({ page, diyUser }) => {
   await openApp(page, diyUser);
 
-  await photograph(page, await loadPortrait());
+  await takePhoto(page, await loadPortrait());
 
   await expect(page.getByRole('radio', { name: /% match/ })).toHaveCount(3);
   const { items } = await diyUser.request<{ items: Analysis[] }>('GET', '/analyses');
@@ -54,7 +54,7 @@ test('a clear photo gives one eye shape and three recommendations', async ({ pag
 test('a photo of a wall fails with the no-eye message and Retry', async ({ page, diyUser }) => {
   await openApp(page, diyUser);
 
-  await photograph(page, await createWallPhoto());
+  await takePhoto(page, await createWallPhoto());
 
   await expect(getText(page, 'No eye found—use a front-facing, well-lit photo.')).toBeVisible();
   await expect(getButton(page, 'Retry')).toBeVisible();

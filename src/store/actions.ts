@@ -1,6 +1,14 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { CollectionName, Session } from '../types/api.generated';
-import type { Edit, LostEdit, RecordReference, StepDraft, SyncedRecord } from '../types/records';
+import type {
+  CachedStyleFits,
+  Edit,
+  LostEdit,
+  OpenPhoto,
+  RecordReference,
+  StepDraft,
+  SyncedRecord,
+} from '../types/records';
 
 export type RecordsByCollection = Partial<Record<CollectionName, SyncedRecord[]>>;
 
@@ -10,6 +18,8 @@ export interface UserData {
   edits: Edit[];
   lostEdits: LostEdit[];
   stepDrafts: StepDraft[];
+  styleFits: CachedStyleFits[];
+  openPhotos: OpenPhoto[];
   /** null until the first pull has delivered a page. */
   cursor: number | null;
   isFirstSyncComplete: boolean;

@@ -3,9 +3,11 @@ import { catalogueSlice } from './slices/catalogueSlice';
 import { connectionsSlice } from './slices/connectionsSlice';
 import { editsSlice } from './slices/editsSlice';
 import { lostEditsSlice } from './slices/lostEditsSlice';
+import { openPhotosSlice } from './slices/openPhotosSlice';
 import { reduceRecords } from './slices/recordsReducer';
 import { sessionSlice } from './slices/sessionSlice';
 import { stepDraftsSlice } from './slices/stepDraftsSlice';
+import { styleFitsSlice } from './slices/styleFitsSlice';
 import { syncSlice } from './slices/syncSlice';
 
 export const rootReducer = combineSlices(
@@ -15,6 +17,8 @@ export const rootReducer = combineSlices(
   editsSlice,
   lostEditsSlice,
   stepDraftsSlice,
+  styleFitsSlice,
+  openPhotosSlice,
   syncSlice,
   connectionsSlice,
 );

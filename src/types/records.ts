@@ -6,6 +6,7 @@ import type {
   LashMapInput,
   LookInput,
   PhotoInput,
+  StyleFit,
   SyncPage,
 } from './api.generated';
 
@@ -79,4 +80,18 @@ export interface StepDraft {
   /** Identifies what the editor started from. value is void once that has changed. */
   baseKey: string;
   value: unknown;
+}
+
+/** The response of GET /analyses/{id}/styles. id is the analysis's. */
+export interface CachedStyleFits {
+  id: string;
+  /** Identifies what was ranked. fits is void once that has changed. */
+  versionKey: string;
+  /** Milliseconds since the epoch. */
+  loadedAt: number;
+  fits: StyleFit[];
+}
+
+export interface OpenPhoto {
+  id: string;
 }

@@ -6,11 +6,13 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { sizes, spacing } from '../../config/theme';
 import { useAppStore, useIsArtist, useRecord } from '../../hooks/useStore';
 import { deleteRecord, selectRecords } from '../../store';
+import type { Analysis } from '../../types/api.generated';
 import type { ScreenProps } from '../../types/navigation';
 import { useReleasePhotoOnLeave } from '../library/useReleasePhotoOnLeave';
 import { AnalysisView } from './AnalysisView';
 import { createMapEditorParams, createTryOnParams } from './editorParams';
 import { SaveToClientButton } from './SaveToClientButton';
+import { loadStyleFits } from './styles/styleFits';
 
 export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
   const { photoId, analysisId, eyeSide, source: presetSource } = route.params;
@@ -24,6 +26,14 @@ export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
       .filter((analysis) => analysis.photoId === photoId && analysis.status === 'failed')
       .forEach(({ id }) => store.dispatch(deleteRecord('analyses', id)));
     navigation.replace('Capture', { clientId, source: presetSource });
+  }
+
+  async function tryOnPreset(analysis: Analysis) {
+    if (!presetSource) return;
+    // Without the fits, the try-on opens with the catalogue's zones.
+    await Promise.allSettled([store.dispatch(loadStyleFits(analysis))]);
+    if (navigation.isFocused())
+      navigation.replace('TryOn', createTryOnParams(analysis, presetSource));
   }
 
   return (
@@ -57,9 +67,7 @@ export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
             {isArtist && <SaveToClientButton analysis={analysis} style={styles.secondaryButton} />}
           </>
         )}
-        onAnalyzed={(analysis) => {
-          if (presetSource) navigation.replace('TryOn', createTryOnParams(analysis, presetSource));
-        }}
+        onAnalyzed={tryOnPreset}
         onShowAllStyles={({ id }) => navigation.navigate('AllStyles', { analysisId: id })}
         onDone={(source, analysis) =>
           navigation.navigate('TryOn', createTryOnParams(analysis, source))

@@ -42,7 +42,7 @@ function PhotoAnalysis({
 }: AnalysisViewProps) {
   const photo = useRecord('photos', target.photoId);
   const image = useMediaUri(photo?.mediaId);
-  const { analysis, errorMessage, retry, changeEyeSide } = useAnalysisRun(target);
+  const { analysis, errorMessage, retryAnalysis, changeEyeSide } = useAnalysisRun(target);
 
   const reportAnalysis = useEffectEvent(() => analysis && onAnalyzed?.(analysis));
   useEffect(() => {
@@ -55,7 +55,7 @@ function PhotoAnalysis({
       <AnalysisProgress
         photoUri={image.uri}
         errorMessage={errorMessage}
-        onRetry={retry}
+        onRetry={retryAnalysis}
         onRetake={onRetake}
         onSkip={onSkip}
       />

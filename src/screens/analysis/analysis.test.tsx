@@ -8,18 +8,14 @@ import {
   FIXED_STYLE_FITS,
   FLAGGED_PHOTO,
 } from '../../../dev/inMemoryApi/fixedAnalysis';
+import { addPhoto } from '../../../tests/libraryRecords';
 import { openScreen, pressControl, renderApp } from '../../../tests/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { Analysis, Role } from '../../types/api.generated';
-import { createId } from '../../utils/createId';
 
 const PHOTO_SIZE = { width: 1200, height: 1600 };
 const DENIED_MESSAGE = 'Camera access is off. Enable it in Settings, or pick a photo.';
 const NO_EYE_MESSAGE = 'No eye found—use a front-facing, well-lit photo.';
-
-function addPhoto({ state }: InMemoryApi) {
-  return state.addRecord('photos', { mediaId: createId(), ...PHOTO_SIZE });
-}
 
 function listBodies(api: InMemoryApi, route: string) {
   return api.requests.filter((request) => request.route === route).map(({ body }) => body);
@@ -35,9 +31,9 @@ async function openResult(role: Role = 'diy', overrides?: Partial<Analysis>) {
   const api = createInMemoryApi({ role });
   api.state.addRecord('clients', { name: 'Priya Nair' });
   const analysis = addFixedAnalysis(api.state, addPhoto(api), overrides);
-  await renderApp({ api });
+  const app = await renderApp({ api });
   await openScreen('Analysis', { photoId: analysis.photoId });
-  return { api };
+  return { ...app, analysis };
 }
 
 async function changeAppState(appState: AppStateStatus) {
@@ -271,11 +267,39 @@ describe('All styles', () => {
     expect(await screen.findByLabelText('Doll, 60% match, The reason for Doll.')).toBeOnTheScreen();
   });
 
-  test('offline, the catalogue is listed with its descriptions', async () => {
+  test('a result that was opened keeps every fit through an offline restart', async () => {
+    const { api, services, analysis } = await openResult();
+    await screen.findByText('You have almond eyes');
+    await screen.unmountAsync();
+    api.isOffline = true;
+    await renderApp({ api, services });
+
+    await openScreen('AllStyles', { analysisId: analysis.id });
+
+    expect(await screen.findByLabelText('Doll, 60% match, The reason for Doll.')).toBeOnTheScreen();
+  });
+
+  test('a new answer replaces the cached fits', async () => {
     const { api } = await openResult();
+    await pressControl(/^Fine-tune/);
+    api.handlers['GET /analyses/{id}/styles'] = () => ({
+      items: FIXED_STYLE_FITS.map((fit) => ({ ...fit, reason: 'Bold.' })),
+    });
+
+    await pressControl('Bold');
+    await pressControl('Done');
+    await pressControl('All styles');
+
+    expect(await screen.findByLabelText('Doll, 60% match, Bold.')).toBeOnTheScreen();
+  });
+
+  test('offline, a result that was never opened lists the descriptions', async () => {
+    const api = createInMemoryApi();
+    const analysis = addFixedAnalysis(api.state, addPhoto(api));
+    await renderApp({ api });
     api.isOffline = true;
 
-    await pressControl('All styles');
+    await openScreen('AllStyles', { analysisId: analysis.id });
 
     expect(await screen.findByText('The description of Doll.')).toBeOnTheScreen();
   });

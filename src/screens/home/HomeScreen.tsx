@@ -12,6 +12,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TabScreenProps } from '../../types/navigation';
 import { formatDate, formatTime, getLocalDate } from '../../utils/dateTime';
 import { OpenConsultations } from '../consultation/OpenConsultations';
+import { useReleaseAbandonedPhotos } from '../library/useReleaseAbandonedPhotos';
 import { ActionTiles } from './ActionTiles';
 import { formatGreeting } from './greeting';
 import { HeroCard } from './HeroCard';
@@ -29,6 +30,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const today = getLocalDate(now, timeZone);
   const shareStudio = useShareStudio();
   const refreshProps = usePullToRefresh();
+  useReleaseAbandonedPhotos();
 
   return (
     <Screen>

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../config/theme';
-import { useRecords } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectLatestAnalysis } from '../analysis/latestAnalysis';
 import { AnalysisCard } from '../library/AnalysisCard';
 
 /** A DIY user's way back to their own result, to try further styles without a new photo. */
 export function LatestAnalysis() {
-  const analysis = useRecords('analyses').find(
-    ({ status, clientId }) => status === 'done' && clientId === null,
-  );
+  const analysis = useAppSelector((state) => selectLatestAnalysis(state, null));
   if (!analysis) return null;
   return (
     <View style={styles.section}>

@@ -48,3 +48,33 @@ test('replacing a photo without eyes deletes it', async () => {
 
   await waitFor(() => expect(api.state.listRecords('photos')).toEqual([]));
 });
+
+describe('after the app was killed', () => {
+  async function restartApp(app: Awaited<ReturnType<typeof renderApp>>) {
+    await screen.unmountAsync();
+    await renderApp(app);
+  }
+
+  test('a photo that was open without an analysis is deleted', async () => {
+    const api = createInMemoryApi();
+    const photo = addPhoto(api);
+    const app = await renderApp({ api });
+    await openScreen('TryOn', { photoId: photo.id });
+
+    await restartApp(app);
+
+    await waitFor(() => expect(api.state.listRecords('photos')).toEqual([]));
+  });
+
+  test("an open result's photo and another phone's unused photo are kept", async () => {
+    const api = createInMemoryApi();
+    const { photoId } = addFixedAnalysis(api.state, addPhoto(api));
+    addPhoto(api);
+    const app = await renderApp({ api });
+    await openScreen('Analysis', { photoId });
+
+    await restartApp(app);
+
+    expect(api.requests.filter(({ route }) => route.startsWith('DELETE'))).toEqual([]);
+  });
+});

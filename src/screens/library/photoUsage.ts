@@ -1,4 +1,5 @@
 import { deleteUnusedPhoto, selectRecord, selectRecords, type RootState } from '../../store';
+import { removeOpenPhoto } from '../../store/slices/openPhotosSlice';
 import type { AppThunk } from '../../store/types';
 
 const PHOTO_COLLECTIONS = ['looks', 'analyses', 'inspirations', 'consultations'] as const;
@@ -14,5 +15,6 @@ export function releasePhoto(photoId: string): AppThunk {
   return (dispatch, getState) => {
     const isStored = selectRecord(getState(), 'photos', photoId) !== undefined;
     if (isStored && countPhotoUses(getState(), photoId) === 0) dispatch(deleteUnusedPhoto(photoId));
+    dispatch(removeOpenPhoto(photoId));
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppDispatch } from '../../hooks/useStore';
+import { addOpenPhoto } from '../../store/slices/openPhotosSlice';
 import { releasePhoto } from './photoUsage';
 
 /** Calls releasePhoto when the last screen with photoId in its params closes. */
@@ -10,6 +11,7 @@ export function useReleasePhotoOnLeave(photoId: string | undefined): void {
 
   useEffect(() => {
     if (!photoId) return undefined;
+    dispatch(addOpenPhoto({ id: photoId }));
     return () => {
       const isOpen = navigation
         .getState()

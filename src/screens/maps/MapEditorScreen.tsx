@@ -12,10 +12,10 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { updateRecord } from '../../store';
 import type { DesignSource, ScreenProps } from '../../types/navigation';
 import { useDeleteLibraryItem } from '../library/useDeleteLibraryItem';
+import { TryOnButton } from '../tryOn/TryOnButton';
 import { MapDetailsForm } from './MapDetailsForm';
 import { MapFields } from './MapFields';
 import { ShareMapSheet } from './ShareMapSheet';
-import { TryOnButton } from './TryOnButton';
 import { useMapEditor, type MapDetails } from './useMapEditor';
 
 type Overlay = 'menu' | 'save' | 'duplicate' | 'share';

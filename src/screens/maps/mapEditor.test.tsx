@@ -101,6 +101,20 @@ test('a cluster map lists the pieces for both eyes', async () => {
   expect(screen.getByLabelText('4 pieces of 12 mm, C curl')).toBeOnTheScreen();
 });
 
+test("a DIY user's new map starts from their eye shape and method", async () => {
+  api = createInMemoryApi({ role: 'diy' });
+  addFixedAnalysis(api.state, addPhoto(api), {
+    eyeShape: 'hooded',
+    answers: { method: 'clusters' },
+  });
+  await openEditor();
+
+  await pressControl('Save map');
+  await pressControl('Save');
+
+  expect(await waitForMaps(1)).toMatchObject([{ eyeShape: 'hooded', method: 'clusters' }]);
+});
+
 test('a map is saved to the chosen client', async () => {
   const client = api.state.addRecord('clients', { name: 'Priya Nair' });
   await openEditor();

@@ -1,9 +1,10 @@
 import { useReducer, useState } from 'react';
-import { useAppDispatch, useRecord } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useRecord } from '../../hooks/useStore';
 import { saveRecord } from '../../store';
-import type { LashMap } from '../../types/api.generated';
+import type { Analysis, LashMap } from '../../types/api.generated';
 import type { RootStackParamList } from '../../types/navigation';
 import { createMapSource } from '../../utils/lashDesign';
+import { selectWearerAnalysis } from '../analysis/latestAnalysis';
 import { createMapDraft, reduceMapDraft, type MapDraft } from './mapDraft';
 
 export type MapEditorParams = NonNullable<RootStackParamList['MapEditor']>;
@@ -17,6 +18,16 @@ function serializeContent({ eyeShape, design }: MapDraft): string {
   return JSON.stringify([eyeShape, design]);
 }
 
+/** analysis supplies the eye shape and the method that params leave open. */
+function createNewDraft(
+  { eyeShape, source }: MapEditorParams,
+  analysis: Analysis | undefined,
+): MapDraft {
+  const draft = createMapDraft(eyeShape ?? analysis?.eyeShape ?? 'almond', source);
+  const method = analysis?.answers.method;
+  return source || !method ? draft : reduceMapDraft(draft, { type: 'setMethod', method });
+}
+
 /** Holds the draft of the map params.mapId, or of a new map. params are read once, on mount. */
 export function useMapEditor(params: MapEditorParams, restoredDraft?: MapDraft) {
   const dispatch = useAppDispatch();
@@ -24,11 +35,12 @@ export function useMapEditor(params: MapEditorParams, restoredDraft?: MapDraft) 
   const savedMap = useRecord('maps', params.mapId);
   const analysis = useRecord('analyses', params.analysisId);
   const client = useRecord('clients', params.clientId ?? (savedMap ?? analysis)?.clientId);
+  const wearerAnalysis = useAppSelector((state) => selectWearerAnalysis(state, client?.id ?? null));
 
   const [initialDraft] = useState(() =>
     savedMap
       ? createMapDraft(savedMap.eyeShape, createMapSource(savedMap))
-      : createMapDraft(params.eyeShape ?? analysis?.eyeShape ?? 'almond', params.source),
+      : createNewDraft(params, analysis ?? wearerAnalysis),
   );
   const [draft, updateDraft] = useReducer(reduceMapDraft, restoredDraft ?? initialDraft);
   const details: MapDetails = { name: savedMap?.name ?? draft.name, clientId: client?.id ?? null };

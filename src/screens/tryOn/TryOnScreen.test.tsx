@@ -286,6 +286,27 @@ describe('without a photo', () => {
     expect(screen.getByText('The description of Squirrel.')).toBeOnTheScreen();
   });
 
+  it('tries an explored style on the latest photo, with its personal zones', async () => {
+    addFixedAnalysis(account.api.state, account.photo);
+    await renderApp({ api: account.api });
+    await openScreen('TryOn');
+    await pressControl(/^Squirrel,/);
+    await pressControl('Try on');
+    await pressControl('The latest photo');
+
+    expect(await screen.findByLabelText('Squirrel, 6–11 mm · C')).toBeChecked();
+  });
+
+  it('fits an explored style outside the top three to a new photo', async () => {
+    await renderApp({ api: account.api });
+    await openScreen('TryOn');
+    await pressControl(/^Doll,/);
+    await pressControl('Try on');
+    await pressControl('Take photo');
+
+    expect(await screen.findByLabelText('Doll, 7–11 mm · C')).toBeChecked();
+  });
+
   it('says that a deleted look is gone', async () => {
     await renderApp({ api: account.api });
     await openScreen('TryOn', { lookId: createId() });

@@ -12,6 +12,7 @@ import { useStyle } from '../../hooks/useStore';
 import type { DesignSource } from '../../types/navigation';
 import { describeDesign, describeSetType } from '../../utils/lashDesign';
 import { StyleCarousel } from './StyleCarousel';
+import { TryOnButton } from './TryOnButton';
 import type { TryOnInputs } from './useTryOnInputs';
 
 interface VectorTryOnProps {
@@ -54,12 +55,7 @@ export function VectorTryOn({ inputs, initialSource }: VectorTryOnProps) {
           variant="secondary"
           onPress={() => navigation.navigate('MapEditor', { source, clientId })}
         />
-        <ActionButton
-          label="Try on a photo"
-          icon="camera-outline"
-          isExpanded
-          onPress={() => navigation.navigate('Capture', { source, clientId })}
-        />
+        <TryOnButton source={source} clientId={clientId} isPrimary />
       </ScreenFooter>
     </Screen>
   );

@@ -73,3 +73,13 @@ export function includeSource(options: StyleOption[], source: DesignSource): Sty
     option === styleOption ? createOption(source, option.key, option.isBestMatch) : option,
   );
 }
+
+/** A style that was chosen without a photo has its catalogue zones. Returns its option's instead. */
+export function fitCatalogueSource(
+  source: DesignSource,
+  styles: readonly Style[],
+  options: StyleOption[],
+): DesignSource {
+  const style = styles.find((candidate) => checkSameSource(source, createStyleSource(candidate)));
+  return options.find(({ key }) => key === style?.id)?.source ?? source;
+}

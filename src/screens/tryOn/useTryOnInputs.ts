@@ -3,7 +3,12 @@ import { useRecord, useRecords, useStyles } from '../../hooks/useStore';
 import type { Analysis, Look, Photo } from '../../types/api.generated';
 import type { DesignSource, RootStackParamList } from '../../types/navigation';
 import { useStyleFits } from '../analysis/styles/useStyleFits';
-import { listMapOptions, listStyleOptions, type StyleOption } from './styleOptions';
+import {
+  fitCatalogueSource,
+  listMapOptions,
+  listStyleOptions,
+  type StyleOption,
+} from './styleOptions';
 
 export type TryOnParams = NonNullable<RootStackParamList['TryOn']>;
 
@@ -61,6 +66,7 @@ export function useTryOnInputs(params: TryOnParams): TryOnInputs {
   );
   const mapOptions = useMemo(() => listMapOptions(maps, clientId), [maps, clientId]);
   const lookSource = look && getLookSource(look, [...mapOptions, ...styleOptions]);
+  const requestedSource = params.source && fitCatalogueSource(params.source, styles, styleOptions);
 
   return {
     look,
@@ -69,7 +75,7 @@ export function useTryOnInputs(params: TryOnParams): TryOnInputs {
     clientId,
     styleOptions,
     mapOptions,
-    initialSource: lookSource ?? params.source ?? styleOptions[0]?.source,
+    initialSource: lookSource ?? requestedSource ?? styleOptions[0]?.source,
     isRecordMissing: !photo && Boolean(params.lookId ?? params.photoId ?? params.analysisId),
   };
 }

@@ -5,9 +5,9 @@ import { listShardRecords } from '../slices/recordsReducer';
 import type { EntryChange } from './userEntries';
 
 function getEntryMediaId(entry: EntryChange['value']): string | undefined {
-  if (!entry || 'baseKey' in entry) return undefined;
-  if (!('mutationId' in entry)) return getMediaId(entry);
-  return 'record' in entry ? getMediaId(entry.record) : undefined;
+  if (!entry) return undefined;
+  if ('record' in entry) return getMediaId(entry.record);
+  return 'updatedAt' in entry ? getMediaId(entry) : undefined;
 }
 
 /** Returns the mediaIds that lost their last reference through changes. */

@@ -1,12 +1,20 @@
 import { COLLECTION_NAMES } from '../../services/sync/collections';
 import type { StorageEntries } from '../../services/sync/versionedStorage';
 import type { CollectionName } from '../../types/api.generated';
-import type { Edit, LostEdit, StepDraft, SyncedRecord } from '../../types/records';
+import type {
+  CachedStyleFits,
+  Edit,
+  LostEdit,
+  OpenPhoto,
+  StepDraft,
+  SyncedRecord,
+} from '../../types/records';
 import type { UserData } from '../actions';
 import type { RootState } from '../rootReducer';
 
 // A user's storage has the keys <collection>/<id>, edits/<collection>/<id>,
-// lostEdits/<mutationId>, stepDrafts/<consultationId>/<step>, cursor and isFirstSyncComplete.
+// lostEdits/<mutationId>, stepDrafts/<consultationId>/<step>, styleFits/<analysisId>,
+// openPhotos/<photoId>, cursor and isFirstSyncComplete.
 
 /** Nearly all of a cache's bytes. They are read after the first screen is shown. */
 const DEFERRED_KEY_PATTERN = /^(looks|maps|analyses)\//;
@@ -15,7 +23,8 @@ export function isDeferredKey(key: string): boolean {
   return DEFERRED_KEY_PATTERN.test(key);
 }
 
-type EntryValue = SyncedRecord | Edit | LostEdit | StepDraft | undefined;
+type EntryValue =
+  SyncedRecord | Edit | LostEdit | StepDraft | CachedStyleFits | OpenPhoto | undefined;
 
 export interface EntryChange {
   key: string;
@@ -60,6 +69,8 @@ export function listEntryChanges(previous: RootState, current: RootState): Entry
     ...listEntityChanges('edits', previous.edits.entities, current.edits.entities),
     ...listEntityChanges('lostEdits', previous.lostEdits.entities, current.lostEdits.entities),
     ...listEntityChanges('stepDrafts', previous.stepDrafts.entities, current.stepDrafts.entities),
+    ...listEntityChanges('styleFits', previous.styleFits.entities, current.styleFits.entities),
+    ...listEntityChanges('openPhotos', previous.openPhotos.entities, current.openPhotos.entities),
   ];
 }
 
@@ -69,6 +80,8 @@ export function parseUserData(entries: StorageEntries): UserData {
     edits: [],
     lostEdits: [],
     stepDrafts: [],
+    styleFits: [],
+    openPhotos: [],
     cursor: null,
     isFirstSyncComplete: false,
   };
@@ -79,6 +92,8 @@ export function parseUserData(entries: StorageEntries): UserData {
     else if (keyPrefix === 'edits') userData.edits.push(value as Edit);
     else if (keyPrefix === 'lostEdits') userData.lostEdits.push(value as LostEdit);
     else if (keyPrefix === 'stepDrafts') userData.stepDrafts.push(value as StepDraft);
+    else if (keyPrefix === 'styleFits') userData.styleFits.push(value as CachedStyleFits);
+    else if (keyPrefix === 'openPhotos') userData.openPhotos.push(value as OpenPhoto);
     else (userData.records[keyPrefix as CollectionName] ??= []).push(value as SyncedRecord);
   }
   return userData;

@@ -10,11 +10,11 @@ import {
   type RootState,
   selectRecord,
   selectRecords,
-  selectUser,
   waitUntilUploaded,
 } from '../../../store';
 import type { Analysis, ConsultationAnswers, EyeSide } from '../../../types/api.generated';
 import { createId } from '../../../utils/createId';
+import { selectWearerAnalysis } from '../latestAnalysis';
 import { pollAnalysis } from './pollAnalysis';
 
 export interface AnalysisTarget {
@@ -29,7 +29,7 @@ interface AnalysisRun {
   /** Present once it is done. */
   analysis?: Analysis;
   errorMessage?: string;
-  retry(): void;
+  retryAnalysis(): void;
   /** Replaces the analysis of a one-eye photo with one that reads it as the eye on eyeSide. */
   changeEyeSide(eyeSide: EyeSide): void;
 }
@@ -38,12 +38,9 @@ function findPhotoAnalysis(state: RootState, photoId: string): Analysis | undefi
   return selectRecords(state, 'analyses').find((analysis) => analysis.photoId === photoId);
 }
 
-/** An artist's photo without a client can be of anyone, so it inherits no answers. */
 function findPreviousAnswers(state: RootState, photoId: string): ConsultationAnswers | undefined {
   const clientId = selectRecord(state, 'photos', photoId)?.clientId ?? null;
-  if (!clientId && selectUser(state)?.role === 'artist') return undefined;
-  return selectRecords(state, 'analyses').find((analysis) => analysis.clientId === clientId)
-    ?.answers;
+  return selectWearerAnalysis(state, clientId)?.answers;
 }
 
 /** Reopens the photo's analysis or starts one. It starts again when the connection returns. */
@@ -82,7 +79,7 @@ export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
     return () => controller.abort();
   }, [api, attempt, isOnline, isRunning, photoId, store]);
 
-  function retry() {
+  function retryAnalysis() {
     setRequestError(undefined);
     const hasFailed = analysis?.status === 'failed';
     if (hasFailed) store.dispatch(deleteRecord('analyses', attempt.id));
@@ -96,6 +93,6 @@ export function useAnalysisRun(target: AnalysisTarget): AnalysisRun {
     setAttempt({ id: createId(), answers: analysis?.answers, eyeSide });
   }
 
-  if (analysis?.status === 'done') return { analysis, retry, changeEyeSide };
-  return { errorMessage: analysis?.error ?? requestError, retry, changeEyeSide };
+  if (analysis?.status === 'done') return { analysis, retryAnalysis, changeEyeSide };
+  return { errorMessage: analysis?.error ?? requestError, retryAnalysis, changeEyeSide };
 }

@@ -15,7 +15,7 @@ export function useReranking(analysis: Analysis) {
   const [runExclusive] = useState(createMutex);
   const [unsentChanges, setUnsentChanges] = useState<RankingChanges>();
 
-  async function rerank(newChanges: RankingChanges) {
+  async function rerankStyles(newChanges: RankingChanges) {
     const changes = { ...unsentChanges, ...newChanges };
     setUnsentChanges(changes);
     try {
@@ -29,5 +29,5 @@ export function useReranking(analysis: Analysis) {
     }
   }
 
-  return { answers: unsentChanges?.answers ?? analysis.answers, rerank };
+  return { answers: unsentChanges?.answers ?? analysis.answers, rerankStyles };
 }

@@ -52,7 +52,7 @@ export function AnalysisResult({
   const { eyeShape, features, measurements, recommendations, photoQualityWarnings } = analysis;
   const isArtist = useIsArtist();
   const client = useRecord('clients', analysis.clientId);
-  const { answers, rerank } = useReranking(analysis);
+  const { answers, rerankStyles } = useReranking(analysis);
   const [openSheet, setOpenSheet] = useState<'shape' | 'questions'>();
   const [selectedStyleId, setSelectedStyleId] = useState(preferredStyleId);
   const options = useRecommendedOptions(analysis, preferredStyleId);
@@ -113,7 +113,7 @@ export function AnalysisResult({
           <ListRow
             icon="tune-variant"
             title="Fine-tune"
-            subtitle={summarizeAnswers(answers) || 'Drama, glasses, natural lashes'}
+            subtitle={summarizeAnswers(answers) || 'Boldness, clusters, glasses and more'}
             onPress={() => setOpenSheet('questions')}
           />
         </ListCard>
@@ -136,7 +136,7 @@ export function AnalysisResult({
         analysis={analysis}
         onSelect={(shape) => {
           closeSheet();
-          void rerank({ eyeShape: shape });
+          void rerankStyles({ eyeShape: shape });
         }}
         onClose={closeSheet}
       />
@@ -145,7 +145,7 @@ export function AnalysisResult({
         answers={answers}
         topOptions={options.slice(0, recommendations.length)}
         analyzedPhoto={analyzedPhoto}
-        onChange={(newAnswers) => rerank({ answers: newAnswers })}
+        onChange={(newAnswers) => rerankStyles({ answers: newAnswers })}
         onClose={closeSheet}
       />
     </>

@@ -13,12 +13,14 @@ export function useRecommendedOptions(
   const catalogue = useStyles();
   const isRecommended = recommendations.some(({ styleId }) => styleId === preferredStyleId);
   const extraStyleId = isRecommended ? undefined : preferredStyleId;
-  const { fits } = useStyleFits(extraStyleId ? analysis : undefined);
+  // Loading them in every case makes All styles and the try-on complete offline.
+  const { fits } = useStyleFits(analysis);
+  const extraFits = extraStyleId ? fits : undefined;
 
   return useMemo(() => {
     const styleIds = recommendations.map(({ styleId }) => styleId);
     if (extraStyleId) styleIds.push(extraStyleId);
-    const allFits = [...recommendations, ...(fits ?? [])];
+    const allFits = [...recommendations, ...(extraFits ?? [])];
     return createStyleOptions(styleIds, catalogue, allFits, answers.method);
-  }, [answers.method, catalogue, extraStyleId, fits, recommendations]);
+  }, [answers.method, catalogue, extraFits, extraStyleId, recommendations]);
 }

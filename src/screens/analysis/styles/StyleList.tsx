@@ -27,11 +27,11 @@ const CATEGORIES = Object.keys(CATEGORY_LABELS) as StyleCategory[];
 const SKELETON_KEYS = [1, 2, 3, 4, 5];
 const CARD_HEIGHT = 96;
 
-/** The whole catalogue in ranked order. Offline it shows the stored order without the fits. */
+/** The whole catalogue in ranked order. Until the fits have loaded, only the top three have one. */
 export function StyleList({ analysis, eyeShape, analyzedPhoto, onSelect }: StyleListProps) {
   const catalogue = useStyles();
   const paddingBottom = useBottomClearance();
-  const { fits, errorMessage, retry } = useStyleFits(analysis);
+  const { fits, errorMessage, retryLoading } = useStyleFits(analysis);
   const [category, setCategory] = useState<StyleCategory>();
   const { rankedStyleIds, recommendations, answers } = analysis;
   const options = useMemo(
@@ -88,7 +88,7 @@ export function StyleList({ analysis, eyeShape, analyzedPhoto, onSelect }: Style
             tone="warning"
             title={errorMessage}
             message="Only the top three are fitted to these eyes for now."
-            action={{ label: 'Retry', onPress: retry }}
+            action={{ label: 'Retry', onPress: retryLoading }}
           />
         )}
       </View>

@@ -5,7 +5,7 @@ import { createStyleSource } from '../../../utils/designSource';
 /** A catalogue style with what an analysis says about it. */
 export interface StyleOption {
   style: Style;
-  /** Absent offline for a style outside the top three. */
+  /** Absent for a style outside the top three until the fits have loaded. */
   fit?: Recommendation | StyleFit;
   source: DesignSource;
 }

@@ -1,43 +1,35 @@
 import { useEffect, useState } from 'react';
-import { useApi } from '../../../hooks/useServices';
-import { useIsOnline } from '../../../hooks/useStore';
-import { fetchStyleFits } from '../../../services/api/analyses';
+import { useAppDispatch, useAppSelector, useIsOnline } from '../../../hooks/useStore';
 import { getErrorMessage } from '../../../services/api/errors';
 import type { Analysis, StyleFit } from '../../../types/api.generated';
+import { loadStyleFits, selectStyleFits } from './styleFits';
 
 interface StyleFitsState {
   fits?: StyleFit[];
   /** Of the latest failed request. Ignore it when fits is present. */
   errorMessage?: string;
-  retry(): void;
+  retryLoading(): void;
 }
 
-/** Loads every style's fit, and again after a re-ranking, a reconnect or a retry. */
+/** Returns every style's fit from the cache. A miss is loaded, and again after a reconnect. */
 export function useStyleFits(analysis: Analysis | undefined): StyleFitsState {
-  const api = useApi();
+  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const fits = useAppSelector((state) => analysis && selectStyleFits(state, analysis));
   const [retryCount, setRetryCount] = useState(0);
-  const [result, setResult] = useState<{ versionKey: string; fits: StyleFit[] }>();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const analysisId = analysis?.id;
-  const versionKey = `${analysisId}:${analysis?.updatedAt}`;
 
   useEffect(() => {
-    if (!analysisId) return undefined;
+    if (!analysis || fits) return undefined;
     let isCurrent = true;
     setErrorMessage(undefined);
-    fetchStyleFits(api, analysisId).then(
-      (fits) => isCurrent && setResult({ versionKey, fits }),
+    dispatch(loadStyleFits(analysis)).catch(
       (error) => isCurrent && setErrorMessage(getErrorMessage(error)),
     );
     return () => {
       isCurrent = false;
     };
-  }, [api, analysisId, versionKey, isOnline, retryCount]);
+  }, [dispatch, analysis, fits, isOnline, retryCount]);
 
-  return {
-    fits: result?.versionKey === versionKey ? result.fits : undefined,
-    errorMessage,
-    retry: () => setRetryCount(retryCount + 1),
-  };
+  return { fits, errorMessage, retryLoading: () => setRetryCount(retryCount + 1) };
 }

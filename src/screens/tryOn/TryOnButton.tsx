@@ -2,27 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { ActionMenu } from '../../components/ActionMenu';
-import { useRecords } from '../../hooks/useStore';
+import { useAppSelector, useRecord } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Analysis } from '../../types/api.generated';
 import type { DesignSource } from '../../types/navigation';
 import { formatRelativeDay } from '../../utils/dateTime';
+import { selectLatestAnalysis } from '../analysis/latestAnalysis';
 
 interface TryOnButtonProps {
   source: DesignSource;
   clientId: string | undefined;
-  /** The analysis that the map was made from. Its photo is used without asking. */
-  analysisId: string | undefined;
+  /** The analysis that source was made from. Its photo is used without asking. */
+  analysisId?: string;
+  isPrimary?: boolean;
 }
 
-/** Tries the map on the wearer's latest analysed photo, or on a new one. */
-export function TryOnButton({ source, clientId, analysisId }: TryOnButtonProps) {
+/** Tries a set on the wearer's latest analysed photo, or on a new one. */
+export function TryOnButton({ source, clientId, analysisId, isPrimary }: TryOnButtonProps) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const analyses = useRecords('analyses').filter(({ status }) => status === 'done');
-  const sourceAnalysis = analyses.find(({ id }) => id === analysisId);
-  const latestAnalysis = analyses.find((analysis) => analysis.clientId === (clientId ?? null));
+  const sourceAnalysis = useRecord('analyses', analysisId);
+  const latestAnalysis = useAppSelector((state) => selectLatestAnalysis(state, clientId ?? null));
 
   const openCapture = () => navigation.navigate('Capture', { clientId, source });
   const openTryOn = ({ id, photoId }: Analysis) =>
@@ -36,10 +37,16 @@ export function TryOnButton({ source, clientId, analysisId }: TryOnButtonProps) 
 
   return (
     <>
-      <ActionButton label="Try on" icon="eye-outline" variant="secondary" onPress={handlePress} />
+      <ActionButton
+        label="Try on"
+        icon="eye-outline"
+        onPress={handlePress}
+        variant={isPrimary ? 'primary' : 'secondary'}
+        isExpanded={isPrimary}
+      />
       <ActionMenu
         isVisible={isMenuVisible}
-        title="Try this map on"
+        title={`Try on ${source.name}`}
         onClose={() => setIsMenuVisible(false)}
         actions={[
           latestAnalysis !== undefined && {
