@@ -47,8 +47,10 @@ export function AppointmentRow({
   const { start, serviceName, status } = appointment;
   const title = clientName ?? serviceName;
   const date = getLocalDate(start, timeZone);
+  // Word joiners keep the range on one line.
+  const timeRange = formatTimeRange(appointment, timeZone).replace('–', '\u2060–\u2060');
   const subtitle = hasDate
-    ? `${formatDayName(date, getToday(timeZone))}, ${formatTimeRange(appointment, timeZone)}`
+    ? `${formatDayName(date, getToday(timeZone))}, ${timeRange}`
     : `${serviceName} · ${formatDuration(getDurationMinutes(appointment))}`;
   const isLargeText = useIsLargeText();
   const timeAndStatus = (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes } from '../config/theme';
+import { getInitials } from '../utils/personNames';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
 
@@ -9,14 +10,6 @@ interface AvatarProps {
   size?: number;
   /** An image that covers the initials. */
   children?: ReactNode;
-}
-
-function getInitials(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => Array.from(word)[0]);
-  return [letters[0], letters.length > 1 ? letters.at(-1) : ''].join('').toUpperCase();
 }
 
 export function Avatar({ name, size = sizes.touchTarget, children }: AvatarProps) {

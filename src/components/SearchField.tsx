@@ -7,10 +7,17 @@ interface SearchFieldProps {
   /** Also the accessible name. */
   placeholder: string;
   value: string;
+  /** Use 'words' where the text can become a name. */
+  autoCapitalize?: 'none' | 'words';
   onChangeText(value: string): void;
 }
 
-export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps) {
+export function SearchField({
+  placeholder,
+  value,
+  autoCapitalize = 'none',
+  onChangeText,
+}: SearchFieldProps) {
   return (
     <View style={styles.box}>
       <Icon name="magnify" color="textTertiary" />
@@ -21,7 +28,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         selectionColor={colors.accent}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={1.3}
-        autoCapitalize="none"
+        autoCapitalize={autoCapitalize}
         autoCorrect={false}
         returnKeyType="search"
         value={value}

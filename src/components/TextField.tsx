@@ -12,6 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Fixed text before the value, such as the start of a link. */
   prefix?: string;
   trailing?: ReactNode;
+  /** A multiline field starts two lines high instead of four. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -22,6 +24,7 @@ export function TextField({
   hint,
   prefix,
   trailing,
+  isCompact = false,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -51,7 +54,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isCompact && styles.compact,
+          ]}
           {...inputProps}
         />
         {secureTextEntry && (
@@ -100,4 +107,5 @@ const styles = StyleSheet.create({
     fontSize: 15,
   },
   multiline: { minHeight: 112, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  compact: { minHeight: 68 },
 });

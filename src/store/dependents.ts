@@ -1,6 +1,6 @@
 import type { ListCollection, RecordMap, RecordReference } from '../types/records';
 import type { RootState } from './rootReducer';
-import { selectRecords } from './selectors';
+import { selectUnsortedRecords } from './selectors';
 
 /** Returns the records that the server deletes together with the given one. */
 export function selectDependents(state: RootState, { collection, id }: RecordReference) {
@@ -8,7 +8,7 @@ export function selectDependents(state: RootState, { collection, id }: RecordRef
     name: Collection,
     isDependent: (record: RecordMap[Collection]) => boolean,
   ): RecordReference[] {
-    return selectRecords(state, name)
+    return selectUnsortedRecords(state, name)
       .filter(isDependent)
       .map((record) => ({ collection: name, id: record.id }));
   }

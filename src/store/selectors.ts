@@ -32,39 +32,53 @@ export function selectRecord<Collection extends CollectionName>(
 
 type ListRecord = RecordMap[ListCollection];
 
-function compareNewestFirst(first: ListRecord, second: ListRecord): number {
+export function compareNewestFirst(first: ListRecord, second: ListRecord): number {
   if (first.createdAt === second.createdAt) return first.id < second.id ? -1 : 1;
   return first.createdAt > second.createdAt ? -1 : 1;
 }
 
-function createListSelector(collection: ListCollection) {
+function createListSelectors(collection: ListCollection) {
   const selectCollectionEdits = createSelector(
     selectEdits,
     (edits) => edits.filter((edit) => edit.collection === collection),
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
-  return createSelector(
+  const selectUnsorted = createSelector(
     [(state: RootState) => state.records[collection], selectCollectionEdits],
     (shards, edits) => {
       const editedIds = new Set(edits.map(({ id }) => id));
-      const records = [
+      return [
         ...listShardRecords(shards).filter((record) => !editedIds.has(getRecordId(record))),
         ...edits.flatMap((edit) => (edit.operation === 'put' ? [edit.record] : [])),
-      ];
-      return (records as ListRecord[]).sort(compareNewestFirst);
+      ] as ListRecord[];
     },
   );
+  const selectSorted = createSelector(selectUnsorted, (records) =>
+    [...records].sort(compareNewestFirst),
+  );
+  return { selectUnsorted, selectSorted };
 }
 
-const listSelectors: Partial<Record<ListCollection, (state: RootState) => ListRecord[]>> = {};
+const listSelectors: Partial<Record<ListCollection, ReturnType<typeof createListSelectors>>> = {};
+
+function getListSelectors(collection: ListCollection) {
+  return (listSelectors[collection] ??= createListSelectors(collection));
+}
+
+/** Like selectRecords, without the cost of sorting the collection. */
+export function selectUnsortedRecords<Collection extends ListCollection>(
+  state: RootState,
+  collection: Collection,
+): readonly RecordMap[Collection][] {
+  return getListSelectors(collection).selectUnsorted(state) as RecordMap[Collection][];
+}
 
 /** Returns a collection with local edits applied, newest createdAt first. Memoized. */
 export function selectRecords<Collection extends ListCollection>(
   state: RootState,
   collection: Collection,
 ): readonly RecordMap[Collection][] {
-  const selectList = (listSelectors[collection] ??= createListSelector(collection));
-  return selectList(state) as RecordMap[Collection][];
+  return getListSelectors(collection).selectSorted(state) as RecordMap[Collection][];
 }
 
 export const selectUser = (state: RootState) => state.session.user;

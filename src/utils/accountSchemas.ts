@@ -1,5 +1,6 @@
 import { type InferType, mixed, object, string } from 'yup';
 import type { Role } from '../types/api.generated';
+import { collapseWhitespace } from './personNames';
 
 const email = string()
   .trim()
@@ -7,7 +8,10 @@ const email = string()
   .email('Enter an e-mail address like name@example.com.');
 
 export const profileSchema = object({
-  displayName: string().trim().required('Enter your name.').max(80, 'Use 80 characters or fewer.'),
+  displayName: string()
+    .transform(collapseWhitespace)
+    .required('Enter your name.')
+    .max(80, 'Use 80 characters or fewer.'),
   role: mixed<Role>().required('Choose how you use Lashline.'),
 });
 

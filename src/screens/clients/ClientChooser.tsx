@@ -7,6 +7,7 @@ import { SearchField } from '../../components/SearchField';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useAppDispatch } from '../../hooks/useStore';
 import { saveRecord } from '../../store';
+import { collapseWhitespace } from '../../utils/personNames';
 import { ClientAvatar } from './ClientAvatar';
 import { MAX_NAME_LENGTH } from './clientSchema';
 import { useClientSearch } from './useClientSearch';
@@ -34,7 +35,9 @@ export function ClientChooser({
 }: ClientChooserProps) {
   const dispatch = useAppDispatch();
   const { query, setQuery, matchingClients, clientCount } = useClientSearch();
-  const newName = query.trim();
+  const newName = collapseWhitespace(query);
+  // A search for a phone number or an e-mail address is not a name.
+  const canAdd = /^[^@]*\p{L}[^@]*$/u.test(newName) && newName.length <= MAX_NAME_LENGTH;
 
   function renderCheckMark(clientId: string | null) {
     return clientId === selectedClientId ? <Icon name="check-circle" color="accent" /> : null;
@@ -56,7 +59,7 @@ export function ClientChooser({
       onPress={() => onSelect(null)}
     />
   );
-  const addRow = newName !== '' && newName.length <= MAX_NAME_LENGTH && (
+  const addRow = canAdd && (
     <ListRow
       title={`Add “${newName}”`}
       subtitle="As a new client"
@@ -68,9 +71,17 @@ export function ClientChooser({
 
   return (
     <>
-      <SearchField placeholder="Search or add a client" value={query} onChangeText={setQuery} />
+      <SearchField
+        placeholder="Search or add a client"
+        autoCapitalize="words"
+        value={query}
+        onChangeText={setQuery}
+      />
       {clientCount === 0 && newName === '' && (
         <AppText color="textSecondary">Type a name to add your first client.</AppText>
+      )}
+      {matchingClients.length === 0 && newName !== '' && !canAdd && (
+        <AppText color="textSecondary">No client matches. Type a name to add one.</AppText>
       )}
       <View style={styles.list}>
         <FlashList

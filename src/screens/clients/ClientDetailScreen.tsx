@@ -7,17 +7,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { spacing } from '../../config/theme';
-import { useRecord } from '../../hooks/useStore';
+import { useAppSelector, useRecord } from '../../hooks/useStore';
+import { selectHasAllRecords } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { CacheGate } from '../shared/CacheGate';
 import { ClientHeader } from './ClientHeader';
 import { ClientOverview } from './ClientOverview';
 import { ClientSection } from './ClientSection';
+import { ContactButtons } from './ContactButtons';
 import { useClientRecords } from './useClientRecords';
 import { useDeleteClient } from './useDeleteClient';
 
@@ -34,6 +37,7 @@ function ClientDetail({ navigation, route }: ScreenProps<'ClientDetail'>) {
   const { clientId } = route.params;
   const client = useRecord('clients', clientId);
   const records = useClientRecords(clientId);
+  const hasAllRecords = useAppSelector(selectHasAllRecords);
   const deleteClient = useDeleteClient();
   const [section, setSection] = useState<(typeof SECTIONS)[number]['name']>('overview');
 
@@ -50,15 +54,24 @@ function ClientDetail({ navigation, route }: ScreenProps<'ClientDetail'>) {
     <>
       <ScreenHeader
         actions={
-          <IconButton
-            icon="pencil-outline"
-            accessibilityLabel="Edit client"
-            onPress={() => navigation.navigate('ClientForm', { clientId })}
-          />
+          <>
+            <ContactButtons client={client} />
+            <IconButton
+              icon="pencil-outline"
+              accessibilityLabel="Edit client"
+              onPress={() => navigation.navigate('ClientForm', { clientId })}
+            />
+          </>
         }
       />
       <ScreenScrollView contentContainerStyle={styles.content}>
         <ClientHeader client={client} />
+        {!hasAllRecords && (
+          <NoticeBanner
+            icon="cloud-download-outline"
+            message="Their history hasn't finished loading yet."
+          />
+        )}
         <ChipRow>
           {SECTIONS.map(({ name, label }) => (
             <ChoiceChip

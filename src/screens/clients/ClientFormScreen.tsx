@@ -47,6 +47,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<'ClientForm'
           control={control}
           name="name"
           label="Name"
+          autoFocus={isNew}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
@@ -86,6 +87,8 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<'ClientForm'
           name="allergies"
           label="Allergies and sensitivities"
           placeholder="Glue, latex, tape…"
+          multiline
+          isCompact
         />
         <PatchTestField value={patchTestField.value} onChange={patchTestField.onChange} />
         <FormTextField

@@ -6,19 +6,21 @@ import { ListRow } from '../../components/ListRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { spacing } from '../../config/theme';
 import type { Client } from '../../types/api.generated';
+import { hasAllergies } from '../../utils/allergies';
 import { formatDate } from '../../utils/dateTime';
 
 interface ClientNotesProps {
   client: Client;
 }
 
-export function AllergyNotice({ client: { allergies } }: ClientNotesProps) {
-  if (allergies === '') return null;
-  return <NoticeBanner tone="warning" title="Allergies" message={allergies} />;
+export function AllergyNotice({ client }: ClientNotesProps) {
+  if (!hasAllergies(client)) return null;
+  return <NoticeBanner tone="warning" title="Allergies" message={client.allergies} />;
 }
 
-/** The client's notes and patch test. */
-export function ClientNotes({ client: { id, notes, patchTestDate } }: ClientNotesProps) {
+/** The client's notes and patch test, and a recorded absence of allergies. */
+export function ClientNotes({ client }: ClientNotesProps) {
+  const { id, notes, allergies, patchTestDate } = client;
   const navigation = useNavigation();
   const editClient = () => navigation.navigate('ClientForm', { clientId: id });
   return (
@@ -32,6 +34,14 @@ export function ClientNotes({ client: { id, notes, patchTestDate } }: ClientNote
           </AppText>
           <AppText selectable>{notes}</AppText>
         </View>
+      )}
+      {allergies !== '' && !hasAllergies(client) && (
+        <ListRow
+          icon="shield-check-outline"
+          title="Allergies"
+          value={allergies}
+          onPress={editClient}
+        />
       )}
       <ListRow
         icon="test-tube"

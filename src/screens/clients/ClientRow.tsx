@@ -5,6 +5,7 @@ import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Appointment, Client } from '../../types/api.generated';
+import { hasAllergies } from '../../utils/allergies';
 import { formatDayAndTime, formatRelativeDay } from '../../utils/dateTime';
 import { ClientAvatar } from './ClientAvatar';
 import { findLastVisit, isUpcoming, selectClientAppointments } from './clientVisits';
@@ -25,17 +26,17 @@ function describeClient(client: Client, appointments: Appointment[], timeZone: s
 export function ClientRow({ client, onPress }: ClientRowProps) {
   const appointments = useAppSelector((state) => selectClientAppointments(state, client.id));
   const subtitle = describeClient(client, appointments, useTimeZone());
-  const hasAllergies = client.allergies !== '';
+  const isAllergic = hasAllergies(client);
   return (
     <View style={styles.card}>
       <ListRow
         title={client.name}
         subtitle={subtitle}
-        accessibilityLabel={`${client.name}, ${subtitle}${hasAllergies ? ', has allergies' : ''}`}
+        accessibilityLabel={`${client.name}, ${subtitle}${isAllergic ? ', has allergies' : ''}`}
         leading={<ClientAvatar client={client} />}
         trailing={
           <>
-            {hasAllergies && <Icon name="alert-outline" size={18} color="warning" />}
+            {isAllergic && <Icon name="alert-outline" size={18} color="warning" />}
             <Icon name="chevron-right" color="textTertiary" />
           </>
         }

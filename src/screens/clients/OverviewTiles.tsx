@@ -6,6 +6,7 @@ import { FeatureTag } from '../../components/FeatureTag';
 import { Icon, type IconName } from '../../components/Icon';
 import { ZoneDiagram } from '../../components/lashes/ZoneDiagram';
 import { ScalePressable } from '../../components/ScalePressable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii, spacing } from '../../config/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Analysis, LashMap } from '../../types/api.generated';
@@ -56,10 +57,10 @@ function MapTile({ map }: { map: LashMap }) {
     >
       <ZoneDiagram design={design} variant="compact" style={styles.diagram} />
       <View style={styles.caption}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={2}>
           {map.name}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary">
           {describeDesign(design)}
         </AppText>
       </View>
@@ -97,33 +98,52 @@ function AnalysisTile({ analysis }: { analysis: Analysis }) {
 
 export function OverviewTiles({ clientId, map, analysis }: OverviewTilesProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const cellStyle = !isLargeText && styles.halfWidth;
+
+  const mapTile = map ? (
+    <MapTile map={map} />
+  ) : (
+    !!clientId && (
+      <AddTile
+        icon="vector-curve"
+        title="Make a map"
+        subtitle="Lengths, curls and zones"
+        onPress={() => navigation.navigate('MapEditor', { clientId, analysisId: analysis?.id })}
+      />
+    )
+  );
+  const analysisTile = analysis ? (
+    <AnalysisTile analysis={analysis} />
+  ) : (
+    !!clientId && (
+      <AddTile
+        icon="eye-outline"
+        title="Analyse their eyes"
+        subtitle="Shape and styles to suit"
+        onPress={() => navigation.navigate('Capture', { clientId })}
+      />
+    )
+  );
+
   return (
-    <View style={styles.row}>
-      {map && <MapTile map={map} />}
-      {!map && !!clientId && (
-        <AddTile
-          icon="vector-curve"
-          title="Make a map"
-          subtitle="Lengths, curls and zones"
-          onPress={() => navigation.navigate('MapEditor', { clientId, analysisId: analysis?.id })}
-        />
-      )}
-      {analysis && <AnalysisTile analysis={analysis} />}
-      {!analysis && !!clientId && (
-        <AddTile
-          icon="eye-outline"
-          title="Analyse their eyes"
-          subtitle="Shape and styles to suit"
-          onPress={() => navigation.navigate('Capture', { clientId })}
-        />
-      )}
+    <View style={[styles.tiles, !isLargeText && styles.row]}>
+      {mapTile && <View style={cellStyle}>{mapTile}</View>}
+      {analysisTile && <View style={cellStyle}>{analysisTile}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  tiles: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  halfWidth: { flex: 1 },
+  tile: {
+    flexGrow: 1,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   diagram: { flexGrow: 1, height: 104 },
   caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   texts: { gap: spacing.md, padding: 14 },

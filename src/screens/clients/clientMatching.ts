@@ -1,32 +1,11 @@
 import type { Client } from '../../types/api.generated';
 import { buildSearchText, createSearchMatcher } from '../../utils/searchText';
+import { getDialString, getDigits } from './phoneNumbers';
 
 type ClientContact = Pick<Client, 'name' | 'email' | 'phone'>;
 
 /** The trailing digits that a number keeps with or without its country or trunk prefix. */
 const PHONE_SUFFIX_LENGTH = 9;
-const MIN_PHONE_DIGIT_COUNT = 5;
-/** The code points of zero in the Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
-const EXTENSION_PATTERN = /(?:ext|x|#)\.?\s*\d+\s*$/i;
-
-function convertToAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint < start + 10);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
-/** Returns the number to dial: its digits and a leading +, without an extension or a "(0)". */
-export function getDialString(phone: string): string {
-  const text = Array.from(phone, convertToAsciiDigit).join('').replace(EXTENSION_PATTERN, '');
-  const isInternational = /^\D*[+＋]/.test(text);
-  const digits = (isInternational ? text.replace('(0)', '') : text).replace(/\D/g, '');
-  return isInternational ? `+${digits}` : digits;
-}
-
-export function isPhoneNumber(phone: string): boolean {
-  return getDialString(phone).replace('+', '').length >= MIN_PHONE_DIGIT_COUNT;
-}
 
 function getPhoneKey(phone: string | null): string {
   return getDialString(phone ?? '').slice(-PHONE_SUFFIX_LENGTH);
@@ -63,9 +42,10 @@ export function createDuplicateFinder(clients: readonly Client[]) {
 const searchTextsByClient = new WeakMap<Client, string>();
 
 function getSearchText(client: Client): string {
+  const phone = client.phone ?? '';
   const searchText =
     searchTextsByClient.get(client) ??
-    buildSearchText(client.name.trim(), client.email, getDialString(client.phone ?? ''));
+    buildSearchText(client.name.trim(), client.email, getDialString(phone), getDigits(phone));
   searchTextsByClient.set(client, searchText);
   return searchText;
 }
@@ -81,7 +61,8 @@ export function sortClientsByName(clients: readonly Client[]): Client[] {
 export function searchClients(clients: Client[], query: string): Client[] {
   const matchesWords = createSearchMatcher(query);
   const isNumericQuery = !/\p{L}/u.test(query);
-  const digits = isNumericQuery ? getPhoneKey(query).replace(/^[+0]+/, '') : '';
+  const queryDigits = isNumericQuery ? getDigits(query) : '';
+  const digits = queryDigits.slice(-PHONE_SUFFIX_LENGTH).replace(/^0+/, '');
   return clients.filter((client) => {
     const searchText = getSearchText(client);
     return matchesWords(searchText) || (digits !== '' && searchText.includes(digits));

@@ -8,3 +8,7 @@ test.each([
 ])('reads the e-mail address %j as priya@example.com', async (email) => {
   expect(await clientSchema.validateAt('email', { email })).toBe('priya@example.com');
 });
+
+test('removes repeated spaces from a name', async () => {
+  expect(await clientSchema.validateAt('name', { name: ' Mei   Tanaka ' })).toBe('Mei Tanaka');
+});

@@ -1,6 +1,7 @@
 import { type InferType, object, string } from 'yup';
 import type { Client } from '../../types/api.generated';
-import { isPhoneNumber } from './clientMatching';
+import { collapseWhitespace } from '../../utils/personNames';
+import { getDialString } from './phoneNumbers';
 
 export const MAX_NAME_LENGTH = 80;
 
@@ -25,11 +26,11 @@ function removePastedMarkup(text: string): string {
 }
 
 export const clientSchema = object({
-  name: createTextSchema(MAX_NAME_LENGTH).required('Enter a name.'),
+  name: createTextSchema(MAX_NAME_LENGTH).transform(collapseWhitespace).required('Enter a name.'),
   phone: createTextSchema(40).test(
     'phone',
     'Enter a phone number with at least 5 digits.',
-    (phone) => phone === '' || isPhoneNumber(phone),
+    (phone) => phone === '' || getDialString(phone) !== '',
   ),
   email: createTextSchema(254)
     .transform(removePastedMarkup)

@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { type RootState, selectRecords } from '../../store';
+import { type RootState, selectUnsortedRecords } from '../../store';
 import type { Appointment } from '../../types/api.generated';
 import { isActive, sortByStart } from '../../utils/appointments';
 
 const NO_APPOINTMENTS: Appointment[] = [];
 
 const selectAppointmentsByClientId = createSelector(
-  (state: RootState) => selectRecords(state, 'appointments'),
+  (state: RootState) => selectUnsortedRecords(state, 'appointments'),
   (appointments) => {
     const appointmentsByClientId = new Map<string | null, Appointment[]>();
     for (const appointment of sortByStart(appointments)) {

@@ -1,24 +1,29 @@
 import { useMemo } from 'react';
-import { useAppSelector, useRecords } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
+import { compareNewestFirst, selectUnsortedRecords } from '../../store';
 import { selectClientAppointments } from './clientVisits';
 
 export type ClientRecords = ReturnType<typeof useClientRecords>;
 
-function useOwnedRecords<Item extends { clientId: string | null }>(
-  records: readonly Item[],
+/** Sorts after filtering, because sorting a whole collection would delay the screen. */
+function useOwnedRecords<Collection extends 'looks' | 'maps' | 'analyses' | 'inspirations'>(
+  collection: Collection,
   clientId: string,
-): Item[] {
-  return useMemo(() => records.filter((item) => item.clientId === clientId), [records, clientId]);
+) {
+  const records = useAppSelector((state) => selectUnsortedRecords(state, collection));
+  return useMemo(
+    () => records.filter((record) => record.clientId === clientId).sort(compareNewestFirst),
+    [records, clientId],
+  );
 }
 
 /** Returns a client's records, newest first, and their appointments, earliest first. */
 export function useClientRecords(clientId: string) {
-  const analyses = useOwnedRecords(useRecords('analyses'), clientId);
   return {
-    looks: useOwnedRecords(useRecords('looks'), clientId),
-    maps: useOwnedRecords(useRecords('maps'), clientId),
-    analyses: analyses.filter(({ status }) => status === 'done'),
-    inspirations: useOwnedRecords(useRecords('inspirations'), clientId),
+    looks: useOwnedRecords('looks', clientId),
+    maps: useOwnedRecords('maps', clientId),
+    analyses: useOwnedRecords('analyses', clientId).filter(({ status }) => status === 'done'),
+    inspirations: useOwnedRecords('inspirations', clientId),
     appointments: useAppSelector((state) => selectClientAppointments(state, clientId)),
   };
 }

@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useRecords } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectUnsortedRecords } from '../../store';
 import { searchClients, sortClientsByName } from './clientMatching';
 
 export function useClientSearch() {
   const [query, setQuery] = useState('');
-  const clients = useRecords('clients');
+  const clients = useAppSelector((state) => selectUnsortedRecords(state, 'clients'));
   const sortedClients = useMemo(() => sortClientsByName(clients), [clients]);
   const matchingClients = useMemo(
     () => searchClients(sortedClients, query),

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii } from '../../config/theme';
 import { useRecord, useStyle } from '../../hooks/useStore';
 import type { Consultation } from '../../types/api.generated';
@@ -26,6 +27,7 @@ function ConsultationRow({ consultation, hasClientName }: ConsultationRowProps) 
   const client = useRecord('clients', consultation.clientId);
   const photo = useRecord('photos', consultation.photoId);
   const style = useStyle(consultation.styleId);
+  const isLargeText = useIsLargeText();
 
   const isFromStudio = status === 'submitted';
   const title = hasClientName && client ? client.name : 'Consultation';
@@ -33,6 +35,11 @@ function ConsultationRow({ consultation, hasClientName }: ConsultationRowProps) 
     ? ['Booked online', style?.name].filter(Boolean).join(' · ')
     : `Step ${STEPS.indexOf(currentStep) + 1} of ${STEPS.length} · ${STEP_LABELS[currentStep]}`;
   const actionLabel = isFromStudio ? 'Continue' : 'Resume';
+  const action = (
+    <AppText variant="label" color="accent">
+      {actionLabel}
+    </AppText>
+  );
 
   return (
     <ListRow
@@ -48,11 +55,8 @@ function ConsultationRow({ consultation, hasClientName }: ConsultationRowProps) 
           </View>
         )
       }
-      trailing={
-        <AppText variant="label" color="accent">
-          {actionLabel}
-        </AppText>
-      }
+      trailing={isLargeText ? null : action}
+      footer={isLargeText && action}
       onPress={() => navigation.navigate('Consultation', { consultationId: id })}
     />
   );
