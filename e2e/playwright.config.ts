@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { getDevSetting } from '../dev/preview/environment';
 import { PROJECT_ROOT } from '../dev/preview/metroConfig';
 import { API_URL, BASE_PORT, PORTS, PREVIEW_URL } from './support/addresses';
-import { findChromium } from './support/findChromium';
+import { getLaunchOptions } from './support/chromium';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'test-results');
 /** Covers Metro's first build, with an empty cache. */
@@ -30,7 +30,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
   },
   webServer: [
     {
