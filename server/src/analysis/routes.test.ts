@@ -5,7 +5,6 @@ import { createEyeAnalysis } from '../../test/eyeAnalyses';
 import { createClient, createPhoto } from '../../test/records';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { STYLES } from '../catalogue/styles';
-import { enqueueJob } from '../jobs/enqueue';
 import type { Analysis, StyleFit } from '../types/api.generated';
 import type { EyeAnalysis, EyeAnalyzer } from '../types/eyeAnalyzer';
 import { failStaleAnalyses } from './jobs';
@@ -116,16 +115,12 @@ describe('POST /analyses', () => {
   });
 
   test('refuses with a retry message while the queue is full', async ({ onTestFinished }) => {
-    const runAt = new Date(Date.now() + 3_600_000);
+    const { id: photoId } = await createPhoto(artist);
     for (let index = 0; index < MAX_QUEUED_ANALYSIS_COUNT; index += 1) {
-      const payload = { ownerId: artist.user.id, analysisId: randomUUID() };
-      await enqueueJob(server.pool, 'analyze_photo', payload, { runAt });
+      await insertAnalysis(server.pool, artist.user.id, { id: randomUUID(), photoId, answers: {} });
     }
     onTestFinished(async () => {
-      await server.pool.query(
-        `SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs
-         WHERE task_identifier = 'analyze_photo'`,
-      );
+      await artist.api.delete(`/photos/${photoId}`).expect(204);
     });
 
     const response = await artist.api
