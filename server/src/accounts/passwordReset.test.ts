@@ -28,6 +28,18 @@ test('the mailed link sets a new password', async () => {
   expect(response.status).toBe(200);
 });
 
+test('a reset ends a lockout from failed sign-ins', async () => {
+  const { email } = await server.signUp();
+  const logIn = () => server.api.post('/auth/login').send({ email, password: NEW_PASSWORD });
+  await logIn().expect(401);
+  await server.pool.query("UPDATE rate_limits SET points = 1e9 WHERE key LIKE 'log-in-email:%'");
+  await logIn().expect(429);
+
+  await submitPassword(await requestResetPath(email));
+
+  expect((await logIn()).status).toBe(200);
+});
+
 test('a reset ends existing sessions', async () => {
   const { email, api } = await server.signUp();
 

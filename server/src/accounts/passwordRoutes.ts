@@ -40,8 +40,9 @@ export function createPasswordRouter(dependencies: Dependencies): Router {
   const logIn: Handler<'logIn'> = async (request, response) => {
     const email = parseEmailAddress(request.body.email);
     await limitLogInsByAddress(getClientAddress(request));
-    const refundLogIn = await limitLogInsByEmail(email);
     const credentials = await selectCredentialsByEmail(pool, email);
+    // The key includes the hash, so that a password reset ends a lockout.
+    const refundLogIn = await limitLogInsByEmail(`${email}:${credentials?.passwordHash}`);
     if (
       !credentials?.passwordHash ||
       !(await verifyPassword(credentials.passwordHash, request.body.password))
