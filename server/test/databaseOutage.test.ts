@@ -63,6 +63,14 @@ test('a request during an outage is a fault, which the app retries', async () =>
   expect((await account.api.get('/account')).status).toBe(500);
 });
 
+test('a visitor sees an error page during an outage', async () => {
+  await startOutage();
+
+  const response = await server.api.get('/book/maya').accept('html');
+
+  expect(response).toMatchObject({ status: 500, text: expect.stringContaining('<h1') });
+});
+
 test('mail is sent after an outage', async () => {
   await startOutage();
   await allowConnections(true);

@@ -32,6 +32,18 @@ test('an unknown route answers 404', async () => {
   expect((await api.get('/unknown')).status).toBe(404);
 });
 
+test.each(['/', '/booking/', '/book/maya%'])(
+  'a browser that opens %s gets a page',
+  async (path) => {
+    const response = await server.api.get(path).accept('text/html,*/*;q=0.8');
+
+    expect(response).toMatchObject({
+      type: 'text/html',
+      text: expect.stringContaining('find that page'),
+    });
+  },
+);
+
 test('a malformed path answers 400', async () => {
   expect((await api.get('/media/%E0%A4%A')).status).toBe(400);
 });

@@ -1,7 +1,8 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import { error as validatorErrors } from 'express-openapi-validator';
 import type { Logger } from 'pino';
 import { isDatabaseError } from '../database/errorCodes';
+import { sendMessagePage } from '../pages/sendPage';
 import { createFieldError, createNotFoundError, HttpError } from './HttpError';
 
 function convertValidationError({
@@ -49,8 +50,17 @@ function convertToHttpError(error: Error & { status?: number }): HttpError | und
   return undefined;
 }
 
+function sendErrorPage(response: Response): void {
+  sendMessagePage(
+    response.type('html'),
+    response.statusCode < 500
+      ? { title: "We can't find that page", message: 'Check that the link is complete.' }
+      : { title: 'Something went wrong', message: 'Please try again in a moment.' },
+  );
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error, _request, response, _next) => {
+  return (error, request, response, _next) => {
     const httpError = convertToHttpError(error);
     const isCancelledDownload = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!httpError && !isCancelledDownload) logger.error({ err: error }, 'Request failed');
@@ -60,6 +70,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     const { status, code, message, field } =
       httpError ?? new HttpError(500, 'internal_error', 'Something went wrong. Please try again.');
-    response.status(status).type('json').json({ code, message, field });
+    response.status(status);
+    // Only a browser that opens a link prefers HTML; the app and the page's script do not.
+    if (request.accepts('json', 'html') === 'html') sendErrorPage(response);
+    else response.type('json').json({ code, message, field });
   };
 }
