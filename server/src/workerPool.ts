@@ -24,5 +24,7 @@ export function createWorkerPool<Task, Result>(
     maxThreads: threadCount,
     // On Linux, request handling takes priority over the workers.
     niceIncrement: 10,
+    // V8 would grow each thread's young generation to 48 MB, and so keep decoded images longer.
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
 }

@@ -7,6 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { dropDatabase } from '../dev/databases';
 import { startSmtpCatcher } from '../dev/smtpCatcher';
+import packageJson from '../package.json';
 import { resolveServerPath } from '../src/serverPaths';
 import { findFreePort } from './freePort';
 import { createTestDatabase } from './testDatabase';
@@ -28,11 +29,13 @@ export function buildServer(): void {
   execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build.ts'], { stdio: 'pipe' });
 }
 
-/** Runs the production build in a child process, and resolves once it answers. */
+/** Runs the command of `npm start` as the child process itself, and resolves once it answers. */
 async function startServerProcess(environment: NodeJS.ProcessEnv) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [resolveServerPath('dist/main.js')], {
+  const child = spawn(`exec env ${packageJson.scripts.start}`, {
+    shell: true,
+    cwd: resolveServerPath('.'),
     env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: url, ...environment },
     stdio: 'inherit',
   });
