@@ -8,6 +8,7 @@ const ERROR_CODES = {
   datetimeOverflow: '22008',
   timeZoneOverflow: '22009',
   invalidText: '22P02',
+  undefinedTable: '42P01',
 };
 
 export function isDatabaseError(error: unknown, ...names: (keyof typeof ERROR_CODES)[]): boolean {

@@ -11,6 +11,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
     dir: resolveServerPath('migrations'),
     migrationsTable: 'migrations',
     direction: 'up',
+    singleTransaction: true,
     log: discardLog,
   });
   return migrations.map(({ name }) => name);
