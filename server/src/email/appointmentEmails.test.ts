@@ -148,6 +148,18 @@ test('a deleted account’s clients still get their cancellation', async () => {
   expect(await deliverSubjectPrefixes(studio.clientEmail)).toEqual(['Cancelled', 'Confirmed']);
 });
 
+test('deleting a client cancels each of their events with a later sequence', async () => {
+  const studio = await createOpenStudio(server);
+  await studio.bookAsArtist(getFutureStart(10));
+  await studio.bookAsArtist(getFutureStart(12));
+  await deliverMails(studio.clientEmail);
+
+  await studio.api.delete(`/clients/${studio.clientId}`).expect(204);
+
+  const cancellations = (await deliverMails(studio.clientEmail)).slice(2).map(parseInvitation);
+  expect(cancellations).toMatchObject(Array(2).fill({ method: 'CANCEL', sequence: 1 }));
+});
+
 test('a deleted account’s cancellation has no link to its studio', async () => {
   const studio = await createOpenStudio(server);
   await studio.bookAsArtist(getFutureStart(10));

@@ -17,7 +17,7 @@ function postPhoto({ slug }: OpenStudio, image = portrait) {
   return server.api.post(`/public/studio/${slug}/analyses`).attach('file', image, 'photo.jpg');
 }
 
-async function analysePhoto(image = portrait) {
+async function analyzeVisitorPhoto(image = portrait) {
   const studio = await createOpenStudio(server);
   const { token } = (await postPhoto(studio, image).field('consent', 'true').expect(201)).body;
   await runWaitingJobs(server, 'analyze_visitor_photo');
@@ -35,7 +35,7 @@ test('a photo without consent is refused', async () => {
 });
 
 test('three styles are drawn on the visitor’s eyes, each differently', async () => {
-  const { analysis } = await analysePhoto();
+  const { analysis } = await analyzeVisitorPhoto();
 
   const responses = await Promise.all(
     analysis.recommendations.map(({ imageUrl }) => server.api.get(imageUrl).expect(200)),
@@ -45,7 +45,7 @@ test('three styles are drawn on the visitor’s eyes, each differently', async (
 });
 
 test('a photo of a wall fails with the no-eye message', async () => {
-  const { analysis } = await analysePhoto(await createWallImage());
+  const { analysis } = await analyzeVisitorPhoto(await createWallImage());
 
   expect(analysis).toMatchObject({
     status: 'failed',
@@ -55,13 +55,13 @@ test('a photo of a wall fails with the no-eye message', async () => {
 
 describe('without a booking', () => {
   test('the artist has no record of the photo', async () => {
-    const { studio } = await analysePhoto();
+    const { studio } = await analyzeVisitorPhoto();
 
     expect(await studio.listRecords('photos')).toEqual([]);
   });
 
   test('the photo is deleted after 24 hours', async () => {
-    const { checkFileExists } = await analysePhoto();
+    const { checkFileExists } = await analyzeVisitorPhoto();
     const [job] = await listWaitingJobs(server, 'delete_visitor_analysis');
 
     await runWaitingJobs(server, 'delete_visitor_analysis');
@@ -71,7 +71,7 @@ describe('without a booking', () => {
   });
 
   test('the visitor can delete the photo at once', async () => {
-    const { analysis, checkFileExists } = await analysePhoto();
+    const { analysis, checkFileExists } = await analyzeVisitorPhoto();
 
     await server.api.delete(`/public/analyses/${analysis.token}`).expect(204);
 
@@ -79,7 +79,7 @@ describe('without a booking', () => {
   });
 
   test('the photo goes with the artist’s account', async () => {
-    const { studio, checkFileExists } = await analysePhoto();
+    const { studio, checkFileExists } = await analyzeVisitorPhoto();
 
     await studio.api.delete('/account').expect(204);
 
@@ -89,7 +89,7 @@ describe('without a booking', () => {
 
 describe('a booking', () => {
   test('gives the client the photo and the analysis that the visitor saw', async () => {
-    const { studio, analysis, mediaId } = await analysePhoto();
+    const { studio, analysis, mediaId } = await analyzeVisitorPhoto();
 
     await studio.bookAsVisitor({ analysisToken: analysis.token });
 
@@ -106,7 +106,7 @@ describe('a booking', () => {
   });
 
   test('keeps the photo beyond 24 hours', async () => {
-    const { studio, analysis, checkFileExists } = await analysePhoto();
+    const { studio, analysis, checkFileExists } = await analyzeVisitorPhoto();
     await studio.bookAsVisitor({ analysisToken: analysis.token });
 
     await runWaitingJobs(server, 'delete_visitor_analysis');
@@ -115,7 +115,7 @@ describe('a booking', () => {
   });
 
   test('finishes an analysis that is still pending', async () => {
-    const { studio, analysis } = await analysePhoto();
+    const { studio, analysis } = await analyzeVisitorPhoto();
     await server.pool.query("UPDATE visitor_analyses SET status = 'pending', eye_analysis = NULL");
 
     await studio.bookAsVisitor({ analysisToken: analysis.token });
@@ -129,7 +129,7 @@ describe('a booking', () => {
   });
 
   test('at another studio does not get the photo', async () => {
-    const { analysis } = await analysePhoto();
+    const { analysis } = await analyzeVisitorPhoto();
     const otherStudio = await createOpenStudio(server);
 
     await otherStudio.bookAsVisitor({ analysisToken: analysis.token });

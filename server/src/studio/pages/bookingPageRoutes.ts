@@ -23,7 +23,7 @@ type BookingHandler = (
 export function createBookingPageRouter(dependencies: Dependencies): Router {
   const { config, pool } = dependencies;
 
-  function withBooking(handler: BookingHandler): RequestHandler<TokenParameters> {
+  function createBookingHandler(handler: BookingHandler): RequestHandler<TokenParameters> {
     return async (request, response) => {
       const booking = await findBookingByToken(dependencies, request.params.token);
       if (booking) return handler(booking, request, response);
@@ -42,11 +42,11 @@ export function createBookingPageRouter(dependencies: Dependencies): Router {
     });
   }
 
-  const getBookingPage = withBooking((booking, { params, query }, response) => {
+  const getBookingPage = createBookingHandler((booking, { params, query }, response) => {
     sendPage(response, 'booking', buildBookingPage(booking, params.token, 'moved' in query));
   });
 
-  const getMovePage = withBooking(async (booking, { params }, response) => {
+  const getMovePage = createBookingHandler(async (booking, { params }, response) => {
     const summary = buildBookingSummary(booking, params.token);
     if (!isUpcoming(booking)) return response.redirect(summary.bookingPath);
     const timePicker = await loadMoveTimes(booking, getLocalDate(booking.start, booking.timezone));
@@ -58,7 +58,7 @@ export function createBookingPageRouter(dependencies: Dependencies): Router {
     sendPage(response, 'times', await loadMoveTimes(booking, getRequestedDate(request)));
   };
 
-  const getCalendarFile = withBooking((booking, { params }, response) => {
+  const getCalendarFile = createBookingHandler((booking, { params }, response) => {
     const { content } = createCalendarEvent(booking, {
       summary: getClientEventSummary(booking),
       url: getBookingUrl(config.publicUrl, params.token),
