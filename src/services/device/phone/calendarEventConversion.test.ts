@@ -8,6 +8,16 @@ const EVENT = {
   startDate: '2027-03-05T18:00:00.000Z',
   endDate: '2027-03-05T19:00:00.000Z',
 };
+const CALENDAR = {
+  id: '2',
+  title: 'Personal',
+  type: 'com.google',
+  source: 'maya@example.com',
+  color: '',
+  isPrimary: true,
+  allowsModifications: true,
+  allowedAvailabilities: [],
+};
 /** 14 March 2027, on which daylight saving time starts in Los Angeles. */
 const TRANSITION_DAY = {
   startTime: Date.parse('2027-03-14T08:00:00Z'),
@@ -36,17 +46,17 @@ describe('convertCalendarEvent', () => {
   });
 
   it('treats a day in a read-only holiday calendar as free', () => {
-    const calendar = {
-      id: '2',
-      title: 'Holidays',
-      type: '',
-      source: '',
-      color: '',
-      isPrimary: false,
-      allowsModifications: false,
-      allowedAvailabilities: [],
-    };
+    const calendar = { ...CALENDAR, title: 'Holidays', allowsModifications: false };
     expect(convertCalendarEvent({ ...EVENT, allDay: true, calendar }, IOS).isBusy).toBe(false);
+  });
+
+  it.each([
+    ['declined by the account', { email: 'Maya@example.com', status: '2' }, false],
+    ['accepted by the account', { email: 'maya@example.com', status: '1' }, true],
+    ['declined by another guest', { email: 'isla@example.com', status: '2' }, true],
+  ])('converts an Android invitation %s', (_description, attendee, isBusy) => {
+    const event = { ...EVENT, calendar: CALENDAR, attendees: [attendee] };
+    expect(convertCalendarEvent(event, ANDROID).isBusy).toBe(isBusy);
   });
 
   it("reads the notes from Android's description", () => {

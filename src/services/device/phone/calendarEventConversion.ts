@@ -2,8 +2,14 @@ import type { CalendarEventReadable } from 'react-native-calendar-events';
 import { addDays, convertToTimestamp, getLocalDate } from '../../../utils/dateTime';
 import type { DeviceCalendarEvent } from '../DeviceServices';
 
-/** Both native modules send availability, which the library's types omit. */
-type NativeEvent = CalendarEventReadable & { availability?: string };
+/** The library's types omit availability, and the status that Android sends for an attendee. */
+interface NativeEvent extends Omit<CalendarEventReadable, 'attendees'> {
+  availability?: string;
+  attendees?: { email: string | null; status?: string }[];
+}
+
+/** CalendarContract.Attendees.ATTENDEE_STATUS_DECLINED. */
+const DECLINED_STATUS = '2';
 
 interface Device {
   platform: string;
@@ -24,6 +30,14 @@ function getAllDayRange(start: string, end: string, { platform, timeZone }: Devi
   };
 }
 
+/** On Android a calendar's source is its account's address. iOS sends no attendee status. */
+function isDeclined({ attendees = [], calendar }: NativeEvent): boolean {
+  return attendees.some(
+    ({ email, status }) =>
+      status === DECLINED_STATUS && email?.toLowerCase() === calendar?.source.toLowerCase(),
+  );
+}
+
 export function convertCalendarEvent(event: NativeEvent, device: Device): DeviceCalendarEvent {
   const { startDate, endDate = startDate, allDay } = event;
   const { start, end } = allDay
@@ -37,6 +51,6 @@ export function convertCalendarEvent(event: NativeEvent, device: Device): Device
     notes: event.notes ?? event.description ?? '',
     startTime: Date.parse(start),
     endTime: Date.parse(end),
-    isBusy: event.availability !== 'free' && !isObservance,
+    isBusy: event.availability !== 'free' && !isObservance && !isDeclined(event),
   };
 }
