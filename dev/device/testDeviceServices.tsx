@@ -10,7 +10,7 @@ import type {
 import { createDeviceStateStore, type DeviceStateStore } from './deviceState';
 import { createPermissionService, createStateBackedServices } from './stateBackedServices';
 
-export const TEST_PHOTO: LocalImage = { uri: 'file:///photo.jpg', width: 1200, height: 1600 };
+const TEST_PHOTO: LocalImage = { uri: 'file:///photo.jpg', width: 1200, height: 1600 };
 
 export interface TestDeviceServices extends DeviceServices {
   device: DeviceStateStore;

@@ -1,4 +1,5 @@
 import type { CSSProperties } from 'react';
+import { colors, fonts, radii } from '../../../src/config/theme';
 import type { DateTimePickerProps } from '../../../src/services/device/DeviceServices';
 
 /** The browser's own date or time input. Playwright sets it with `fill`. */
@@ -25,5 +26,7 @@ const inputStyle: CSSProperties = {
   padding: '0 8px',
   boxSizing: 'border-box',
   border: 0,
-  borderRadius: 14,
+  borderRadius: radii.thumbnail,
+  background: colors.surfaceRaised,
+  font: `14px ${fonts.semiBold}`,
 };

@@ -63,7 +63,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
       priceText: service?.priceText ?? '',
     },
   });
-  const { control, setValue, formState } = form;
+  const { control, setValue, watch, formState } = form;
   const { field: durationField } = useController({ control, name: 'durationMin' });
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
 
@@ -120,6 +120,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
               <ChoiceChip
                 key={commonService.name}
                 label={commonService.name}
+                isSelected={commonService.name === watch('name')}
                 onPress={() => applyCommonService(commonService)}
               />
             ))}

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useRecords } from '../../hooks/useStore';
 import { formatDuration } from '../../utils/dateTime';
+import { useOfferedServices } from './useOfferedServices';
 
 export function ServiceList() {
   const navigation = useNavigation();
-  // The studio page lists the oldest service first.
-  const services = [...useRecords('services')].reverse();
+  const services = useOfferedServices();
   return (
     <View>
       <SectionHeader title="Services" />

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useController, useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { object, string } from 'yup';
 import { ActionButton } from '../../components/ActionButton';
 import { FormTextField } from '../../components/FormTextField';
@@ -45,9 +46,23 @@ export function StudioDetailsScreen() {
       bookingPolicy: studio?.bookingPolicy ?? '',
     },
   });
-  const { control, formState } = form;
+  const { control, formState, setValue, clearErrors } = form;
   const { field: slugField } = useController({ control, name: 'slug' });
+  const displayName = useWatch({ control, name: 'displayName' });
+  // A new studio's link follows its name until the artist edits the link.
+  const [isSlugSuggested, setIsSlugSuggested] = useState(!studio);
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+
+  useEffect(() => {
+    if (!isSlugSuggested) return;
+    setValue('slug', suggestSlug(displayName));
+    clearErrors('slug');
+  }, [clearErrors, displayName, isSlugSuggested, setValue]);
+
+  function changeSlug(text: string) {
+    setIsSlugSuggested(false);
+    slugField.onChange(text);
+  }
 
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (details) => {
     await saveStudio(details);
@@ -70,7 +85,7 @@ export function StudioDetailsScreen() {
         <SlugField
           ref={slugField.ref}
           value={slugField.value}
-          onChangeText={slugField.onChange}
+          onChangeText={changeSlug}
           savedSlug={studio?.slug}
           error={formState.errors.slug?.message}
         />

@@ -1,39 +1,16 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { createInMemoryApi, type InMemoryApi } from '../../../dev/inMemoryApi';
+import { createInMemoryApi } from '../../../dev/inMemoryApi';
+import { storeAvailability, storeService } from '../../../dev/inMemoryApi/bookingHandlers';
 import { storeStudio, TAKEN_SLUG } from '../../../dev/inMemoryApi/studioHandlers';
 import { addLook } from '../../../tests/libraryRecords';
 import { fillField, openScreen, pressControl, renderApp } from '../../../tests/renderApp';
-
-function addHours({ state }: InMemoryApi) {
-  state.putRecord('availability', {
-    ownerId: state.user.id,
-    weekly: [{ weekday: 1, start: '09:00', end: '17:00' }],
-    slotMinutes: 60,
-    bufferMinutes: 0,
-    timezone: 'Europe/London',
-    acceptingBookings: true,
-    timeOff: [],
-    minimumNoticeHours: 2,
-    bookingWindowDays: 90,
-    updatedAt: new Date().toISOString(),
-  });
-}
-
-function addService({ state }: InMemoryApi) {
-  state.putRecord('services', {
-    ...state.createRecordBase(),
-    name: 'Infill',
-    durationMin: 60,
-    priceText: '',
-  });
-}
 
 /** Opens a published studio with showcaseLookCount looks in its showcase and "Doll" outside it. */
 async function openPublishedStudio(showcaseLookCount = 0) {
   const api = createInMemoryApi();
   const { state } = api;
-  addHours(api);
-  addService(api);
+  storeAvailability(api.state);
+  storeService(api.state, 'Infill');
   const showcaseLookIds = Array.from(
     { length: showcaseLookCount },
     (_, index) => addLook(api, { name: `Look ${index}` }).id,
@@ -48,7 +25,7 @@ async function openPublishedStudio(showcaseLookCount = 0) {
 
 test('an artist with hours is led through a service and a link to a published page', async () => {
   const api = createInMemoryApi();
-  addHours(api);
+  storeAvailability(api.state);
   await renderApp({ api });
   await openScreen('Studio');
 
@@ -67,13 +44,34 @@ test('an artist with hours is led through a service and a link to a published pa
 
 test('an artist without a page can edit their services', async () => {
   const api = createInMemoryApi();
-  addService(api);
+  storeService(api.state, 'Infill');
   await renderApp({ api });
   await openScreen('Studio');
 
   await pressControl(/^Infill/);
 
   expect(await screen.findByText('Edit service')).toBeOnTheScreen();
+});
+
+describe("a new studio's link", () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openScreen('StudioDetails');
+  });
+
+  test('follows its name', async () => {
+    await fillField('Studio name', 'Nia Lash Room');
+
+    expect(screen.getByLabelText('Your link')).toHaveDisplayValue('nia-lash-room');
+  });
+
+  test('stays as the artist typed it', async () => {
+    await fillField('Your link', 'nia');
+
+    await fillField('Studio name', 'Nia Lash Room');
+
+    expect(screen.getByLabelText('Your link')).toHaveDisplayValue('nia');
+  });
 });
 
 test('a taken link is reported while it is typed', async () => {
