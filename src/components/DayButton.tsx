@@ -15,7 +15,7 @@ interface DayButtonProps {
 
 export const DAY_BUTTON_HEIGHT = 56;
 
-/** Uses a plain Pressable because the calendar's week strip mounts about 80 of them. */
+/** Uses a plain Pressable because the calendar's week strip mounts three weeks of them. */
 export function DayButton({
   date,
   isSelected,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../config/theme';
-import { addDays, formatDate, getWeekDates } from '../utils/dateTime';
+import { addDays, formatDate, getMonday } from '../utils/dateTime';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { IconButton } from './IconButton';
@@ -17,7 +17,7 @@ interface WeekNavigatorProps {
 /** Steps by a week. The label between the arrows opens a month to jump further. */
 export function WeekNavigator({ date, onChangeDate }: WeekNavigatorProps) {
   const [isMonthVisible, setIsMonthVisible] = useState(false);
-  const [monday = date] = getWeekDates(date);
+  const monday = getMonday(date);
   const label = `${formatDate(monday, 'D')}–${formatDate(addDays(monday, 6), 'D MMM')}`;
 
   return (

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { catalogueSlice } from './slices/catalogueSlice';
 import { connectionsSlice } from './slices/connectionsSlice';
 import { editsSlice } from './slices/editsSlice';
+import { lastBookingSlice } from './slices/lastBookingSlice';
 import { lostEditsSlice } from './slices/lostEditsSlice';
 import { openPhotosSlice } from './slices/openPhotosSlice';
 import { reduceRecords } from './slices/recordsReducer';
@@ -21,6 +22,7 @@ export const rootReducer = combineSlices(
   openPhotosSlice,
   syncSlice,
   connectionsSlice,
+  lastBookingSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -79,8 +79,6 @@ export type RootStackParamList = {
         mapId?: string;
         date?: string;
         time?: string;
-        /** Finishes on the Calendar tab, at the week of the new appointment. */
-        returnsToCalendar?: boolean;
       }
     | undefined;
   Availability: undefined;

@@ -11,9 +11,18 @@ export const DAY_MS = 24 * HOUR_MS;
 const DATE_PATTERN = 'YYYY-MM-DD';
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** Date parses an ISO string several times faster than Moment.js does. */
+function parseInstant(instant: Instant, timeZone: string) {
+  return moment.tz(new Date(instant), timeZone);
+}
+
+function parseDate(date: string) {
+  return moment.utc(new Date(date));
+}
+
 /** Returns the date that the instant has in timeZone. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return moment.tz(instant, timeZone).format(DATE_PATTERN);
+  return parseInstant(instant, timeZone).format(DATE_PATTERN);
 }
 
 export function getToday(timeZone: string): string {
@@ -34,7 +43,7 @@ export function getDayRange(date: string, timeZone: string): { start: string; en
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_PATTERN);
+  return parseDate(date).add(dayCount, 'days').format(DATE_PATTERN);
 }
 
 export function countDaysBetween(firstDate: string, secondDate: string): number {
@@ -46,9 +55,14 @@ export function getWeekday(date: string): number {
   return new Date(date).getUTCDay();
 }
 
+/** Returns the first date of the week that contains date. */
+export function getMonday(date: string): string {
+  return parseDate(date).startOf('isoWeek').format(DATE_PATTERN);
+}
+
 /** Returns the seven dates, Monday first, of the week that contains date. */
 export function getWeekDates(date: string): string[] {
-  const monday = moment.utc(date).startOf('isoWeek').format(DATE_PATTERN);
+  const monday = getMonday(date);
   return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
 }
 
@@ -63,7 +77,7 @@ export function convertMinutesToTime(minutes: number): string {
 
 /** Formats a date with a Moment.js pattern. The default gives "Tuesday 12 January". */
 export function formatDate(date: string, pattern = 'dddd D MMMM'): string {
-  return moment.utc(date).format(pattern);
+  return parseDate(date).format(pattern);
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday", "Tue 12 Jan", or "12 Jan 2026" in another year. */
@@ -82,7 +96,7 @@ export function formatRelativeDay(instant: Instant, timeZone: string): string {
 
 /** Returns "14:30". */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return moment.tz(instant, timeZone).format('HH:mm');
+  return parseInstant(instant, timeZone).format('HH:mm');
 }
 
 /** Returns "10:00–12:00". */

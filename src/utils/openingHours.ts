@@ -1,10 +1,14 @@
 import type { Availability, WeeklyRange } from '../types/api.generated';
-import { getWeekday } from './dateTime';
+import { getLocalDate, getWeekday, type Instant } from './dateTime';
 
 export type OpeningHours = Pick<Availability, 'weekly' | 'timeOff'>;
 
 export function isTimeOff({ timeOff }: OpeningHours, date: string): boolean {
   return timeOff.some(({ from, to }) => from <= date && date <= to);
+}
+
+export function isInTimeOff(availability: Availability, instant: Instant): boolean {
+  return isTimeOff(availability, getLocalDate(instant, availability.timezone));
 }
 
 export function getWeekdayRanges(weekly: WeeklyRange[], weekday: number): WeeklyRange[] {

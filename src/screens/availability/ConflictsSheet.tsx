@@ -24,7 +24,7 @@ export function ConflictsSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={`This clashes with ${formatCount(conflicts.length, 'appointment')}`}
+      title={`Clashes with ${formatCount(conflicts.length, 'booking')}`}
       onClose={onClose}
       footer={
         <>
@@ -34,7 +34,7 @@ export function ConflictsSheet({
       }
     >
       <AppText color="textSecondary">
-        Saving cancels nothing. You can move or cancel appointments from your calendar.
+        Saving cancels nothing. You can move or cancel bookings from your calendar.
       </AppText>
       <ListCard>
         {conflicts.map((appointment) => (

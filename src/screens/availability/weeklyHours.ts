@@ -24,7 +24,7 @@ const BREAK_MINUTES = 60;
 const ROUNDING_MINUTES = 30;
 const MIN_SPLIT_MINUTES = 120;
 
-export function sortRanges<Range extends TimeRange>(ranges: Range[]): Range[] {
+function sortRanges<Range extends TimeRange>(ranges: Range[]): Range[] {
   return [...ranges].sort((first, second) => first.start.localeCompare(second.start));
 }
 

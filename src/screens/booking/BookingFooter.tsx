@@ -10,6 +10,7 @@ import { useAppDispatch, useIsOnline } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getApiError, getErrorMessage, OFFLINE_MESSAGE } from '../../services/api/errors';
 import { synchronizeRecords } from '../../store';
+import { setLastBooking } from '../../store/slices/lastBookingSlice';
 import { formatDayAndTime, MINUTE_MS } from '../../utils/dateTime';
 import { useTimeWarning } from './useTimeWarning';
 
@@ -62,6 +63,7 @@ export function BookingFooter({
     setIsSubmitting(true);
     try {
       await onSubmit({ start, ignoreBuffer: warning !== undefined });
+      dispatch(setLastBooking({ start }));
     } catch (error) {
       const isSlotTaken = getApiError(error)?.code === 'slot_taken';
       setFailure({ message: getErrorMessage(error), start: isSlotTaken ? null : start });

@@ -5,13 +5,14 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
-import { useAvailability, useRecord, useRecords } from '../../hooks/useStore';
+import { useAvailability, useRecord } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { Appointment } from '../../types/api.generated';
 import { MAX_NOTES_LENGTH } from '../../utils/appointments';
 import { createId } from '../../utils/createId';
 import { convertToTimestamp } from '../../utils/dateTime';
+import { useOfferedServices } from '../studio/useOfferedServices';
 import { BookedSet } from './BookedSet';
 import { BookingFooter } from './BookingFooter';
 import { ClientField } from './ClientField';
@@ -29,22 +30,14 @@ interface BookingFormProps {
   /** The preselected day (YYYY-MM-DD) and time (HH:mm). */
   date?: string;
   time?: string;
-  submitLabel?: string;
   onDone(appointment: Appointment): void;
 }
 
-export function BookingForm({
-  date,
-  time,
-  consultationId,
-  submitLabel = 'Book this time',
-  onDone,
-  ...preset
-}: BookingFormProps) {
+export function BookingForm({ date, time, consultationId, onDone, ...preset }: BookingFormProps) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const hasHours = !!useAvailability()?.weekly.length;
-  const services = [...useRecords('services')].reverse();
+  const services = useOfferedServices();
   const bookAppointment = useBookAppointment();
   // Every attempt sends the same id, so a retry after a timeout cannot book twice.
   const [id] = useState(createId);
@@ -127,7 +120,7 @@ export function BookingForm({
           start={start}
           durationMinutes={service.durationMin}
           summary={[service.name, service.priceText].filter(Boolean).join(' · ')}
-          submitLabel={isRequest ? 'Hold this time' : submitLabel}
+          submitLabel={isRequest ? 'Hold this time' : 'Book this time'}
           missingChoice={client ? undefined : 'Choose a client first'}
           onSubmit={submitBooking}
           onSlotTaken={() => setStart(null)}

@@ -5,25 +5,20 @@ import { useRecord } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { Appointment } from '../../types/api.generated';
 import type { ScreenProps } from '../../types/navigation';
-import { formatDayAndTime, getLocalDate } from '../../utils/dateTime';
+import { formatDayAndTime } from '../../utils/dateTime';
 import { BookingForm } from './BookingForm';
 import { MissingAppointment } from './MissingAppointment';
 import { RescheduleForm } from './RescheduleForm';
 
 export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
-  const { appointmentId, returnsToCalendar, ...preset } = route.params ?? {};
+  const { appointmentId, ...preset } = route.params ?? {};
   const appointment = useRecord('appointments', appointmentId);
   const timeZone = useTimeZone();
 
   function finishBooking({ start, status }: Appointment) {
     const verb = status === 'requested' ? 'Held' : 'Booked';
     showToast(`${appointmentId ? 'Moved' : verb}: ${formatDayAndTime(start, timeZone)}`);
-    if (returnsToCalendar) {
-      const date = getLocalDate(start, timeZone);
-      navigation.popTo('Main', { screen: 'Calendar', params: { date } });
-    } else {
-      navigation.goBack();
-    }
+    navigation.goBack();
   }
 
   return (

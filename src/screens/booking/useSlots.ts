@@ -4,7 +4,7 @@ import { useAvailability, useIsOnline, useRecords } from '../../hooks/useStore';
 import { listSlots, type SlotQuery } from '../../services/api/booking';
 import { getErrorMessage } from '../../services/api/errors';
 import type { Slot } from '../../types/api.generated';
-import { addDays, getWeekDates } from '../../utils/dateTime';
+import { addDays, getMonday } from '../../utils/dateTime';
 
 /** A service to book, or an appointment to move. */
 export type SlotSubject = Pick<SlotQuery, 'serviceId' | 'appointmentId'>;
@@ -21,7 +21,7 @@ export function useSlots({ serviceId, appointmentId }: SlotSubject, date: string
   const [result, setResult] = useState<{ query: SlotQuery; slots: Slot[] }>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const [retryCount, setRetryCount] = useState(0);
-  const [from = date] = getWeekDates(date);
+  const from = getMonday(date);
 
   // A change of the availability or the appointments makes the loaded slots stale.
   useEffect(() => {

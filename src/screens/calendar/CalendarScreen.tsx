@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +15,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TabScreenProps } from '../../types/navigation';
 import { convertTimeToMinutes, formatDate, formatTime, getLocalDate } from '../../utils/dateTime';
 import { FirstSyncGate } from '../shared/FirstSyncGate';
+import { useShownDate } from './useShownDate';
 import { CalendarNotice } from './week/CalendarNotice';
 import { DaySheet } from './week/DaySheet';
 import { SyncStatus } from './week/SyncStatus';
@@ -22,7 +23,7 @@ import { useWeekLayout } from './week/useWeekLayout';
 import { WeekGrid } from './week/WeekGrid';
 import { WeekStrip } from './week/WeekStrip';
 
-export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>) {
+export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
   const timeZone = useTimeZone();
   const currentTime = useNow();
   const isLargeText = useIsLargeText();
@@ -30,14 +31,16 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   const paddingBottom = useBottomInset() + sizes.tabBar + spacing.sm;
   const today = getLocalDate(currentTime, timeZone);
   const [daySheet, setDaySheet] = useState({ date: today, isVisible: false });
-  const date = route.params?.date ?? today;
+  const { shownDate, setShownDate } = useShownDate();
+  const date = shownDate ?? today;
   const days = useWeekLayout(date, timeZone);
   const isCurrentWeek = days.some((day) => day.date === today);
   const isCurrentYear = formatDate(date, 'YYYY') === formatDate(today, 'YYYY');
 
-  function setChosenDate(chosenDate: string | undefined) {
-    navigation.setParams({ date: chosenDate });
-  }
+  const openDaySheet = useCallback(
+    (pressedDate: string) => setDaySheet({ date: pressedDate, isVisible: true }),
+    [],
+  );
 
   function openAvailability() {
     navigation.navigate('Availability');
@@ -46,7 +49,6 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   function openBooking() {
     navigation.navigate('Booking', {
       date: isCurrentWeek || date < today ? undefined : days[0]?.date,
-      returnsToCalendar: true,
     });
   }
 
@@ -86,18 +88,13 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
             label="Today"
             variant="link"
             isCompact
-            onPress={() => setChosenDate(undefined)}
+            onPress={() => setShownDate(undefined)}
             style={styles.todayButton}
           />
         )}
-        <WeekNavigator date={date} onChangeDate={setChosenDate} />
+        <WeekNavigator date={date} onChangeDate={setShownDate} />
       </View>
-      <WeekStrip
-        date={date}
-        today={today}
-        onChangeDate={setChosenDate}
-        onPressDay={(pressedDate) => setDaySheet({ date: pressedDate, isVisible: true })}
-      />
+      <WeekStrip date={date} today={today} onChangeDate={setShownDate} onPressDay={openDaySheet} />
       <View style={[styles.week, { paddingBottom }]}>
         <FirstSyncGate
           skeleton={<SkeletonBlock style={styles.skeleton} />}
@@ -109,7 +106,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
             hasHours={hasHours}
             now={{ date: today, minute: convertTimeToMinutes(formatTime(currentTime, timeZone)) }}
             onPressTime={(pressedDate, time) =>
-              navigation.navigate('Booking', { date: pressedDate, time, returnsToCalendar: true })
+              navigation.navigate('Booking', { date: pressedDate, time })
             }
             onPressAppointment={(appointmentId) =>
               navigation.navigate('Appointment', { appointmentId })
@@ -117,9 +114,9 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
           />
           <View style={styles.notice}>
             <CalendarNotice
-              hasHours={hasHours}
-              isWeekEmpty={date >= today && days.every((day) => day.appointmentBlocks.length === 0)}
+              days={days}
               now={new Date(currentTime).toISOString()}
+              onChangeDate={setShownDate}
             />
           </View>
         </FirstSyncGate>

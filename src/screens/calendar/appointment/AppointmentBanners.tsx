@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { spacing } from '../../../config/theme';
+import { useAvailability } from '../../../hooks/useStore';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import type { Appointment, Client, EmailLog } from '../../../types/api.generated';
 import { FAILED_EMAIL_LABEL, isActive } from '../../../utils/appointments';
 import { getLocalDate } from '../../../utils/dateTime';
+import { isTimeOff } from '../../../utils/openingHours';
 import { MissingEmailNotice } from '../../booking/MissingEmailNotice';
 import { useAppointmentRequests } from '../useAppointmentRequests';
 import { findPatchTestProblem } from './patchTest';
@@ -23,6 +25,7 @@ function describeFailedEmails(failedLogs: EmailLog[]): string {
 export function AppointmentBanners({ appointment, client }: AppointmentBannersProps) {
   const navigation = useNavigation();
   const date = getLocalDate(appointment.start, useTimeZone());
+  const availability = useAvailability();
   const { isPending, resendEmails } = useAppointmentRequests(appointment.id);
   const failedLogs = appointment.emailLogs.filter(({ state }) => state === 'failed');
   const expectedClient = isActive(appointment) ? client : undefined;
@@ -39,6 +42,9 @@ export function AppointmentBanners({ appointment, client }: AppointmentBannersPr
         message={describeFailedEmails(failedLogs)}
         action={isPending ? undefined : { label: 'Resend', onPress: resendEmails }}
       />
+    ),
+    isActive(appointment) && availability && isTimeOff(availability, date) && (
+      <NoticeBanner key="timeOff" tone="warning" icon="beach" message="This is in your time off." />
     ),
     expectedClient?.allergies && (
       <NoticeBanner

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { TextField } from '../../../components/TextField';
 import { spacing } from '../../../config/theme';
+import { useIsOnline } from '../../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { Appointment } from '../../../types/api.generated';
 import { MAX_NOTES_LENGTH } from '../../../utils/appointments';
@@ -14,6 +15,7 @@ interface NotesFieldProps {
 
 export function NotesField({ appointment }: NotesFieldProps) {
   const { isPending, changeAppointment } = useAppointmentRequests(appointment.id);
+  const isOnline = useIsOnline();
   const [draft, setDraft] = useState<string>();
   const notes = draft ?? appointment.notes;
   const isChanged = notes !== appointment.notes;
@@ -37,6 +39,7 @@ export function NotesField({ appointment }: NotesFieldProps) {
           variant="light"
           isCompact
           isLoading={isPending}
+          isDisabled={!isOnline}
           onPress={() => changeAppointment({ notes }, 'Notes saved')}
         />
       )}

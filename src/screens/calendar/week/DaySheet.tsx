@@ -21,7 +21,7 @@ export function DaySheet({ isVisible, date, onClose }: DaySheetProps) {
 
   function openBooking() {
     onClose();
-    navigation.navigate('Booking', { date, returnsToCalendar: true });
+    navigation.navigate('Booking', { date });
   }
 
   return (

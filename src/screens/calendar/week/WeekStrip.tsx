@@ -1,9 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, type DateData, WeekCalendar } from 'react-native-calendars';
 import { DAY_BUTTON_HEIGHT, DayButton } from '../../../components/DayButton';
 import { colors } from '../../../config/theme';
-import { countDaysBetween, getWeekDates } from '../../../utils/dateTime';
+import { countDaysBetween, getMonday } from '../../../utils/dateTime';
 import { GRID_INSETS } from './gridMetrics';
 
 interface WeekStripProps {
@@ -19,18 +19,17 @@ const REMOUNT_INTERVAL_DAYS = 40 * 7;
 const THEME = { calendarBackground: colors.background };
 
 /** WeekCalendar memoizes its days, so they read changing values from a context. */
-const StripContext = createContext({
-  today: '',
-  weekDates: [''],
-  onPressDay: (_date: string) => {},
-});
+const StripContext = createContext({ today: '', monday: '', onPressDay: (_date: string) => {} });
 
+/** WeekCalendar mounts 11 weeks. Only the shown week and those a swipe reveals have content. */
 function StripDay({ date }: { date?: DateData }) {
-  const { today, weekDates, onPressDay } = useContext(StripContext);
+  const { today, monday, onPressDay } = useContext(StripContext);
   if (!date) return null;
   const { dateString } = date;
+  const weekOffset = Math.floor(countDaysBetween(monday, dateString) / 7);
+  if (Math.abs(weekOffset) > 1) return null;
   return (
-    <View aria-hidden={!weekDates.includes(dateString)} style={styles.day}>
+    <View aria-hidden={weekOffset !== 0} style={styles.day}>
       <DayButton
         date={dateString}
         isSelected={dateString === today}
@@ -41,11 +40,16 @@ function StripDay({ date }: { date?: DateData }) {
 }
 
 /** The day headings of the week. Swiping them changes the week. */
-export function WeekStrip({ date, today, onChangeDate, onPressDay }: WeekStripProps) {
+export const WeekStrip = memo(function WeekStripContent({
+  date,
+  today,
+  onChangeDate,
+  onPressDay,
+}: WeekStripProps) {
   const width = useWindowDimensions().width - GRID_INSETS.left - GRID_INSETS.right;
   const remountIndex = Math.round(countDaysBetween(today, date) / REMOUNT_INTERVAL_DAYS);
   return (
-    <StripContext value={{ today, weekDates: getWeekDates(date), onPressDay }}>
+    <StripContext value={{ today, monday: getMonday(date), onPressDay }}>
       <View style={[styles.strip, { width }]}>
         <CalendarProvider key={`${remountIndex}/${width}`} date={date} onDateChanged={onChangeDate}>
           <WeekCalendar
@@ -62,7 +66,7 @@ export function WeekStrip({ date, today, onChangeDate, onPressDay }: WeekStripPr
       </View>
     </StripContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { height: DAY_BUTTON_HEIGHT, marginLeft: GRID_INSETS.left },

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useBusyBlocks } from '../../../hooks/useCalendars';
 import { useAvailability, useRecords } from '../../../hooks/useStore';
-import { addDays, convertToTimestamp, getWeekDates } from '../../../utils/dateTime';
+import { addDays, convertToTimestamp, getMonday, getWeekDates } from '../../../utils/dateTime';
 import { createDayLayout, type DayLayout, filterOverlapping } from './weekLayout';
 
 /** Lays out the week that contains date, Monday first. */
 export function useWeekLayout(date: string, timeZone: string): DayLayout[] {
-  const [monday = date] = getWeekDates(date);
+  const monday = getMonday(date);
   const start = convertToTimestamp(monday, '00:00', timeZone);
   const end = convertToTimestamp(addDays(monday, 7), '00:00', timeZone);
   const hours = useAvailability();

@@ -11,14 +11,18 @@ import {
 } from './weekLayout';
 
 const MONDAY = '2027-03-01';
+const HOURS = {
+  weekly: [{ weekday: 1, start: '09:00', end: '17:00' }],
+  timeOff: [],
+  bufferMinutes: 0,
+};
 
 function createAppointment(start: string, fields?: Partial<Appointment>): Appointment {
   return storeAppointment(new InMemoryState(), { start: new Date(start).toISOString(), ...fields });
 }
 
 function createLayout(content: Partial<WeekContent>, date = MONDAY) {
-  const hours = { weekly: [{ weekday: 1, start: '09:00', end: '17:00' }], timeOff: [] };
-  const defaults = { hours, appointments: [], busyBlocks: [], timeZone: 'America/New_York' };
+  const defaults = { hours: HOURS, appointments: [], busyBlocks: [], timeZone: 'America/New_York' };
   return createDayLayout(date, { ...defaults, ...content });
 }
 
@@ -51,9 +55,7 @@ test('a cancelled appointment has no block', () => {
 });
 
 test('time off closes a working day', () => {
-  const weekly = [{ weekday: 1, start: '09:00', end: '17:00' }];
-
-  const layout = createLayout({ hours: { weekly, timeOff: [{ from: MONDAY, to: MONDAY }] } });
+  const layout = createLayout({ hours: { ...HOURS, timeOff: [{ from: MONDAY, to: MONDAY }] } });
 
   expect(layout).toMatchObject({ isTimeOff: true, openRanges: [] });
 });
@@ -80,5 +82,25 @@ test('the free time after an appointment starts when the appointment ends', () =
     createHourRange(9, 9.5),
     createHourRange(10.5, 11),
     createHourRange(11, 12),
+  ]);
+});
+
+test('the free time after an appointment excludes the buffer', () => {
+  const layout = createLayout({
+    hours: { ...HOURS, bufferMinutes: 15 },
+    appointments: [createAppointment('2027-03-01T09:00-05:00')],
+  });
+
+  expect(getFreeRanges(layout, createHourRange(9, 11))).toEqual([createHourRange(10.25, 11)]);
+});
+
+test('an opening time within an hour starts its own free range', () => {
+  const weekly = [{ weekday: 1, start: '09:30', end: '17:00' }];
+
+  const layout = createLayout({ hours: { ...HOURS, weekly } });
+
+  expect(getFreeRanges(layout, createHourRange(9, 10))).toEqual([
+    createHourRange(9, 9.5),
+    createHourRange(9.5, 10),
   ]);
 });

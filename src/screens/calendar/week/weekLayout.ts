@@ -1,4 +1,4 @@
-import type { Appointment, BusyBlock, Slot } from '../../../types/api.generated';
+import type { Appointment, Availability, BusyBlock, Slot } from '../../../types/api.generated';
 import { sortByStart } from '../../../utils/appointments';
 import { convertTimeToMinutes, formatTime, getDayRange } from '../../../utils/dateTime';
 import { getOpenRanges, isTimeOff, type OpeningHours } from '../../../utils/openingHours';
@@ -16,13 +16,14 @@ export interface AppointmentBlockLayout extends MinuteRange {
 export interface DayLayout {
   date: string;
   isTimeOff: boolean;
+  bufferMinutes: number;
   openRanges: MinuteRange[];
   busyRanges: MinuteRange[];
   appointmentBlocks: AppointmentBlockLayout[];
 }
 
 export interface WeekContent {
-  hours: OpeningHours | undefined;
+  hours: (OpeningHours & Pick<Availability, 'bufferMinutes'>) | undefined;
   appointments: readonly Appointment[];
   busyBlocks: BusyBlock[];
   timeZone: string;
@@ -48,6 +49,7 @@ export function createDayLayout(date: string, content: WeekContent): DayLayout {
   return {
     date,
     isTimeOff: !!hours && isTimeOff(hours, date),
+    bufferMinutes: hours?.bufferMinutes ?? 0,
     openRanges: (hours ? getOpenRanges(hours, date) : []).map(({ start, end }) => ({
       startMinute: convertTimeToMinutes(start),
       endMinute: convertTimeToMinutes(end),
@@ -99,8 +101,19 @@ export function splitIntoHours({ startMinute, endMinute }: MinuteRange): MinuteR
   }));
 }
 
-/** Returns the time between the day's appointments, in parts that end on the hour at the latest. */
+/**
+ * Returns the time between the day's appointments, in parts whose starts suit a booking: the hour,
+ * an opening or closing time, or the end of the buffer after an appointment.
+ */
 export function getFreeRanges(day: DayLayout, bounds: MinuteRange): MinuteRange[] {
-  const gaps = invertRanges(day.appointmentBlocks, bounds);
-  return splitIntoHours(bounds).flatMap((hour) => clipRanges(gaps, hour));
+  const bookedRanges = day.appointmentBlocks.map(({ startMinute, endMinute }) => ({
+    startMinute,
+    endMinute: endMinute + day.bufferMinutes,
+  }));
+  const gaps = invertRanges(bookedRanges, bounds);
+  const periods = [...day.openRanges, ...invertRanges(day.openRanges, bounds)];
+  return splitIntoHours(bounds)
+    .flatMap((hour) => clipRanges(periods, hour))
+    .flatMap((period) => clipRanges(gaps, period))
+    .sort((first, second) => first.startMinute - second.startMinute);
 }
