@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { connectGoogleAccount } from '../server/dev/google/testAccount';
 import type { Consultation } from '../src/types/api.generated';
 import { convertToTimestamp } from '../src/utils/dateTime';
@@ -33,7 +33,14 @@ import {
 const SLOT_TAKEN_MESSAGE = 'That time was just taken—pick another.';
 
 function getConfirmation(page: Page) {
-  return page.getByRole('heading', { name: 'You’re booked in' });
+  return page.getByRole('heading', { name: "You're booked in" });
+}
+
+async function deferUploadUntilSubmit(page: Page, handleUpload: (route: Route) => Promise<void>) {
+  await page.route('**/analyses', async (route) => {
+    await getButton(page, 'Sending photo…').waitFor();
+    await handleUpload(route);
+  });
 }
 
 async function expectNoAxeViolations(page: Page) {
@@ -160,10 +167,7 @@ test('a visitor books a style drawn on their own eyes', async ({ page, artist })
 
 test('a booking waits for a photo that is still uploading', async ({ page, artist }) => {
   await page.goto((await publishStudio(artist)).studio.url);
-  await page.route('**/analyses', async (route) => {
-    await getButton(page, 'Sending photo…').waitFor();
-    await route.continue();
-  });
+  await deferUploadUntilSubmit(page, (route) => route.continue());
   await fillConsultation(page);
   await uploadEyePhoto(page, await loadPortrait());
   await chooseTime(page, '10:00');
@@ -182,16 +186,13 @@ test('a photo lost during the booking is reported, and a second tap books', asyn
   artist,
 }) => {
   await page.goto((await publishStudio(artist)).studio.url);
-  await page.route('**/analyses', async (route) => {
-    await getButton(page, 'Sending photo…').waitFor();
-    await route.abort();
-  });
+  await deferUploadUntilSubmit(page, (route) => route.abort());
   await fillConsultation(page);
   await uploadEyePhoto(page, await createWallPhoto());
   await chooseTime(page, '10:00');
 
   await submitBooking(page);
-  await expect(getText(page, 'Your photo wasn’t sent.')).toBeVisible();
+  await expect(getText(page, "Your photo wasn't sent.")).toBeVisible();
   await submitBooking(page);
 
   await expect(getConfirmation(page)).toBeVisible();
@@ -223,25 +224,37 @@ test('choosing a longer service drops the times that no longer fit', async ({ pa
 
 test('a visitor books with the keyboard alone', async ({ page, artist }) => {
   await page.goto((await publishStudio(artist)).studio.url);
-  async function tabTo(selector: string) {
+  async function pressTabUntilFocused(selector: string) {
     await expect(async () => {
       await page.keyboard.press('Tab');
       expect(await page.locator(`${selector}:focus`).count()).toBe(1);
     }).toPass({ intervals: [0], timeout: 15_000 });
   }
 
-  await tabTo('#name');
+  await pressTabUntilFocused('#name');
   await page.keyboard.type('Priya Nair');
-  await tabTo('#email');
+  await pressTabUntilFocused('#email');
   await page.keyboard.type('priya.keyboard@example.com');
-  await tabTo('[name=date]');
+  await pressTabUntilFocused('[name=date]');
   await page.keyboard.press('ArrowRight');
-  await tabTo('[name=start]');
+  await pressTabUntilFocused('[name=start]');
   await page.keyboard.press('Space');
-  await tabTo('#submit-button');
+  await pressTabUntilFocused('#submit-button');
   await page.keyboard.press('Enter');
 
   await expect(getConfirmation(page)).toBeVisible();
+});
+
+test('Enter in the name field moves to the address and submits nothing', async ({
+  page,
+  artist,
+}) => {
+  await page.goto((await publishStudio(artist)).studio.url);
+
+  await page.getByLabel('Your name').press('Enter');
+
+  await expect(page.getByLabel('E-mail')).toBeFocused();
+  await expect(getText(page, 'Enter your name.')).toHaveCount(0);
 });
 
 test('the link in the mail moves the booking', async ({ page, artist }) => {

@@ -161,15 +161,6 @@ legend {
   background: var(--surface);
 }
 
-.visually-hidden {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip-path: inset(50%);
-  white-space: nowrap;
-}
-
 .site-footer {
   padding: 32px 16px;
   text-align: center;

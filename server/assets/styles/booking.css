@@ -82,13 +82,11 @@
   display: grid;
   justify-items: center;
   gap: 8px;
-  margin: 16px 0 24px;
+  margin-bottom: 20px;
   text-align: center;
 }
 .booking-header .avatar {
-  width: 72px;
-  height: 72px;
-  margin-bottom: 8px;
+  margin-bottom: 4px;
 }
 .booking-header .icon {
   width: 34px;
@@ -124,6 +122,10 @@
 }
 .is-inactive .date-tile span {
   color: inherit;
+}
+
+.calendar-links {
+  margin-top: 12px;
 }
 
 .details > div {

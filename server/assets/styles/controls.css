@@ -47,7 +47,7 @@
 }
 .button-pair {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(min(8.5rem, 100%), 1fr));
   gap: 8px;
 }
 .button-pair .button {

@@ -23,7 +23,8 @@
   font: 1.75rem var(--display-font);
 }
 
-.showcase {
+.showcase,
+.studio-cover {
   margin-top: 16px;
 }
 .showcase li {
@@ -33,7 +34,8 @@
 .showcase li:only-child {
   width: 100%;
 }
-.showcase img {
+.showcase img,
+.studio-cover {
   width: 100%;
   height: auto;
   aspect-ratio: 2.6;
@@ -210,6 +212,8 @@
   width: 100%;
   height: auto;
   aspect-ratio: 2.6;
+  /* Shows while the server draws the image. */
+  background: linear-gradient(100deg, #0000 30%, var(--border), #0000 70%) 0 / 200%;
 }
 .recommendation .row {
   padding: 10px 12px 12px;
@@ -253,6 +257,15 @@
 @media (prefers-reduced-motion: no-preference) {
   .scan::after {
     animation: scan 1600ms linear infinite;
+  }
+  .recommendation img {
+    animation: shimmer 1200ms linear 5;
+  }
+}
+
+@keyframes shimmer {
+  to {
+    background-position-x: -200%;
   }
 }
 

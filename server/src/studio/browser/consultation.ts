@@ -45,10 +45,21 @@ function showSummary() {
   setCollapsed(true);
 }
 
+/** Enter would otherwise submit the form before the visitor has seen the rest of it. */
+function moveFocusOnEnter(input: HTMLInputElement, nextElement: HTMLElement) {
+  input.addEventListener('keydown', (event) => {
+    if (event.key !== 'Enter' || event.isComposing) return;
+    event.preventDefault();
+    nextElement.focus();
+  });
+}
+
 export function setUpConsultation(onComplete: () => void): void {
   for (const name of ['name', 'email'] as const) {
     getInput(name).addEventListener('input', () => setFieldError(name, ''));
   }
+  moveFocusOnEnter(getInput('name'), getInput('email'));
+  moveFocusOnEnter(getInput('email'), getElement('#photo-card'));
   getElement('#consultation-done').addEventListener('click', () => {
     if (!validateConsultation()) return;
     showSummary();

@@ -70,7 +70,7 @@ export function createPhotoAnalysis(apiUrl: string) {
     if (hadFocus) photoButton.focus();
   }
 
-  async function analysePhoto(file: File) {
+  async function analyzePhoto(file: File) {
     showStage('progress');
     getElement('#photo-status').focus();
     try {
@@ -95,7 +95,7 @@ export function createPhotoAnalysis(apiUrl: string) {
     try {
       return (await upload).token;
     } catch {
-      throw new RequestError('Your photo wasn’t sent. Add it again, or book without it.');
+      throw new RequestError("Your photo wasn't sent. Add it again, or book without it.");
     } finally {
       button.textContent = label;
     }
@@ -126,7 +126,7 @@ export function createPhotoAnalysis(apiUrl: string) {
     const file = fileInput.files?.[0];
     // Resetting the input lets the same file be chosen again.
     fileInput.value = '';
-    if (file && consentInput.checked) await analysePhoto(file);
+    if (file && consentInput.checked) await analyzePhoto(file);
   });
   getElement('#photo-remove').addEventListener('click', removePhoto);
 

@@ -25,7 +25,7 @@ function describeStatus(booking: AppointmentDetails, isMoved: boolean) {
   }
   return {
     icon: 'check',
-    heading: isMoved ? 'Your booking has moved' : 'You’re booked in',
+    heading: isMoved ? 'Your booking has moved' : "You're booked in",
     introduction: booking.visitorEmail
       ? `Look out for the details at ${booking.visitorEmail}.`
       : `${booking.studioName} is expecting you.`,
