@@ -39,6 +39,7 @@ function createCalendarService(store: DeviceStateStore): DeviceCalendarService {
       store.setState({
         calendarEvents: [...otherEvents, { ...details, id: eventId, isBusy: true }],
       });
+      return eventId;
     },
     async deleteEvent(eventId) {
       store.setState({ calendarEvents: readEvents().filter(({ id }) => id !== eventId) });

@@ -84,7 +84,13 @@ export function createBookingHandlers(state: InMemoryState): Handlers {
       const { name, priceText } = state.getRecord('services', body.serviceId);
       return storeAppointment(state, { ...body, serviceName: name, priceText });
     },
-    'PATCH /appointments/{id}': ({ params, body }) => changeAppointment(params.id, body),
+    'PATCH /appointments/{id}': ({ params, body: { deviceEventId, ...changes } }) =>
+      changeAppointment(params.id, {
+        ...changes,
+        ...(deviceEventId !== undefined && {
+          externalEventIds: { device: deviceEventId ?? undefined },
+        }),
+      }),
     'POST /appointments/{id}/resend-emails': ({ params }) => {
       const { emailLogs } = state.getRecord('appointments', params.id);
       return changeAppointment(params.id, {

@@ -17,6 +17,7 @@ function createAppointment(date: string, fields?: Partial<NamedAppointment>): Na
     start: `${date}T15:00:00Z`,
     end: `${date}T16:00:00Z`,
     status: 'confirmed',
+    externalEventIds: {},
     ...fields,
   };
 }

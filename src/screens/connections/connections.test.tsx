@@ -66,6 +66,14 @@ describe("the phone's calendar", () => {
     expect(app.listEventTitles()).toEqual(['Dentist', 'Priya: Refill']);
   });
 
+  it('stores the id of each event on its appointment', async () => {
+    const { api, device } = await renderConnectedApp();
+    const event = device.getState().calendarEvents.find(({ title }) => title === 'Priya: Refill');
+    expect(api.state.listRecords('appointments')).toMatchObject([
+      { externalEventIds: { device: event?.id ?? 'no event' } },
+    ]);
+  });
+
   it('uploads the times of personal events, and nothing else', async () => {
     const app = await renderConnectedApp();
     await app.runBackgroundFetch();

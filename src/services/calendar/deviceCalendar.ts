@@ -3,7 +3,7 @@ import type { NamedAppointment } from '../../types/namedAppointment';
 import { DAY_MS } from '../../utils/dateTime';
 import { createMutex } from '../../utils/tasks';
 import type { DeviceCalendarService } from '../device/DeviceServices';
-import { extractBusyBlocks, planEventChanges } from './eventPlan';
+import { type EventIdChange, extractBusyBlocks, planEventChanges } from './eventPlan';
 
 /** The week view shows the days of this week that have passed. */
 const PAST_DAY_COUNT = 7;
@@ -28,15 +28,15 @@ export async function readBusyBlocks(
   return extractBusyBlocks(await calendar.listEvents(startTime, endTime), ownerId);
 }
 
-/** Makes the calendar match the appointments within the range. */
+/** Makes the calendar match the appointments in the range. Returns the event ids to store. */
 export function writeAppointmentEvents(
   calendar: DeviceCalendarService,
   ownerId: string,
   appointments: NamedAppointment[],
   { startTime, endTime } = getSyncRange(),
-): Promise<void> {
+): Promise<EventIdChange[]> {
   return runExclusive(async () => {
-    const { saves, deletedEventIds } = planEventChanges(
+    const { saves, deletedEventIds, eventIdChanges } = planEventChanges(
       appointments.filter(
         ({ start, end }) => Date.parse(end) > startTime && Date.parse(start) < endTime,
       ),
@@ -44,7 +44,11 @@ export function writeAppointmentEvents(
       ownerId,
     );
     for (const eventId of deletedEventIds) await calendar.deleteEvent(eventId);
-    for (const { details, eventId } of saves) await calendar.saveEvent(details, eventId);
+    for (const { appointmentId, details, eventId } of saves) {
+      const deviceEventId = await calendar.saveEvent(details, eventId);
+      if (!eventId) eventIdChanges.push({ appointmentId, deviceEventId });
+    }
+    return eventIdChanges;
   });
 }
 

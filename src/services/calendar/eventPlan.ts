@@ -6,9 +6,16 @@ import { formatEventReference, parseEventReference } from './eventReference';
 /** The API's limit for one upload. */
 const MAX_BUSY_BLOCK_COUNT = 5000;
 
+export interface EventIdChange {
+  appointmentId: string;
+  deviceEventId: string | null;
+}
+
 export interface EventPlan {
-  saves: { details: CalendarEventDetails; eventId?: string }[];
+  saves: { appointmentId: string; details: CalendarEventDetails; eventId?: string }[];
   deletedEventIds: string[];
+  /** New values of externalEventIds.device. Those of added events are known only after saving. */
+  eventIdChanges: EventIdChange[];
 }
 
 function describeEvent(appointment: NamedAppointment): CalendarEventDetails {
@@ -31,6 +38,19 @@ function indexEvents(events: DeviceCalendarEvent[], ownerId: string, source: str
     const reference = parseEventReference(event.notes, ownerId);
     return reference?.source === source ? [[reference.appointmentId, event] as const] : [];
   });
+}
+
+/** Another phone's stored id is kept, or two phones would overwrite each other's without end. */
+function planEventIdChange(
+  { id: appointmentId, externalEventIds }: NamedAppointment,
+  event: DeviceCalendarEvent | undefined,
+  deletedEventIds: Set<string>,
+): EventIdChange[] {
+  if (!event) return [];
+  if (deletedEventIds.has(event.id)) {
+    return externalEventIds.device === event.id ? [{ appointmentId, deviceEventId: null }] : [];
+  }
+  return externalEventIds.device ? [] : [{ appointmentId, deviceEventId: event.id }];
 }
 
 /**
@@ -57,10 +77,13 @@ export function planEventChanges(
     const event = ownEvents.get(appointment.id);
     if (event) deletedEventIds.delete(event.id);
     if (event?.title !== details.title || !hasSameTimes(event, details)) {
-      saves.push({ details, eventId: event?.id });
+      saves.push({ appointmentId: appointment.id, details, eventId: event?.id });
     }
   }
-  return { saves, deletedEventIds: [...deletedEventIds] };
+  const eventIdChanges = appointments.flatMap((appointment) =>
+    planEventIdChange(appointment, ownEvents.get(appointment.id), deletedEventIds),
+  );
+  return { saves, deletedEventIds: [...deletedEventIds], eventIdChanges };
 }
 
 /** Returns the times, and nothing else, of the busy events that Lashline did not write. */

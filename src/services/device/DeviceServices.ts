@@ -108,8 +108,8 @@ export interface DeviceCalendarEvent extends CalendarEventDetails {
 export interface DeviceCalendarService extends PermissionService {
   /** Lists the events of all calendars that overlap the range. */
   listEvents(startTime: number, endTime: number): Promise<DeviceCalendarEvent[]>;
-  /** Updates the event with eventId, or adds one to the default calendar. */
-  saveEvent(details: CalendarEventDetails, eventId?: string): Promise<void>;
+  /** Updates the event with eventId, or adds one to the default calendar. Resolves to its id. */
+  saveEvent(details: CalendarEventDetails, eventId?: string): Promise<string>;
   deleteEvent(eventId: string): Promise<void>;
 }
 

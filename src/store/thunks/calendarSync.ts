@@ -1,3 +1,4 @@
+import { updateAppointment } from '../../services/api/booking';
 import {
   deleteDeviceConnection,
   fetchBusyBlocks,
@@ -56,13 +57,18 @@ export function loadCalendars(): AppThunk<Promise<void>> {
 }
 
 function writeDeviceEvents(calendar: DeviceCalendarService): AppThunk<Promise<void>> {
-  return async (_dispatch, getState) => {
+  return async (_dispatch, getState, { api }) => {
     const isGranted = (await calendar.getPermission()) === 'granted';
     const state = getState();
     const connection = selectDeviceConnection(state);
     // Before the first pull, every event would look like that of a deleted appointment.
     if (!isGranted || !connection || state.sync.cursor === null) return;
-    await writeAppointmentEvents(calendar, connection.ownerId, selectNamedAppointments(state));
+    const appointments = selectNamedAppointments(state);
+    const idChanges = await writeAppointmentEvents(calendar, connection.ownerId, appointments);
+    // The next pull delivers the results. Storing each would start one more export per event.
+    for (const { appointmentId, deviceEventId } of idChanges) {
+      await updateAppointment(api, appointmentId, { deviceEventId });
+    }
   };
 }
 
@@ -84,6 +90,7 @@ function uploadDeviceBusyTimes(calendar: DeviceCalendarService): AppThunk<Promis
 export function exportAppointments(calendar: DeviceCalendarService): AppThunk<Promise<void>> {
   return (dispatch) =>
     dispatch(writeDeviceEvents(calendar)).catch((error) => {
+      if (isNetworkError(error)) return;
       dispatch(updateConnections({ deviceError: getErrorMessage(error) }));
     });
 }

@@ -5,6 +5,7 @@ import { spacing } from '../../../config/theme';
 import { useAvailability } from '../../../hooks/useStore';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import type { Appointment, Client, EmailLog } from '../../../types/api.generated';
+import { hasAllergies } from '../../../utils/allergies';
 import { FAILED_EMAIL_LABEL, isActive } from '../../../utils/appointments';
 import { getLocalDate } from '../../../utils/dateTime';
 import { isTimeOff } from '../../../utils/openingHours';
@@ -46,7 +47,7 @@ export function AppointmentBanners({ appointment, client }: AppointmentBannersPr
     isActive(appointment) && availability && isTimeOff(availability, date) && (
       <NoticeBanner key="timeOff" tone="warning" icon="beach" message="This is in your time off." />
     ),
-    expectedClient?.allergies && (
+    expectedClient && hasAllergies(expectedClient) && (
       <NoticeBanner
         key="allergies"
         tone="warning"

@@ -45,7 +45,7 @@ export const calendar: DeviceCalendarService = {
 
   async saveEvent({ title, notes, startTime, endTime }, eventId) {
     const calendarModule = await loadCalendarModule();
-    await calendarModule.saveEvent(title, {
+    return calendarModule.saveEvent(title, {
       ...(eventId ? { id: eventId } : { calendarId: await findDefaultCalendarId() }),
       startDate: formatTimestamp(startTime),
       endDate: formatTimestamp(endTime),
