@@ -11,7 +11,7 @@ import {
   refuseMail,
   selectTab,
 } from '../fixtures';
-import { getNextWeekDate, getNextWeekTimestamp } from '../support/booking';
+import { addAppointment, getNextWeekDate, getNextWeekTimestamp } from '../support/booking';
 import {
   chooseTime,
   fillConsultation,
@@ -65,6 +65,21 @@ scene('calendar week', async ({ page, artist, capture }) => {
   await getButton(page, 'Today').click();
   await page.context().setOffline(true);
   await capture('calendar-offline');
+});
+
+scene('calendar with bookings in time off', async ({ page, artist, capture }) => {
+  const timeOff = [{ from: getNextWeekDate(7), to: getNextWeekDate(9) }];
+  const { service } = await publishStudio(artist, { availability: { timeOff } });
+  const { id: clientId } = await artist.addRecord('clients', { name: 'Nora Lind' });
+  const start = getNextWeekTimestamp(8, '11:00');
+  await addAppointment(artist, { clientId, serviceId: service.id, start });
+  await openApp(page, artist);
+  await openScreen(page, 'Main', { screen: 'Calendar', params: { date: getNextWeekDate(7) } });
+  await capture('calendar-time-off-bookings');
+  await getButton(page, 'Review').click();
+  await capture('calendar-time-off-list');
+  await getButton(page.getByRole('dialog'), /^Nora Lind/).click();
+  await capture('appointment-time-off');
 });
 
 scene('appointment', async ({ page, artist, capture }) => {

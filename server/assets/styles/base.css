@@ -177,12 +177,12 @@ legend {
   margin: 10vh auto 0;
   text-align: center;
 }
-.message .field {
-  text-align: left;
-}
-.message > .button,
-.message > form {
+.message > .button {
   margin-top: 12px;
+}
+.message + form {
+  max-width: 400px;
+  margin: 24px auto 0;
 }
 .message-illustration {
   width: 100%;

@@ -28,7 +28,7 @@ export function createBookingPageRouter(dependencies: Dependencies): Router {
       const booking = await findBookingByToken(dependencies, request.params.token);
       if (booking) return handler(booking, request, response);
       sendMessagePage(response.status(404), {
-        title: 'We can’t find that booking',
+        title: "We can't find that booking",
         message: 'Use the link in your latest e-mail, or get in touch with your lash artist.',
       });
     };

@@ -46,7 +46,7 @@ export function createBookPageRouter({ config, pool }: Dependencies): Router {
     const studio = await selectPublishedStudio(pool, params.slug);
     if (!studio) {
       sendMessagePage(response.status(404), {
-        title: 'We can’t find that studio',
+        title: "We can't find that studio",
         message: 'Check the link for typos, or ask your lash artist for their current one.',
       });
       return;
