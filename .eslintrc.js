@@ -5,8 +5,15 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['*.generated.ts', 'server/dist/', 'android/', 'ios/', 'vendor/'],
-  settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+  ignorePatterns: [
+    '*.generated.ts',
+    'server/dist/',
+    'android/',
+    'ios/',
+    'vendor/',
+    'test-results/',
+  ],
+  settings: { 'import/ignore': ['node_modules'] },
   rules: {
     // Prettier decides where a braceless statement wraps.
     curly: 'off',
