@@ -18,6 +18,8 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   // With a cold cache, every further worker would transform the same modules again.
   maxWorkers: 1,
+  // React reads these for each element, and a global lookup is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'Symbol'],
   // The first test of a file also transforms the app's modules when the cache is cold.
   testTimeout: 120_000,
 };
