@@ -28,6 +28,8 @@ export function sendPreviewPage(response: ServerResponse, apiUrl: string): void 
   #root { display: flex; max-width: 430px; margin: auto; }
   input, textarea { outline: none; }
   * { scrollbar-width: none; }
+  /* A covered screen keeps its layout, as on a phone. Without one, FlashList mounts every row. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 </style>
 <div id="root" data-api-url="${apiUrl}"></div>
 <script src="/dev/index.bundle?platform=web&dev=true"></script>`);
