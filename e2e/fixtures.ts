@@ -2,8 +2,8 @@ import { test as baseTest, expect } from '@playwright/test';
 import { TestAccount } from './support/TestAccount';
 
 export { expect };
-export { API_URL, INBOX_URL, PREVIEW_URL } from './support/addresses';
-export { listMails, refuseMail, waitForMail } from './support/inbox';
+export { API_URL } from './support/addresses';
+export { refuseMail, waitForMail } from './support/inbox';
 export { createWallPhoto, loadPortrait } from './support/portraits';
 export { getButton, getText, openApp, openScreen, selectTab } from './support/preview';
 export { createEmailAddress, TEST_PASSWORD, TestAccount } from './support/TestAccount';

@@ -4,6 +4,22 @@ export function getPercentile(samples: number[], fraction: number): number {
   return sortedSamples[Math.round((sortedSamples.length - 1) * fraction)] ?? NaN;
 }
 
+/** Returns the median of each measurement across the rounds. */
+export function getMedians(rounds: Record<string, number>[]): Record<string, number> {
+  return Object.fromEntries(
+    Object.keys(rounds[0] ?? {}).map((name) => {
+      const samples = rounds.map((round) => round[name] ?? NaN);
+      return [name, getPercentile(samples, 0.5)];
+    }),
+  );
+}
+
+export function roundValues(values: Record<string, number>, decimalCount: number) {
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [name, Number(value.toFixed(decimalCount))]),
+  );
+}
+
 export async function measureMilliseconds(operation: () => unknown): Promise<number> {
   const startTime = performance.now();
   await operation();
@@ -18,18 +34,13 @@ export async function measureMedians<Name extends string>(
   operations: Record<Name, () => unknown>,
   roundCount: number,
 ): Promise<Record<Name, number>> {
-  const series = Object.entries<() => unknown>(operations).map(([name, operation]) => ({
-    name,
-    operation,
-    samples: [] as number[],
-  }));
-  for (let round = 0; round < roundCount; round += 1) {
-    for (const { operation, samples } of series) {
-      samples.push(await measureMilliseconds(operation));
+  const rounds: Record<string, number>[] = [];
+  while (rounds.length < roundCount) {
+    const round: Record<string, number> = {};
+    for (const [name, operation] of Object.entries<() => unknown>(operations)) {
+      round[name] = await measureMilliseconds(operation);
     }
+    rounds.push(round);
   }
-  const warmUpCount = Math.floor(roundCount / 10);
-  return Object.fromEntries(
-    series.map(({ name, samples }) => [name, getPercentile(samples.slice(warmUpCount), 0.5)]),
-  ) as Record<Name, number>;
+  return getMedians(rounds.slice(Math.floor(roundCount / 10)));
 }

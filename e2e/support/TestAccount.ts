@@ -4,7 +4,7 @@ import type { Analysis, Photo, Role, User } from '../../src/types/api.generated'
 import type { QueuedCollection, RecordFields, RecordMap } from '../../src/types/records';
 import { API_URL } from './addresses';
 
-export interface AccountOptions {
+interface AccountOptions {
   role?: Role;
   displayName?: string;
 }

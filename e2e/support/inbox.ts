@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { INBOX_URL } from './addresses';
 
-export interface InboxMail {
+interface InboxMail {
   index: number;
   recipients: string[];
   subject: string;
@@ -12,7 +12,7 @@ export interface InboxMail {
 
 const MAIL_TIMEOUT_MS = 60_000;
 
-export async function listMails(recipient: string): Promise<InboxMail[]> {
+async function listMails(recipient: string): Promise<InboxMail[]> {
   const mails: InboxMail[] = await (await fetch(`${INBOX_URL}/mails`)).json();
   return mails.filter(({ recipients }) => recipients.includes(recipient));
 }

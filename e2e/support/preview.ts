@@ -1,6 +1,5 @@
 import type { Locator, Page, Response } from '@playwright/test';
 import type { RootStackParamList } from '../../src/types/navigation';
-
 import type { TestAccount } from './TestAccount';
 
 /** Where dev/device/preview/persistentDeviceStore.ts keeps the stand-in device's state. */

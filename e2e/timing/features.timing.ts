@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getPercentile, measureMedians } from '../../scripts/timing';
+import { getMedians, measureMedians, roundValues } from '../../scripts/timing';
 import { expect, getButton, getText, openApp, openScreen, test } from '../fixtures';
 import { getNextWeekDate } from '../support/booking';
 import { measureCpuTime } from '../support/cpuTime';
@@ -68,40 +68,20 @@ async function measureScreens(page: Page, sample: SampleStudio): Promise<Timings
   return timings;
 }
 
-function printTable(title: string, roundsBySize: Timings[][]): void {
-  const getMedian = (rounds: Timings[], name: string) =>
-    Number(
-      getPercentile(
-        rounds.map((round) => round[name] ?? NaN),
-        0.5,
-      ).toFixed(1),
-    );
-  const rows = Object.keys(roundsBySize[0]?.[0] ?? {}).map((name) => {
-    const cells = roundsBySize.map((rounds, index) => [
-      `${CLIENT_COUNTS[index]} clients`,
-      getMedian(rounds, name),
-    ]);
-    return [name, Object.fromEntries(cells)];
-  });
-  console.log(title);
-  console.table(Object.fromEntries(rows));
-}
-
 test('features at a typical size and at ten times that', async ({ browser }) => {
-  const requestRounds: Timings[][] = [];
-  const screenRounds: Timings[][] = [];
+  const requestRows: Record<string, Timings> = {};
+  const screenRows: Record<string, Timings> = {};
   for (const clientCount of CLIENT_COUNTS) {
     const sample = await createSampleStudio(clientCount);
     const rounds = [];
     for (let round = 0; round < APP_START_COUNT; round += 1) {
       rounds.push(await measureScreens(await browser.newPage(), sample));
     }
-    screenRounds.push(rounds);
-    requestRounds.push([await measureRequests(sample)]);
+    screenRows[`${clientCount} clients`] = roundValues(getMedians(rounds), 0);
+    requestRows[`${clientCount} clients`] = roundValues(await measureRequests(sample), 1);
   }
-  printTable(`Requests, median ms of ${REQUEST_ROUND_COUNT} rounds`, requestRounds);
-  printTable(
-    `Opening a screen, median main-thread CPU ms of ${APP_START_COUNT} app starts`,
-    screenRounds,
-  );
+  console.log(`Requests, median ms of ${REQUEST_ROUND_COUNT} rounds`);
+  console.table(requestRows);
+  console.log(`Opening a screen, median main-thread CPU ms of ${APP_START_COUNT} app starts`);
+  console.table(screenRows);
 });

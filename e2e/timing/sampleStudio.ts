@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { IDENTITY_TRANSFORMS } from '@lashline/lash-geometry';
 import type { Appointment, Look, MapTemplate } from '../../src/types/api.generated';
 import { loadPortrait, TestAccount } from '../fixtures';
 import { publishStudio } from '../support/studio';
 
 const APPOINTMENT_INTERVAL_MS = 6 * 3600 * 1000;
-const TRANSFORM = { x: 0, y: 0, scale: 1, rotation: 0, mirror: false };
 
 /** An artist whose clients each have a look, a map and an appointment, most of them past. */
 export async function createSampleStudio(clientCount: number) {
@@ -25,7 +25,7 @@ export async function createSampleStudio(clientCount: number) {
       clientId,
       photoId: photo.id,
       renderMediaId: photo.mediaId,
-      transform: { left: TRANSFORM, right: TRANSFORM },
+      transform: IDENTITY_TRANSFORMS,
     });
     const start = new Date(Date.now() + (20 - index) * APPOINTMENT_INTERVAL_MS);
     const appointment = await artist.request<Appointment>('POST', '/appointments', {
