@@ -1,6 +1,7 @@
 import { fetchStyleFits } from '../../../services/api/analyses';
-import { selectRecord, selectStyles, type AppThunk, type RootState } from '../../../store';
+import { selectRecord, selectStyles, type RootState } from '../../../store';
 import { setStyleFits } from '../../../store/slices/styleFitsSlice';
+import type { AppThunk } from '../../../store/types';
 import type { Analysis, StyleFit } from '../../../types/api.generated';
 
 /** Changes with each re-ranking, and when the catalogue grows. */
