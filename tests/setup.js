@@ -1,7 +1,7 @@
 /* eslint-env jest */
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import { configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { setFontScale } from './fontScale';
 
 // Each mock is the library's own.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -20,10 +20,11 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// React Native's preset reports a fontScale of 2, which would select the large-text layouts.
-Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
-
 // React captures a stack for each element that it creates, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
-beforeEach(() => clearAllMockStorages());
+beforeEach(() => {
+  clearAllMockStorages();
+  // React Native's preset reports 2, which would select the large-text layouts.
+  setFontScale(1);
+});
