@@ -8,6 +8,6 @@ function matchDirectory(directoryName) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // Metro serves every file that it indexes, and server/ holds secrets and photos.
+  // Metro can serve any file that it indexes, and the app needs nothing from these directories.
   resolver: { blockList: ['server', 'test-results'].map(matchDirectory) },
 });
