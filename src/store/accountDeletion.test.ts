@@ -8,13 +8,14 @@ function throwUnauthorized(): never {
 }
 
 async function setUpDeviceWithLook() {
-  const { api, device, saveLook } = await setUpDevice();
+  const { api, device, saveLook, editNotes } = await setUpDevice();
   await saveLook({});
   await device.waitUntilSaved();
 
   return {
     api,
     device,
+    editNotes,
     async receiveUnauthorized() {
       api.handlers['GET /account'] = throwUnauthorized;
       await expect(device.dispatch(refreshUser())).rejects.toThrow('Sign in again.');
@@ -78,18 +79,28 @@ test('wipes the phone when a 401 follows a restart during the deletion', async (
   expect(await getOutcome()).toEqual(WIPED);
 });
 
-test('keeps the data on a 401 once a sync has shown that the deletion failed', async () => {
-  const { device, failDeletionOffline, receiveUnauthorized, getOutcome } =
+test('wipes the phone on a 401 when the server has all of its work', async () => {
+  const { device, receiveUnauthorized, getOutcome } = await setUpDeviceWithLook();
+  await device.synchronize();
+
+  await receiveUnauthorized();
+
+  expect(await getOutcome()).toEqual({ ...WIPED, status: 'expired' });
+});
+
+test('keeps unsent work on a 401 once a sync has shown that the deletion failed', async () => {
+  const { device, editNotes, failDeletionOffline, receiveUnauthorized, getOutcome } =
     await setUpDeviceWithLook();
   await failDeletionOffline();
   await device.synchronize();
+  editNotes('unsent');
 
   await receiveUnauthorized();
 
   expect(await getOutcome()).toEqual(EXPIRED);
 });
 
-test('keeps the data when the deletion itself answers 401', async () => {
+test('keeps unsent work when the deletion itself answers 401', async () => {
   const { api, device, getOutcome } = await setUpDeviceWithLook();
   api.handlers['DELETE /account'] = throwUnauthorized;
 

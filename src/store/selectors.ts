@@ -98,6 +98,12 @@ export const selectIsOnline = ({ sync }: RootState) =>
 export const selectUnsentEditCount = (state: RootState) =>
   selectEdits(state).filter(({ status }) => status !== 'awaitingPull').length;
 
+/** Whether wiping the phone would lose something that the server does not have. */
+export function selectHasLocalOnlyWork(state: RootState): boolean {
+  const { stepDrafts, lostEdits } = state;
+  return selectUnsentEditCount(state) > 0 || stepDrafts.ids.length > 0 || lostEdits.ids.length > 0;
+}
+
 /** True once the store holds every record of the account, as of the last pull. */
 export const selectHasAllRecords = ({ sync }: RootState) =>
   sync.isCacheLoaded && sync.isFirstSyncComplete;

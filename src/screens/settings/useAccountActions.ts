@@ -2,7 +2,7 @@ import { useConfirm } from '../../components/ConfirmationAlert';
 import { showToast } from '../../components/ToastBanner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector, useIsArtist } from '../../hooks/useStore';
-import { selectUnsentEditCount } from '../../store';
+import { selectHasLocalOnlyWork } from '../../store';
 import { deleteAccountAndCache, signOutOfAccount } from '../../store/thunks/account';
 
 /** Sign-out and deletion, with their confirmations. */
@@ -10,15 +10,13 @@ export function useAccountActions() {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isArtist = useIsArtist();
-  const hasUnsentEdits = useAppSelector(
-    (state) => selectUnsentEditCount(state) > 0 || state.stepDrafts.ids.length > 0,
-  );
+  const hasLocalOnlyWork = useAppSelector(selectHasLocalOnlyWork);
   const signingOut = useAsyncAction();
   const deletion = useAsyncAction();
 
   async function signOut() {
     const isConfirmed =
-      !hasUnsentEdits ||
+      !hasLocalOnlyWork ||
       (await confirm({
         title: 'Sign out with unsent changes?',
         message:
@@ -26,7 +24,7 @@ export function useAccountActions() {
         confirmLabel: 'Sign out',
       }));
     if (!isConfirmed) return;
-    await signingOut.runAction(() => dispatch(signOutOfAccount({ wipeData: !hasUnsentEdits })));
+    await signingOut.runAction(() => dispatch(signOutOfAccount({ wipeData: !hasLocalOnlyWork })));
   }
 
   async function confirmDeletion() {

@@ -2,7 +2,7 @@ import { deleteAccount, logOut } from '../../services/api/accounts';
 import { getErrorStatus } from '../../services/api/errors';
 import { setDeletionStatus } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
-import { endSession } from './session';
+import { endSession, expireSession } from './session';
 
 /** Ends the session on the phone at once, and tells the server if it can be reached. */
 export function signOutOfAccount(options: { wipeData: boolean }): AppThunk<Promise<void>> {
@@ -26,7 +26,7 @@ export function deleteAccountAndCache(): AppThunk<Promise<void>> {
         await deleteAccount(api);
       } catch (error) {
         const isSessionExpired = getErrorStatus(error) === 401;
-        if (isSessionExpired) await dispatch(endSession({ wipeData: false, reason: 'expired' }));
+        if (isSessionExpired) await dispatch(expireSession());
         else dispatch(setDeletionStatus('unconfirmed'));
         throw error;
       }

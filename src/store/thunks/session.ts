@@ -1,7 +1,7 @@
 import { fetchUser } from '../../services/api/records';
 import type { Session } from '../../types/api.generated';
 import { closeSession, openSession, type SessionEndReason } from '../actions';
-import { selectUser } from '../selectors';
+import { selectHasLocalOnlyWork, selectUser } from '../selectors';
 import { setCatalogue } from '../slices/catalogueSlice';
 import { setToken } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
@@ -59,6 +59,15 @@ export function endSession(options: EndSessionOptions): AppThunk<Promise<void>> 
   };
 }
 
+/**
+ * Ends a session that the server has revoked. The cache stays only with work that would be lost,
+ * since the cause may be a stolen phone or an account that was deleted on another one.
+ */
+export function expireSession(): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(endSession({ wipeData: !selectHasLocalOnlyWork(getState()), reason: 'expired' }));
+}
+
 /** Handles a 401 for the current token, which means either expiry or a deleted account. */
 export function handleUnauthorized(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -66,6 +75,6 @@ export function handleUnauthorized(): AppThunk<Promise<void>> {
     // deleteAccountAndCache ends the session once its own request has settled.
     if (deletionStatus === 'pending') return;
     if (deletionStatus === 'unconfirmed') await dispatch(endSession({ wipeData: true }));
-    else await dispatch(endSession({ wipeData: false, reason: 'expired' }));
+    else await dispatch(expireSession());
   };
 }
