@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { InlineMessage } from '../../components/InlineMessage';
-import { spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import { useAppDispatch, useRecord } from '../../hooks/useStore';
 import { dismissLostEdit } from '../../store/slices/lostEditsSlice';
 import {
@@ -15,11 +15,14 @@ import {
 } from '../../store/thunks/problems';
 import type { CollectionName } from '../../types/api.generated';
 import type { Edit, LostEdit, QueuedRecord } from '../../types/records';
+import { listDifferences, type RecordDifference } from './recordDifferences';
 
 interface ProblemCardProps {
   collection: CollectionName;
   record: QueuedRecord | undefined;
   reason: string;
+  /** Replaces the typed note when there is a version to compare record with. */
+  differences?: RecordDifference[];
   /** The buttons. */
   children: ReactNode;
 }
@@ -39,7 +42,21 @@ function getTypedNote(record: QueuedRecord | undefined): string {
   return record && 'note' in record ? record.note : '';
 }
 
-function ProblemCard({ collection, record, reason, children }: ProblemCardProps) {
+function DifferenceRow({ label, lostText, currentText }: RecordDifference) {
+  return (
+    <View accessible style={styles.difference}>
+      <AppText variant="label">{label}</AppText>
+      <AppText variant="small" selectable>
+        Yours: {lostText}
+      </AppText>
+      <AppText variant="small" color="textSecondary" selectable>
+        Newer: {currentText}
+      </AppText>
+    </View>
+  );
+}
+
+function ProblemCard({ collection, record, reason, differences, children }: ProblemCardProps) {
   const name = record && 'name' in record ? record.name : '';
   const note = getTypedNote(record);
   return (
@@ -48,7 +65,10 @@ function ProblemCard({ collection, record, reason, children }: ProblemCardProps)
         {[RECORD_LABELS[collection], name].filter(Boolean).join(' · ')}
       </AppText>
       <InlineMessage message={reason} tone="warning" />
-      {note !== '' && (
+      {differences?.map((difference) => (
+        <DifferenceRow key={difference.label} {...difference} />
+      ))}
+      {!differences && note !== '' && (
         <AppText variant="small" color="textSecondary" selectable>
           Your note: {note}
         </AppText>
@@ -92,11 +112,13 @@ export function RejectedEditCard({ edit }: { edit: Edit }) {
 export function LostEditCard({ lostEdit }: { lostEdit: LostEdit }) {
   const dispatch = useAppDispatch();
   const { mutationId, collection, record, cause } = lostEdit;
-  const canRestore = useRecord(collection, record.id) !== undefined && cause === 'newerEdit';
+  const currentRecord = useRecord(collection, record.id);
+  const canRestore = currentRecord !== undefined && cause === 'newerEdit';
   return (
     <ProblemCard
       collection={collection}
       record={record}
+      differences={canRestore ? listDifferences(record, currentRecord) : undefined}
       reason={
         cause === 'newerEdit'
           ? 'A newer change from another device replaced yours.'
@@ -123,5 +145,11 @@ export function LostEditCard({ lostEdit }: { lostEdit: LostEdit }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  difference: {
+    gap: 2,
+    padding: spacing.md,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.background,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
 });
