@@ -1,8 +1,31 @@
-import type { Client, MapTemplate } from '../../src/types/api.generated';
-import { API_URL, getButton, openApp, openScreen, selectTab, type TestAccount } from '../fixtures';
+import type { Page } from '@playwright/test';
+import type { Client, MapTemplate, SyncPage } from '../../src/types/api.generated';
+import {
+  API_URL,
+  getButton,
+  getText,
+  openApp,
+  openScreen,
+  selectTab,
+  type TestAccount,
+} from '../fixtures';
 import { getTomorrowAt, publishDailyStudio } from '../support/consultation';
 import { addSampleLook, LONG_CLIENT_NAME } from './librarySample';
 import { scene, scrollScreen } from './scene';
+
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+
+/** After the next page load, a read of a stored look never completes. */
+async function stallStoredLooks(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      const request = get.call(this, key);
+      if (String(key).startsWith('looks/')) request.addEventListener = () => undefined;
+      return request;
+    };
+  });
+}
 
 async function addRegularClient(artist: TestAccount): Promise<Client> {
   const client = await artist.addRecord('clients', {
@@ -73,12 +96,47 @@ scene('clients', async ({ page, artist, capture }) => {
 
 scene('clients before the first sync', async ({ page, artist, capture }) => {
   await page.route(`${API_URL}/sync*`, (route) =>
-    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    route.fulfill({ status: 503, headers: CORS_HEADERS }),
   );
   await openApp(page, artist, { waitsForSync: false });
   await selectTab(page, 'Clients');
   await getButton(page, 'Retry').waitFor();
   await capture('clients-not-loaded');
+});
+
+scene('clients during a long first sync', async ({ page, artist, capture }) => {
+  await artist.addRecord('clients', { name: 'Priya Nair', allergies: 'None' });
+  await artist.addRecord('clients', { name: 'Mei Tanaka' });
+  const firstPage = await artist.request<SyncPage>('GET', '/sync');
+  await page.route(`${API_URL}/sync*`, () => undefined);
+  await page.route(`${API_URL}/sync?cursor=0`, (route) =>
+    route.fulfill({ json: { ...firstPage, hasMore: true }, headers: CORS_HEADERS }),
+  );
+  await openApp(page, artist, { waitsForSync: false });
+  await selectTab(page, 'Clients');
+  await getText(page, /so far$/).waitFor();
+  await capture('clients-syncing');
+  await getButton(page, /^Priya Nair/).click();
+  await capture('client-detail-syncing');
+});
+
+scene('clients while the first sync starts', async ({ page, artist, capture }) => {
+  await page.route(`${API_URL}/sync*`, () => undefined);
+  await openApp(page, artist, { waitsForSync: false });
+  await selectTab(page, 'Clients');
+  await capture('clients-loading');
+});
+
+scene('cold start', async ({ page, artist, capture }) => {
+  const client = await addRegularClient(artist);
+  await openApp(page, artist);
+  await getButton(page, 'See all looks').waitFor();
+  await stallStoredLooks(page);
+  await openApp(page, artist, { waitsForSync: false });
+  await scrollScreen(page, 400);
+  await capture('cold-start-home');
+  await openScreen(page, 'ClientDetail', { clientId: client.id });
+  await capture('cold-start-client-detail');
 });
 
 scene('sync states', async ({ page, context, artist, capture }) => {
@@ -91,9 +149,13 @@ scene('sync states', async ({ page, context, artist, capture }) => {
   await selectTab(page, 'Clients');
   await capture('sync-offline');
 
-  await artist.put(`/clients/${client.id}`, { name: 'Priya Nair', notes: 'Prefers a C curl.' });
+  await artist.put(`/clients/${client.id}`, {
+    name: 'Priya Nair',
+    allergies: 'Latex',
+    notes: 'Prefers a C curl.',
+  });
   await page.route(`${API_URL}/sync*`, (route) =>
-    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    route.fulfill({ status: 503, headers: CORS_HEADERS }),
   );
   await context.setOffline(false);
   await getButton(page, '1 change not saved').waitFor();

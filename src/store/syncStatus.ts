@@ -17,6 +17,6 @@ export function selectSyncStatus(state: RootState): SyncStatus {
   if (state.sync.hasStorageError) return 'failed';
   if (!selectIsOnline(state)) return 'offline';
   if (state.sync.syncError) return 'failed';
-  const isPulling = state.sync.cursor === null || state.sync.hasMorePages;
+  const isPulling = state.sync.cursor === null || state.sync.pulledChangeCount > 0;
   return isPulling || selectUnsentEditCount(state) > 0 ? 'syncing' : 'idle';
 }

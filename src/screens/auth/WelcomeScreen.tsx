@@ -52,16 +52,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           />
         </View>
         <View style={styles.texts}>
-          <AppText variant="hero" role="heading">
+          <AppText variant="hero" role="heading" maxFontSizeMultiplier={1}>
             {'Lashes, mapped\nto '}
-            <AppText variant="hero" font="displayItalic" color="accent">
+            <AppText variant="hero" font="displayItalic" color="accent" maxFontSizeMultiplier={1}>
               your eyes.
             </AppText>
           </AppText>
           {isSessionExpired ? (
             <NoticeBanner message="You've been signed out. Sign in again to carry on; nothing is lost." />
           ) : (
-            <AppText color="textSecondary">
+            <AppText color="textSecondary" maxFontSizeMultiplier={1.5}>
               Find your eye shape, try on every style and book the set you love.
             </AppText>
           )}
@@ -74,9 +74,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate(secondary.route)}
             style={styles.secondaryAction}
           >
-            <AppText variant="label" font="regular" color="textSecondary" align="center">
+            <AppText
+              variant="label"
+              font="regular"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
               {`${secondary.question}  `}
-              <AppText variant="label" color="accent">
+              <AppText variant="label" color="accent" maxFontSizeMultiplier={1.5}>
                 {secondary.label}
               </AppText>
             </AppText>

@@ -66,6 +66,13 @@ test('calls the number without its spaces', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:07700900418');
 });
 
+test('does not offer a searched phone number as the name of a new client', async () => {
+  await renderWithClient();
+  await openScreen('Consultation');
+  await fillField('Search or add a client', '07700 900999');
+  expect(screen.queryByText('As a new client')).toBeNull();
+});
+
 test('states what a deletion removes, and deletes after the confirmation', async () => {
   const { api, clientId } = await renderWithClient();
   await openScreen('ClientDetail', { clientId });

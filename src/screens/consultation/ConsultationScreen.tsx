@@ -19,7 +19,11 @@ interface ConsultationContentProps {
 function describeOutcome({ appointment, client }: ConsultationSession) {
   const savedText = `Everything is saved to ${client?.name ?? 'your library'}.`;
   if (appointment?.status === 'requested') return { title: 'Time held', message: savedText };
-  return { title: appointment ? 'All booked' : 'Consultation saved', message: savedText };
+  if (!appointment) return { title: 'Consultation saved', message: savedText };
+  // A studio booking was confirmed when the visitor made it.
+  const email = appointment.source === 'app' && client?.email;
+  const mailText = email ? ` A confirmation goes to ${email}.` : '';
+  return { title: 'All booked', message: savedText + mailText };
 }
 
 function ConsultationContent({ params, onClose }: ConsultationContentProps) {

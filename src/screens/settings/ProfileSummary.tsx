@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { ScalePressable } from '../../components/ScalePressable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii, spacing } from '../../config/theme';
 import type { Role, User } from '../../types/api.generated';
 
@@ -15,6 +16,7 @@ const ROLE_LABELS: Record<Role, string> = { artist: 'Lash artist', diy: 'My own 
 
 export function ProfileSummary({ user, onPress }: ProfileSummaryProps) {
   const roleLabel = ROLE_LABELS[user.role];
+  const isLargeText = useIsLargeText();
   return (
     <ScalePressable
       accessibilityLabel={`Change name or role: ${user.displayName}, ${roleLabel}`}
@@ -22,13 +24,11 @@ export function ProfileSummary({ user, onPress }: ProfileSummaryProps) {
       onPress={onPress}
       style={styles.card}
     >
-      <Avatar name={user.displayName} size={64} />
+      {!isLargeText && <Avatar name={user.displayName} size={64} />}
       <View style={styles.texts}>
-        <AppText variant="heading" numberOfLines={2}>
-          {user.displayName}
-        </AppText>
+        <AppText variant="heading">{user.displayName}</AppText>
         {!!user.email && (
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          <AppText variant="small" color="textSecondary">
             {user.email}
           </AppText>
         )}

@@ -28,12 +28,16 @@ export function SyncIndicator() {
   const status = useVisibleStatus();
   const unsentCount = useAppSelector(selectUnsentEditCount);
   const problemCount = useAppSelector(selectProblemCount);
+  const pulledCount = useAppSelector(({ sync }) => sync.pulledChangeCount);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openSheet = () => setIsSheetVisible(true);
 
   const pills: Record<SyncStatus, { label: string; tone: StatusTone; onPress?(): void } | null> = {
     idle: null,
-    syncing: { label: 'Syncing…', tone: 'info' },
+    syncing: {
+      label: pulledCount ? `Syncing… ${formatCount(pulledCount, 'item')} so far` : 'Syncing…',
+      tone: 'info',
+    },
     offline: {
       label: unsentCount ? `Offline · ${formatCount(unsentCount, 'change')} waiting` : 'Offline',
       tone: 'warning',

@@ -1,10 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { addDeferredRecords, applyServerChanges, closeSession, openSession } from '../actions';
+import {
+  addDeferredRecords,
+  applyServerChanges,
+  closeSession,
+  openSession,
+  type ServerChanges,
+} from '../actions';
 import { setCatalogue } from './catalogueSlice';
 
 interface SyncState {
   cursor: number | null;
-  hasMorePages: boolean;
+  /** The changes received so far in a pull of several pages, and 0 after its last page. */
+  pulledChangeCount: number;
   /** Whether a pull on this phone has ever reached its last page. */
   isFirstSyncComplete: boolean;
   /** False from the session's start until the deferred collections are read from storage. */
@@ -19,7 +26,7 @@ interface SyncState {
 
 const initialState: SyncState = {
   cursor: null,
-  hasMorePages: false,
+  pulledChangeCount: 0,
   isFirstSyncComplete: false,
   isCacheLoaded: false,
   isNetworkConnected: true,
@@ -28,6 +35,10 @@ const initialState: SyncState = {
   syncError: null,
   hasStorageError: false,
 };
+
+function countChanges({ changes = {}, deletions = [] }: ServerChanges): number {
+  return Object.values(changes).flat().length + deletions.length;
+}
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -51,8 +62,11 @@ export const syncSlice = createSlice({
     builder
       .addCase(applyServerChanges, (state, { payload }) => {
         state.cursor = payload.cursor ?? state.cursor;
-        state.hasMorePages = payload.hasMore ?? state.hasMorePages;
-        if (payload.hasMore === false) state.isFirstSyncComplete = true;
+        if (payload.hasMore) state.pulledChangeCount += countChanges(payload);
+        if (payload.hasMore === false) {
+          state.pulledChangeCount = 0;
+          state.isFirstSyncComplete = true;
+        }
       })
       .addCase(addDeferredRecords, (state) => {
         state.isCacheLoaded = true;
@@ -62,7 +76,7 @@ export const syncSlice = createSlice({
       })
       .addCase(openSession, (state, { payload }) => {
         state.cursor = payload.userData.cursor;
-        state.hasMorePages = false;
+        state.pulledChangeCount = 0;
         state.isFirstSyncComplete = payload.userData.isFirstSyncComplete;
         state.isCacheLoaded = false;
         state.isReferenceDataFresh = false;
