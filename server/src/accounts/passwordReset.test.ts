@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { setUpTestServer } from '../../test/setUpTestServer';
+import { enqueueJob } from '../jobs/enqueue';
 
 const server = await setUpTestServer();
 const NEW_PASSWORD = 'a new password';
@@ -81,4 +82,17 @@ test('an unknown address gets the same answer as a known one', async () => {
   const response = await server.api.post('/auth/password-reset').send({ email: 'no@example.com' });
 
   expect(response.status).toBe(204);
+});
+
+test('the hourly clean-up deletes expired links and keeps the others', async () => {
+  await requestResetPath((await server.signUp()).email);
+  await server.pool.query("UPDATE password_resets SET expires_at = now() - interval '1 second'");
+  const { email, user } = await server.signUp();
+  await requestResetPath(email);
+
+  await enqueueJob(server.pool, 'delete_expired_rows', {});
+
+  const listResets = async () =>
+    (await server.pool.query('SELECT user_id FROM password_resets')).rows;
+  await expect.poll(listResets, { timeout: 10_000 }).toEqual([{ user_id: user.id }]);
 });

@@ -14,6 +14,18 @@ test('sign-in accepts the address with capitals and stray spaces', async () => {
   expect(response.body.user).toEqual(user);
 });
 
+test('sign-in accepts an accented password in either Unicode form', async () => {
+  const email = 'zoe@example.com';
+  const password = 'crème brûlée';
+  await server.api.post('/auth/signup').send({ email, password, displayName: 'Zoë', role: 'diy' });
+
+  const response = await server.api
+    .post('/auth/login')
+    .send({ email, password: password.normalize('NFD') });
+
+  expect(response.status).toBe(200);
+});
+
 test('sign-in refuses a wrong password', async () => {
   const { email } = await server.signUp();
 

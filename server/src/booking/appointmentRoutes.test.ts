@@ -7,8 +7,8 @@ import {
   createBookableStudio,
 } from '../../test/bookableStudio';
 import { setUpCurrentTime } from '../../test/currentTime';
+import { createMailReader } from '../../test/mails';
 import { setUpTestServer } from '../../test/setUpTestServer';
-import { runWaitingJobs } from '../../test/waitingJobs';
 import { queryRow } from '../database/query';
 import type { Appointment } from '../types/api.generated';
 
@@ -150,6 +150,23 @@ describe('changing an appointment', () => {
     await studio.patchAppointment(id, { status: 'confirmed' }).expect(409, SLOT_TAKEN);
   });
 
+  test('a cancelled appointment cannot be restored inside the buffer of another', async () => {
+    const { id } = await studio.bookAsArtist(MONDAY_TEN);
+    await studio.patchAppointment(id, { status: 'cancelled' });
+    await studio.bookAsArtist(MONDAY_ELEVEN);
+
+    await studio.patchAppointment(id, { status: 'confirmed' }).expect(409, SLOT_TAKEN);
+  });
+
+  test('an appointment that is done cannot move', async () => {
+    const { id } = await studio.bookAsArtist(LAST_WEEK);
+    await studio.patchAppointment(id, { status: 'done' });
+
+    const response = await studio.patchAppointment(id, { start: MONDAY_TEN });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'invalid_change' } });
+  });
+
   test('a cancelled appointment cannot be marked done', async () => {
     const { id } = await studio.bookAsArtist(MONDAY_TEN);
     await studio.patchAppointment(id, { status: 'cancelled' });
@@ -176,30 +193,22 @@ describe('changing an appointment', () => {
 });
 
 describe('deletion', () => {
-  async function deleteAndListSubjects({ id }: Appointment) {
-    await studio.api.delete(`/appointments/${id}`).expect(204);
-    await runWaitingJobs(server, 'send_appointment_email');
-    return server.smtpCatcher.mails
-      .filter(({ recipients }) => recipients.includes(studio.clientEmail))
-      .map(({ message }) => message.subject);
-  }
-
-  test('deleting a confirmed appointment mails its cancellation', async () => {
-    const appointment = await studio.bookAsArtist(MONDAY_TEN);
-
-    expect(await deleteAndListSubjects(appointment)).toContainEqual(
-      expect.stringMatching(/^Cancelled/),
-    );
-  });
+  const { deliverSubjectPrefixes } = createMailReader(server);
 
   test.each([
-    ['a request', MONDAY_TEN, 'requested'],
-    ['a past appointment', LAST_WEEK, 'confirmed'],
-  ] as const)('deleting %s sends no mail', async (_description, start, status) => {
-    const appointment = await studio.bookAsArtist(start, { status });
+    ['an upcoming appointment', MONDAY_TEN, 'confirmed', ['Cancelled', 'Confirmed']],
+    ['a request', MONDAY_TEN, 'requested', []],
+    ['a past appointment', LAST_WEEK, 'confirmed', []],
+  ] as const)(
+    'deleting %s mails a cancellation only if it was announced',
+    async (_name, start, status, expectedPrefixes) => {
+      const { id } = await studio.bookAsArtist(start, { status });
 
-    expect(await deleteAndListSubjects(appointment)).toEqual([]);
-  });
+      await studio.api.delete(`/appointments/${id}`).expect(204);
+
+      expect(await deliverSubjectPrefixes(studio.clientEmail)).toEqual(expectedPrefixes);
+    },
+  );
 
   test('deleting a service keeps its appointments', async () => {
     await studio.bookAsArtist(MONDAY_TEN);

@@ -25,6 +25,17 @@ describe('PUT /availability', async () => {
     expect(body).toMatchObject({ minimumNoticeHours: 2, bookingWindowDays: 90, timeOff: [] });
   });
 
+  test('accepts a range that starts when another ends', async () => {
+    const weekly = [
+      { weekday: 1, start: '09:00', end: '12:00' },
+      { weekday: 1, start: '12:00', end: '17:00' },
+    ];
+
+    const { body } = await api.put('/availability').send(createAvailabilityInput({ weekly }));
+
+    expect(body.weekly).toEqual(weekly);
+  });
+
   test('keeps the newer version when an older one arrives later', async () => {
     await api.put('/availability').send(createAvailabilityInput({ slotMinutes: 30 }));
 

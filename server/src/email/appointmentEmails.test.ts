@@ -4,29 +4,14 @@ import type { ParsedMail } from 'mailparser';
 import { describe, expect, test } from 'vitest';
 import { createBookableStudio } from '../../test/bookableStudio';
 import { setUpCurrentTime } from '../../test/currentTime';
-import { pullPage, sendEdit } from '../../test/records';
+import { createMailReader } from '../../test/mails';
+import { sendEdit } from '../../test/records';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { createOpenStudio, getFutureStart } from '../../test/visitors';
 import { listWaitingJobs, runWaitingJobs } from '../../test/waitingJobs';
-import { requireFound } from '../http/HttpError';
-import { enqueueJob } from '../jobs/enqueue';
-import type { EmailLog } from '../types/api.generated';
-import { selectAppointmentDetails } from './queries';
 
 const server = await setUpTestServer();
-const { mails, refusedRecipients } = server.smtpCatcher;
-
-/** Runs every queued mail job, retries included, and returns what the recipient has received. */
-async function deliverMails(recipient: string): Promise<ParsedMail[]> {
-  await runWaitingJobs(server, 'send_appointment_email');
-  return mails
-    .filter(({ recipients }) => recipients.includes(recipient))
-    .map(({ message }) => message);
-}
-
-async function deliverSubjectPrefixes(recipient: string) {
-  return (await deliverMails(recipient)).map(({ subject }) => subject?.split(':')[0]).sort();
-}
+const { deliverMails, deliverSubjectPrefixes } = createMailReader(server);
 
 function parseInvitation(mail: ParsedMail | undefined) {
   const attachment = mail?.attachments.find(({ contentType }) => contentType === 'text/calendar');
@@ -39,6 +24,7 @@ function parseInvitation(mail: ParsedMail | undefined) {
     sequence: event.sequence,
     start: event.startDate.toICALString(),
     summary: event.summary,
+    description: event.description,
   };
 }
 
@@ -96,6 +82,24 @@ test('the mail about a move names the time that was given up', async () => {
     );
     expect(mail?.text).toMatch(/Was: .* at 10:00/);
   }
+});
+
+test('a reply goes to the other party', async () => {
+  const studio = await createOpenStudio(server);
+
+  await studio.bookAsArtist(getFutureStart(10));
+
+  expect((await deliverMails(studio.clientEmail))[0]?.replyTo?.text).toBe(studio.email);
+  expect((await deliverMails(studio.email))[0]?.replyTo?.text).toBe(studio.clientEmail);
+});
+
+test('the client’s calendar event has the private link', async () => {
+  const studio = await createOpenStudio(server);
+
+  const { token } = await studio.bookAsVisitor({ email: studio.clientEmail });
+
+  const [mail] = await deliverMails(studio.clientEmail);
+  expect(parseInvitation(mail).description).toContain(`/booking/${token}`);
 });
 
 test('a client without an address is skipped', async () => {
@@ -180,94 +184,6 @@ test('a cancellation links to the studio', async () => {
   expect(texts.join()).toContain(`/book/${studio.slug}`);
 });
 
-describe('when a mail job runs again after a crash', () => {
-  async function deliverTwice(recordedState: EmailLog['state']): Promise<ParsedMail[]> {
-    const studio = await createOpenStudio(server);
-    const { id, emailLogs } = await studio.bookAsArtist(getFutureStart(10));
-    const { id: emailLogId, to: recipient } = requireFound(emailLogs[0]);
-    await deliverMails(recipient);
-    await server.pool.query('UPDATE email_logs SET state = $1 WHERE id = $2', [
-      recordedState,
-      emailLogId,
-    ]);
-
-    await enqueueJob(server.pool, 'send_appointment_email', {
-      emailLogId,
-      recipient,
-      kind: 'confirm',
-      party: 'client',
-      hasCalendarAttachment: true,
-      appointment: requireFound(await selectAppointmentDetails(server.pool, id)),
-    });
-    return deliverMails(recipient);
-  }
-
-  test('a mail that is recorded as sent is not sent again', async () => {
-    expect(await deliverTwice('sent')).toHaveLength(1);
-  });
-
-  test('the copy of an unrecorded mail has the same Message-ID', async () => {
-    const messageIds = (await deliverTwice('queued')).map(({ messageId }) => messageId);
-
-    expect(messageIds).toEqual([messageIds[0], messageIds[0]]);
-  });
-});
-
-describe('when the mail service refuses the client’s address', () => {
-  async function bookWithFailedMail() {
-    const studio = await createOpenStudio(server);
-    refusedRecipients.add(studio.clientEmail);
-    const { id } = await studio.bookAsArtist(getFutureStart(10));
-    const { cursor } = await pullPage(studio);
-    await deliverMails(studio.clientEmail);
-    refusedRecipients.delete(studio.clientEmail);
-    const resend = () => studio.api.post(`/appointments/${id}/resend-emails`).expect(200);
-    return { studio, id, cursor, resend };
-  }
-
-  test('the appointment syncs as confirmed with a log that failed after 3 attempts', async () => {
-    const { studio, cursor } = await bookWithFailedMail();
-
-    const [appointment] = (await pullPage(studio, cursor)).changes.appointments ?? [];
-
-    expect(appointment).toMatchObject({
-      status: 'confirmed',
-      emailLogs: [
-        { to: studio.clientEmail, state: 'failed', attempts: 3 },
-        { to: studio.email, state: 'sent', attempts: 1 },
-      ],
-    });
-  });
-
-  test('resending twice sends the failed mail once and no other', async () => {
-    const { studio, resend } = await bookWithFailedMail();
-
-    await Promise.all([resend(), resend()]);
-
-    expect(await deliverSubjectPrefixes(studio.clientEmail)).toEqual(['Confirmed']);
-    expect(await deliverSubjectPrefixes(studio.email)).toEqual(['Confirmed']);
-  });
-
-  test('resending reaches a corrected address', async () => {
-    const { studio, resend } = await bookWithFailedMail();
-    const email = `${randomUUID()}@example.com`;
-    await sendEdit(studio, 'clients', { id: studio.clientId, name: 'Priya', email }).expect(200);
-
-    await resend();
-
-    expect(await deliverSubjectPrefixes(email)).toEqual(['Confirmed']);
-  });
-
-  test('resending never confirms a cancelled appointment', async () => {
-    const { studio, id, resend } = await bookWithFailedMail();
-    await studio.patchAppointment(id, { status: 'cancelled' }).expect(200);
-
-    await resend();
-
-    expect(await deliverSubjectPrefixes(studio.clientEmail)).toEqual(['Cancelled', 'Cancelled']);
-  });
-});
-
 describe('the reminder', () => {
   async function deliverReminders(recipient: string) {
     await runWaitingJobs(server, 'remind_client');
@@ -304,6 +220,7 @@ describe('the reminder', () => {
 
   test.each([
     ['is cancelled', { status: 'cancelled' }],
+    ['is marked done', { status: 'done' }],
     ['moves to within a day', { start: new Date(Date.now() + 5 * 3600_000).toISOString() }],
   ] as const)('is not sent when the appointment %s', async (_name, changes) => {
     const studio = await createOpenStudio(server);

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createPortraitImage, createWallImage, uploadImage } from '../../test/images';
+import { createPhoto } from '../../test/records';
 import { setUpTestServer } from '../../test/setUpTestServer';
+import { runWaitingJobs } from '../../test/waitingJobs';
+import { enqueueJob } from '../jobs/enqueue';
 import { getMediaFilePath } from './files';
 import { MAX_UPLOAD_BYTES } from './limits';
-import { deleteMediaIfUnreferenced } from './queries';
 
 const server = await setUpTestServer();
 const account = await server.signUp();
@@ -58,6 +60,15 @@ test('a CMYK photo is stored as sRGB', async () => {
   expect((await readMetadata(media.mediaId)).space).toBe('srgb');
 });
 
+test('transparency becomes white', async () => {
+  const create = { width: 8, height: 8, channels: 4, background: 'transparent' } as const;
+  const { mediaId } = await uploadImage(account, await sharp({ create }).png().toBuffer());
+
+  const { body } = await account.api.get(`/media/${mediaId}`);
+
+  expect((await sharp(body).raw().toBuffer())[0]).toBe(255);
+});
+
 test('a repeated upload with the same id returns the first image', async () => {
   const id = randomUUID();
   await postFile(await createWallImage(100, 100), id);
@@ -93,12 +104,33 @@ test('an image above 64 megapixels is refused', async () => {
   expect(response.body.message).toContain('64 megapixels');
 });
 
-test('deleting the media row deletes its file', async () => {
-  const { mediaId } = await uploadImage(account);
-  const filePath = getMediaFilePath(server.dependencies.config, mediaId);
-  expect(existsSync(filePath)).toBe(true);
+describe('the file of an upload', () => {
+  async function checkFileExists(mediaId: string): Promise<boolean> {
+    await runWaitingJobs(server, 'delete_media_files');
+    return existsSync(getMediaFilePath(server.dependencies.config, mediaId));
+  }
 
-  await deleteMediaIfUnreferenced(server.pool, mediaId);
+  test('is deleted when no record refers to it in time', async () => {
+    const { mediaId } = await uploadImage(account);
 
-  await expect.poll(() => existsSync(filePath), { timeout: 10_000 }).toBe(false);
+    await runWaitingJobs(server, 'delete_unreferenced_media');
+
+    expect(await checkFileExists(mediaId)).toBe(false);
+  });
+
+  test('is kept while a record refers to it', async () => {
+    const { mediaId } = await createPhoto(account);
+
+    await runWaitingJobs(server, 'delete_unreferenced_media');
+
+    expect(await checkFileExists(mediaId)).toBe(true);
+  });
+
+  test('is kept by the late deletion job of an earlier upload with its id', async () => {
+    const { mediaId } = await uploadImage(account);
+
+    await enqueueJob(server.pool, 'delete_media_files', { mediaId });
+
+    expect(await checkFileExists(mediaId)).toBe(true);
+  });
 });

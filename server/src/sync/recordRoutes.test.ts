@@ -95,6 +95,11 @@ describe('conflicts', () => {
     expect(await createClient(artist, olderEdit)).toEqual(client);
   });
 
+  test('applies the later of two edits with the same updatedAt', async () => {
+    const { id, updatedAt } = await createClient(artist, { updatedAt: getTimeMinutesAgo(5) });
+    expect((await createClient(artist, { id, updatedAt, notes: 'later' })).notes).toBe('later');
+  });
+
   test('keeps the tombstone when an edit is newer than the deletion', async () => {
     const { id } = await createClient(artist, { updatedAt: getTimeMinutesAgo(60) });
     await artist.api.delete(`/clients/${id}`).expect(204);
@@ -192,6 +197,15 @@ describe('DELETE /photos/:id', () => {
     await artist.api.delete(`/photos/${photo.id}?ifUnused=true`).expect(204);
 
     expect((await pullPage(artist, cursor)).changes).toEqual({ photos: [photo] });
+  });
+
+  test("with ifUnused keeps a consultation's photo", async () => {
+    const { id: photoId } = await createPhoto(artist);
+    await sendEdit(artist, 'consultations', { photoId, status: 'draft' }).expect(200);
+
+    await artist.api.delete(`/photos/${photoId}?ifUnused=true`).expect(204);
+
+    await artist.api.get(`/photos/${photoId}`).expect(200);
   });
 
   test("with ifUnused=false deletes a look's photo", async () => {

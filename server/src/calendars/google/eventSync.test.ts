@@ -74,6 +74,15 @@ describe('writing events', () => {
     expect(await google.listEvents()).toEqual([]);
   });
 
+  test('deleting the appointment deletes the event', async () => {
+    const { studio, google, appointment } = await createExportedAppointment();
+
+    await studio.api.delete(`/appointments/${appointment.id}`).expect(204);
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toEqual([]);
+  });
+
   test('deleting the client deletes the event', async () => {
     const { studio, google } = await createExportedAppointment();
 

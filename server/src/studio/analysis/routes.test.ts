@@ -1,14 +1,15 @@
 import { existsSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { createPortraitImage, createWallImage } from '../../../test/images';
+import { createPortraitImage, createWallImage, uploadImage } from '../../../test/images';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { createOpenStudio, type OpenStudio } from '../../../test/visitors';
 import { listWaitingJobs, runWaitingJobs } from '../../../test/waitingJobs';
+import { MAX_QUEUED_ANALYSIS_COUNT } from '../../analysis/queueLimit';
 import { createEyeAnalyzerPool } from '../../analysis/vision/eyeAnalyzerPool';
 import { DAY_MS } from '../../booking/timeZone';
 import { getMediaFilePath } from '../../media/files';
 import type { PublicAnalysis } from '../../types/api.generated';
-import { selectVisitorAnalysisByToken } from './queries';
+import { insertVisitorAnalysis, selectVisitorAnalysisByToken } from './queries';
 
 const server = await setUpTestServer({ eyeAnalyzer: createEyeAnalyzerPool(1) });
 const portrait = await createPortraitImage();
@@ -32,6 +33,31 @@ async function analyzeVisitorPhoto(image = portrait) {
 
 test('a photo without consent is refused', async () => {
   await postPhoto(await createOpenStudio(server)).expect(400);
+});
+
+test('a closed studio refuses a photo', async () => {
+  const studio = await createOpenStudio(server, { acceptingBookings: false });
+
+  const response = await postPhoto(studio).field('consent', 'true');
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'bookings_closed' } });
+});
+
+test('visitors’ pending analyses fill the queue', async ({ onTestFinished }) => {
+  const studio = await createOpenStudio(server);
+  const { mediaId } = await uploadImage(studio);
+  for (let index = 0; index < MAX_QUEUED_ANALYSIS_COUNT; index += 1) {
+    await insertVisitorAnalysis(server.pool, {
+      ownerId: studio.user.id,
+      mediaId,
+      token: `${index}`,
+    });
+  }
+  onTestFinished(async () => {
+    await studio.api.delete('/account').expect(204);
+  });
+
+  expect((await postPhoto(studio).field('consent', 'true')).status).toBe(503);
 });
 
 test('three styles are drawn on the visitor’s eyes, each differently', async () => {

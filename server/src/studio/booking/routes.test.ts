@@ -149,6 +149,16 @@ describe('the booking token', () => {
     expect(await studio.listAppointments()).toMatchObject([{ status: 'cancelled' }]);
   });
 
+  test('does not cancel a booking that has passed', async () => {
+    const studio = await createOpenStudio(server);
+    const { id, token } = await studio.bookAsVisitor();
+    await studio.patchAppointment(id, { start: getFutureStart(10, -1) }).expect(200);
+
+    const response = await server.api.delete(`/public/bookings/${token}`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'invalid_change' } });
+  });
+
   test('does not open another booking', async () => {
     const studio = await createOpenStudio(server);
     const own = await studio.bookAsVisitor();
