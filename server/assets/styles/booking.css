@@ -142,7 +142,8 @@
     border: 1px solid var(--border);
     border-radius: 28px;
     background: var(--surface);
-    box-shadow: 0 16px 32px var(--background);
+    /* Covers the content that scrolls beside and below the bar. */
+    box-shadow: 0 24px 16px 24px var(--background);
   }
 }
 

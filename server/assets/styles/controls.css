@@ -47,7 +47,7 @@
 }
 .button-pair {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(8.5rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(7.5rem, 100%), 1fr));
   gap: 8px;
 }
 .button-pair .button {

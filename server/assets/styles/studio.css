@@ -252,6 +252,11 @@
   .studio-profile .showcase li:first-child {
     flex-basis: 100%;
   }
+  /* On a half-width picture the label would cover an eye. */
+  .studio-profile .showcase li + li .photo-label {
+    position: static;
+    background: none;
+  }
 }
 
 @media (prefers-reduced-motion: no-preference) {
