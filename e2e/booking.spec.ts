@@ -51,6 +51,20 @@ test('an artist without hours books a client by tapping a time in the calendar',
   expect((await waitForMail(email)).text).toMatch(/11:00.*London/s);
 });
 
+test('the calendar scrolls to a late booking on a small phone', async ({ page, artist }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.clock.setSystemTime(getNextWeekTimestamp(0, '08:00'));
+  const { appointmentId } = await arrangeFridayAppointment(artist);
+  await openApp(page, artist);
+  await selectTab(page, 'Calendar');
+  await openScreen(page, 'Booking', { appointmentId });
+
+  await getTimeOption(page, '16:00').click();
+  await getButton(page, 'Move to this time').click();
+
+  await expect(getButton(page, /^Priya Nair, .*16:00, Confirmed$/)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('rescheduling and then cancelling tells the client each time', async ({ page, artist }) => {
   const { appointmentId, email } = await arrangeFridayAppointment(artist);
   await openApp(page, artist);

@@ -53,7 +53,6 @@ scene('studio with long names, offline', async ({ page, artist, capture }) => {
   await openScreen(page, 'StudioDetails');
   await capture('studio-details-offline');
   await openScreen(page, 'ServiceForm', { serviceId: service.id });
-  await getButton(page, 'Save service').click();
   await capture('service-offline');
 });
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { spacing } from '../../config/theme';
+import { spacing } from '../config/theme';
+import { AppText } from './AppText';
 
 interface ScreenIntroductionProps {
   title: string;
@@ -12,7 +12,7 @@ interface ScreenIntroductionProps {
 export function ScreenIntroduction({ title, emphasis, message }: ScreenIntroductionProps) {
   return (
     <View style={styles.container}>
-      <AppText variant="title">
+      <AppText variant="title" role="heading">
         {title}{' '}
         <AppText variant="title" font="displayItalic" color="accent">
           {emphasis}

@@ -99,6 +99,12 @@ export function formatTime(instant: Instant, timeZone: string): string {
   return parseInstant(instant, timeZone).format('HH:mm');
 }
 
+/** Returns the wall-clock minutes after midnight that the instant has in timeZone. */
+export function getLocalMinute(instant: Instant, timeZone: string): number {
+  const localTime = parseInstant(instant, timeZone);
+  return localTime.hours() * 60 + localTime.minutes();
+}
+
 /** Returns "10:00–12:00". */
 export function formatTimeRange(range: { start: Instant; end: Instant }, timeZone: string): string {
   return `${formatTime(range.start, timeZone)}–${formatTime(range.end, timeZone)}`;

@@ -1,19 +1,15 @@
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { ActionButton } from '../../components/ActionButton';
-import { InlineMessage } from '../../components/InlineMessage';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAvailabilityInput, useSaveAvailability } from '../../hooks/useSaveAvailability';
 import { useApi } from '../../hooks/useServices';
-import { useIsOnline } from '../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { listAvailabilityConflicts } from '../../services/api/booking';
-import { OFFLINE_MESSAGE } from '../../services/api/errors';
 import type { Appointment } from '../../types/api.generated';
 import { getToday } from '../../utils/dateTime';
+import { OnlineSubmitFooter } from '../shared/OnlineSubmitFooter';
 import { type AvailabilityValues, createAvailabilityValues } from './availabilityValues';
 import { BookingRulesSection } from './BookingRulesSection';
 import { ConflictsSheet } from './ConflictsSheet';
@@ -26,7 +22,6 @@ interface AvailabilityFormProps {
 
 export function AvailabilityForm({ onDone }: AvailabilityFormProps) {
   const api = useApi();
-  const isOnline = useIsOnline();
   const storedInput = useAvailabilityInput();
   const saveAvailability = useSaveAvailability();
   const form = useForm({ defaultValues: createAvailabilityValues(storedInput) });
@@ -55,7 +50,6 @@ export function AvailabilityForm({ onDone }: AvailabilityFormProps) {
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, saveUnlessConflicting);
   const { submit: submitAnyway } = useFormSubmit(form, saveValues);
   const fieldError = Object.values(formState.errors)[0]?.message;
-  const footerMessage = isOnline ? (errorMessage ?? fieldError) : OFFLINE_MESSAGE;
 
   return (
     <>
@@ -71,15 +65,12 @@ export function AvailabilityForm({ onDone }: AvailabilityFormProps) {
         />
         <BookingRulesSection control={control} />
       </ScreenScrollView>
-      <ScreenFooter>
-        {footerMessage && <InlineMessage message={footerMessage} />}
-        <ActionButton
-          label="Save availability"
-          isLoading={isSubmitting}
-          isDisabled={!isOnline}
-          onPress={submit}
-        />
-      </ScreenFooter>
+      <OnlineSubmitFooter
+        label="Save availability"
+        isSubmitting={isSubmitting}
+        errorMessage={errorMessage ?? fieldError}
+        onSubmit={submit}
+      />
       <ConflictsSheet
         isVisible={isConflictSheetVisible}
         conflicts={conflicts}

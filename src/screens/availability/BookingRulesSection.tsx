@@ -31,12 +31,12 @@ const RULES = [
   {
     name: 'minimumNoticeHours',
     hint: 'Clients must book at least this far ahead.',
-    stepper: { label: 'Minimum notice', min: 2, max: 720, step: 1, unit: 'h' },
+    stepper: { label: 'Notice', min: 2, max: 720, step: 1, unit: 'h' },
   },
   {
     name: 'bookingWindowDays',
     hint: 'Clients can book up to this far ahead.',
-    stepper: { label: 'Booking window', min: 1, max: 365, step: 7, unit: 'days' },
+    stepper: { label: 'Book ahead', min: 1, max: 365, step: 7, unit: 'days' },
   },
 ] as const;
 

@@ -1,13 +1,10 @@
-import { StyleSheet } from 'react-native';
-import { ZoneDiagram } from '../../components/lashes/ZoneDiagram';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { radii } from '../../config/theme';
 import { useStyle } from '../../hooks/useStore';
 import type { LashMap, Look } from '../../types/api.generated';
 import { describeDesign } from '../../utils/lashDesign';
 import { getLookName } from '../library/lookName';
-import { MediaImage } from '../shared/MediaImage';
+import { LookThumbnail, MapThumbnail } from './SetThumbnails';
 
 interface BookedSetProps {
   look: Look | undefined;
@@ -22,14 +19,14 @@ export function BookedSet({ look, map }: BookedSetProps) {
     <ListCard>
       {look && (
         <ListRow
-          leading={<MediaImage mediaId={look.renderMediaId} style={styles.thumbnail} />}
+          leading={<LookThumbnail look={look} />}
           title={getLookName(look, lookStyle)}
           subtitle="Look"
         />
       )}
       {map && (
         <ListRow
-          leading={<ZoneDiagram design={map} variant="compact" style={styles.thumbnail} />}
+          leading={<MapThumbnail map={map} />}
           title={map.name}
           subtitle={`Map · ${describeDesign(map)}`}
         />
@@ -37,7 +34,3 @@ export function BookedSet({ look, map }: BookedSetProps) {
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 72, height: 44, borderRadius: radii.field, overflow: 'hidden' },
-});

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { spacing } from '../../config/theme';
 import { useAppDispatch, useIsOnline } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -42,6 +43,7 @@ export function BookingFooter({
   const confirm = useConfirm();
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failure, setFailure] = useState<{ message: string; start: string | null }>();
   const end = start && new Date(Date.parse(start) + durationMinutes * MINUTE_MS).toISOString();
@@ -80,15 +82,15 @@ export function BookingFooter({
       {warning && !errorMessage && (
         <InlineMessage message={warning.message} tone={warning.isBlocking ? 'danger' : 'warning'} />
       )}
-      <View style={styles.row}>
-        <View style={styles.expanded}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <View style={!isLargeText && styles.expanded}>
           <AppText font="semiBold" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {start ? formatDayAndTime(start, timeZone) : 'No time chosen'}
           </AppText>
           <AppText
             variant="small"
             color={missingChoice ? 'warning' : 'textSecondary'}
-            numberOfLines={missingChoice ? 2 : 1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >
             {missingChoice ?? summary}
@@ -96,7 +98,7 @@ export function BookingFooter({
         </View>
         <ActionButton
           label={submitLabel}
-          isExpanded
+          isExpanded={!isLargeText}
           isLoading={isSubmitting}
           isDisabled={!start || !isOnline || !!missingChoice || warning?.isBlocking}
           onPress={submitTime}
@@ -108,5 +110,6 @@ export function BookingFooter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.sm },
   expanded: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { ScalePressable } from '../../components/ScalePressable';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors, radii, sizes, spacing } from '../../config/theme';
@@ -22,14 +21,11 @@ export function ServicePicker({ services, selectedServiceId, onSelect }: Service
 
   if (services.length === 0) {
     return (
-      <ListCard>
-        <ListRow
-          icon="plus-circle-outline"
-          title="Add your first service"
-          subtitle="A service, such as a full set or a refill, sets how long the booking takes."
-          onPress={openServiceForm}
-        />
-      </ListCard>
+      <EmptyState
+        title="What do you offer?"
+        message="A service, such as a full set or an infill, sets how long a booking takes."
+        action={{ label: 'Add your first service', icon: 'plus', onPress: openServiceForm }}
+      />
     );
   }
   return (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScalePressable } from '../../components/ScalePressable';
+import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import type { Slot } from '../../types/api.generated';
 import { formatTime } from '../../utils/dateTime';
@@ -11,6 +12,8 @@ interface SlotGridProps {
   timeZone: string;
   onSelect(start: string): void;
 }
+
+const SKELETON_SLOT_COUNT = 8;
 
 export function SlotGrid({ slots, selectedStart, timeZone, onSelect }: SlotGridProps) {
   return (
@@ -39,6 +42,18 @@ export function SlotGrid({ slots, selectedStart, timeZone, onSelect }: SlotGridP
           </View>
         );
       })}
+    </View>
+  );
+}
+
+export function SlotGridSkeleton() {
+  return (
+    <View style={styles.grid}>
+      {Array.from({ length: SKELETON_SLOT_COUNT }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <SkeletonBlock height={sizes.touchTarget} radius={radii.pill} />
+        </View>
+      ))}
     </View>
   );
 }

@@ -6,7 +6,6 @@ import { DayButton } from '../../components/DayButton';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { WeekNavigator } from '../../components/WeekNavigator';
 import { spacing } from '../../config/theme';
 import { useDeviceServices } from '../../hooks/useServices';
@@ -24,7 +23,7 @@ import {
   getToday,
   getWeekDates,
 } from '../../utils/dateTime';
-import { SlotGrid } from './SlotGrid';
+import { SlotGrid, SlotGridSkeleton } from './SlotGrid';
 import { type SlotSubject, useSlots } from './useSlots';
 
 interface SlotPickerProps {
@@ -84,7 +83,7 @@ export function SlotPicker({ subject, initialDate, start, onChangeStart }: SlotP
       const action = { label: 'Retry', onPress: retry };
       return <NoticeBanner tone="danger" message={errorMessage} action={action} />;
     }
-    if (!daySlots) return <SkeletonBlock height={96} />;
+    if (!daySlots) return <SlotGridSkeleton />;
     if (daySlots.length === 0) {
       const action = nextFreeSlot && {
         label: `Try ${formatRelativeDay(nextFreeSlot.start, timeZone)}`,

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { TabHeader } from '../../components/TabHeader';
 import { useBottomInset } from '../../components/useBottomClearance';
 import { WeekNavigator } from '../../components/WeekNavigator';
@@ -13,7 +12,7 @@ import { useNow } from '../../hooks/useNow';
 import { useAvailability } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TabScreenProps } from '../../types/navigation';
-import { convertTimeToMinutes, formatDate, formatTime, getLocalDate } from '../../utils/dateTime';
+import { formatDate, getLocalDate, getLocalMinute } from '../../utils/dateTime';
 import { FirstSyncGate } from '../shared/FirstSyncGate';
 import { useShownDate } from './useShownDate';
 import { CalendarNotice } from './week/CalendarNotice';
@@ -21,6 +20,7 @@ import { DaySheet } from './week/DaySheet';
 import { SyncStatus } from './week/SyncStatus';
 import { useWeekLayout } from './week/useWeekLayout';
 import { WeekGrid } from './week/WeekGrid';
+import { WeekSkeleton } from './week/WeekSkeleton';
 import { WeekStrip } from './week/WeekStrip';
 
 export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
@@ -31,7 +31,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
   const paddingBottom = useBottomInset() + sizes.tabBar + spacing.sm;
   const today = getLocalDate(currentTime, timeZone);
   const [daySheet, setDaySheet] = useState({ date: today, isVisible: false });
-  const { shownDate, setShownDate } = useShownDate();
+  const { shownDate, shownMinute, setShownDate } = useShownDate();
   const date = shownDate ?? today;
   const days = useWeekLayout(date, timeZone);
   const isCurrentWeek = days.some((day) => day.date === today);
@@ -97,14 +97,15 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
       <WeekStrip date={date} today={today} onChangeDate={setShownDate} onPressDay={openDaySheet} />
       <View style={[styles.week, { paddingBottom }]}>
         <FirstSyncGate
-          skeleton={<SkeletonBlock style={styles.skeleton} />}
+          skeleton={<WeekSkeleton />}
           errorDetail="Your appointments haven't loaded yet."
         >
           <WeekGrid
             days={days}
             timeZone={timeZone}
             hasHours={hasHours}
-            now={{ date: today, minute: convertTimeToMinutes(formatTime(currentTime, timeZone)) }}
+            shownMinute={shownMinute}
+            now={{ date: today, minute: getLocalMinute(currentTime, timeZone) }}
             onPressTime={(pressedDate, time) =>
               navigation.navigate('Booking', { date: pressedDate, time })
             }
@@ -135,6 +136,5 @@ const styles = StyleSheet.create({
   },
   todayButton: { paddingHorizontal: spacing.xs },
   week: { flex: 1 },
-  skeleton: { flex: 1, margin: sizes.screenMargin },
   notice: { paddingTop: spacing.xs, paddingHorizontal: sizes.screenMargin },
 });

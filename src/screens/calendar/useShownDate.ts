@@ -1,16 +1,17 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { setLastBooking } from '../../store/slices/lastBookingSlice';
 import type { TabScreenProps } from '../../types/navigation';
-import { getLocalDate } from '../../utils/dateTime';
+import { getLocalDate, getLocalMinute } from '../../utils/dateTime';
 
 type CalendarProps = TabScreenProps<'Calendar'>;
 
 /**
- * A date of the week that the Calendar shows; undefined means today. It follows each booking or
- * move made on this phone, and a second press on the tab resets it.
+ * A date of the week that the Calendar shows (undefined means today), and the minute of the day to
+ * scroll to. Both follow each booking or move made on this phone. A second press on the tab resets
+ * the date.
  */
 export function useShownDate() {
   const navigation = useNavigation<CalendarProps['navigation']>();
@@ -18,6 +19,8 @@ export function useShownDate() {
   const dispatch = useAppDispatch();
   const timeZone = useTimeZone();
   const lastBooking = useAppSelector((state) => state.lastBooking);
+  const isFocused = useIsFocused();
+  const [shownMinute, setShownMinute] = useState(() => getLocalMinute(Date.now(), timeZone));
 
   const setShownDate = useCallback(
     (date: string | undefined) => navigation.setParams({ date }),
@@ -25,10 +28,12 @@ export function useShownDate() {
   );
 
   useEffect(() => {
-    if (!lastBooking) return;
+    // A screen that is not focused is detached, and cannot scroll.
+    if (!lastBooking || !isFocused) return;
     setShownDate(getLocalDate(lastBooking.start, timeZone));
+    setShownMinute(getLocalMinute(lastBooking.start, timeZone));
     dispatch(setLastBooking(null));
-  }, [dispatch, lastBooking, setShownDate, timeZone]);
+  }, [dispatch, isFocused, lastBooking, setShownDate, timeZone]);
 
   useEffect(
     () =>
@@ -38,5 +43,5 @@ export function useShownDate() {
     [navigation, setShownDate],
   );
 
-  return { shownDate: params?.date, setShownDate };
+  return { shownDate: params?.date, shownMinute, setShownDate };
 }

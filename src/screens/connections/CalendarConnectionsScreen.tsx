@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -16,7 +17,6 @@ import { loadCalendars, syncCalendars } from '../../store/thunks/calendarSync';
 import { DeviceCalendarCard } from './DeviceCalendarCard';
 import { GoogleCalendarCard } from './GoogleCalendarCard';
 import { OtherPhones } from './OtherPhones';
-import { ScreenIntroduction } from './ScreenIntroduction';
 
 const CARD_HEIGHT = 180;
 
@@ -58,7 +58,7 @@ export function CalendarConnectionsScreen() {
         <DeviceCalendarCard />
         <OtherPhones />
         <AppText variant="small" color="textTertiary" align="center">
-          Lashline keeps the times of your events, and nothing else.
+          Lashline keeps only the times of your events.
         </AppText>
       </>
     );

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -18,7 +19,6 @@ import type { DevicePreferences } from '../../services/device/preferences';
 import { selectPreferences } from '../../store/connectionSelectors';
 import { updatePreferences } from '../../store/thunks/preferences';
 import { DAY_MINUTES } from '../../utils/reminders';
-import { ScreenIntroduction } from './ScreenIntroduction';
 import { UpcomingReminders } from './UpcomingReminders';
 
 const LEAD_TIMES = [

@@ -1,5 +1,5 @@
-import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -40,11 +40,11 @@ export function OtherPhones() {
               title="Another phone"
               subtitle={subtitle}
               trailing={
-                <ActionButton
-                  label="Remove"
+                <IconButton
+                  icon="trash-can-outline"
                   accessibilityLabel={`Remove phone. ${subtitle}`}
-                  variant="link"
-                  isCompact
+                  variant="plain"
+                  color="textSecondary"
                   isDisabled={!isOnline || isRunning}
                   onPress={() => runAction(() => dispatch(disconnectDevice(calendar, deviceId)))}
                 />

@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { number, object, string } from 'yup';
-import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/ChipRow';
@@ -10,10 +9,8 @@ import { ChoiceChip } from '../../components/ChoiceChip';
 import { useConfirm } from '../../components/ConfirmationAlert';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
-import { InlineMessage } from '../../components/InlineMessage';
 import { NumberStepper } from '../../components/NumberStepper';
 import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showToast } from '../../components/ToastBanner';
@@ -27,7 +24,7 @@ import { deleteOnline, writeOnline } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { createId } from '../../utils/createId';
 import { formatDuration } from '../../utils/dateTime';
-import { OfflineNotice } from './OfflineNotice';
+import { OnlineSubmitFooter } from '../shared/OnlineSubmitFooter';
 
 const DURATION_LIMITS = { min: 5, max: 600, step: 15 };
 const DEFAULT_DURATION_MIN = 90;
@@ -112,7 +109,6 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
         }
       />
       <ScreenScrollView>
-        <OfflineNotice />
         <FormTextField control={control} name="name" label="Name" placeholder="What clients book" />
         {isNew && (
           <ChipRow>
@@ -145,10 +141,12 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
           </AppText>
         </Card>
       </ScreenScrollView>
-      <ScreenFooter>
-        {!!errorMessage && <InlineMessage message={errorMessage} />}
-        <ActionButton label="Save service" isLoading={isSubmitting} onPress={submit} />
-      </ScreenFooter>
+      <OnlineSubmitFooter
+        label="Save service"
+        isSubmitting={isSubmitting}
+        errorMessage={errorMessage}
+        onSubmit={submit}
+      />
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { EyeIllustration } from '../../components/lashes/EyeIllustration';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { radii, spacing } from '../../config/theme';
+import { radii } from '../../config/theme';
 import { useStudioSetup } from '../../hooks/useStudioSetup';
 import { OfflineNotice } from './OfflineNotice';
 import { ServiceList } from './ServiceList';
@@ -47,17 +47,11 @@ export function SetupChecklist() {
       <ScreenScrollView>
         <OfflineNotice />
         <EyeIllustration hasBrow={false} style={styles.illustration} />
-        <View style={styles.introduction}>
-          <AppText variant="title" role="heading">
-            Let new clients{' '}
-            <AppText variant="title" font="displayItalic" color="accent">
-              find you
-            </AppText>
-          </AppText>
-          <AppText color="textSecondary">
-            One link where they browse styles, try lashes on their own eyes and book.
-          </AppText>
-        </View>
+        <ScreenIntroduction
+          title="Let new clients"
+          emphasis="find you"
+          message="One link where they browse styles, try lashes on their own eyes and book."
+        />
         <ListCard>
           {steps.map(({ isDone, title, subtitle, icon, onPress }) => (
             <ListRow
@@ -86,5 +80,4 @@ export function SetupChecklist() {
 
 const styles = StyleSheet.create({
   illustration: { width: '100%', aspectRatio: 2.4, borderRadius: radii.hero, overflow: 'hidden' },
-  introduction: { gap: spacing.xs },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -47,10 +48,15 @@ function LookOption({ look, isSelected, isDisabled, onToggle }: LookOptionProps)
     >
       <MediaImage mediaId={look.renderMediaId} style={styles.image} />
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {name}
         </AppText>
-        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {ownerName}
         </AppText>
       </View>
@@ -70,6 +76,7 @@ export function ShowcasePickerSheet({
   onAdd,
   onClose,
 }: ShowcasePickerSheetProps) {
+  const navigation = useNavigation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const isFull = selectedIds.length >= maxSelectionCount;
 
@@ -88,6 +95,11 @@ export function ShowcasePickerSheet({
     if (await onAdd(selectedIds)) closeSheet();
   }
 
+  function openCapture() {
+    closeSheet();
+    navigation.navigate('Capture');
+  }
+
   if (looks.length === 0) {
     return (
       <BottomSheet isVisible={isVisible} title="Add to showcase" onClose={closeSheet}>
@@ -95,6 +107,7 @@ export function ShowcasePickerSheet({
           icon="image-multiple-outline"
           title="No looks to add"
           message="Try a style on a photo and save the look. It will appear here."
+          action={{ label: 'New analysis', icon: 'camera-outline', onPress: openCapture }}
         />
       </BottomSheet>
     );

@@ -8,6 +8,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ScalePressable } from '../../components/ScalePressable';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useRecords, useStyles } from '../../hooks/useStore';
 import type { Studio } from '../../types/api.generated';
@@ -22,6 +23,7 @@ interface ShowcaseSectionProps {
 
 export function ShowcaseSection({ studio }: ShowcaseSectionProps) {
   const looks = useRecords('looks');
+  const isLargeText = useIsLargeText();
   const lashStyles = useStyles();
   const { isSaving, addLooks, removeLook, moveLookToFront } = useShowcase(studio);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -46,7 +48,7 @@ export function ShowcaseSection({ studio }: ShowcaseSectionProps) {
             accessibilityLabel={`Options for ${name}`}
             disabled={isSaving}
             onPress={() => setMenu({ lookId, name, isVisible: true })}
-            style={styles.tile}
+            style={[styles.tile, isLargeText && styles.fullWidth]}
           >
             <MediaImage mediaId={mediaId} style={styles.image} />
             <View style={styles.caption}>
@@ -110,6 +112,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  fullWidth: { width: '100%' },
   image: { width: '100%', aspectRatio: LOOK_ASPECT_RATIO },
   caption: {
     minHeight: sizes.chip,

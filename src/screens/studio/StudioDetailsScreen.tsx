@@ -3,18 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { object, string } from 'yup';
-import { ActionButton } from '../../components/ActionButton';
 import { FormTextField } from '../../components/FormTextField';
-import { InlineMessage } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showToast } from '../../components/ToastBanner';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useStudio, useUser } from '../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { OfflineNotice } from './OfflineNotice';
+import { OnlineSubmitFooter } from '../shared/OnlineSubmitFooter';
 import { slugSchema, suggestSlug } from './slug';
 import { SlugField } from './SlugField';
 import { useSaveStudio } from './useSaveStudio';
@@ -75,7 +72,6 @@ export function StudioDetailsScreen() {
     <Screen>
       <ScreenHeader title="Studio details" />
       <ScreenScrollView>
-        <OfflineNotice />
         <FormTextField
           control={control}
           name="displayName"
@@ -113,14 +109,12 @@ export function StudioDetailsScreen() {
           multiline
         />
       </ScreenScrollView>
-      <ScreenFooter>
-        {!!errorMessage && <InlineMessage message={errorMessage} />}
-        <ActionButton
-          label={studio ? 'Save details' : 'Publish my page'}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      </ScreenFooter>
+      <OnlineSubmitFooter
+        label={studio ? 'Save details' : 'Publish my page'}
+        isSubmitting={isSubmitting}
+        errorMessage={errorMessage}
+        onSubmit={submit}
+      />
     </Screen>
   );
 }

@@ -17,6 +17,9 @@ interface StudioLinkCardProps {
   studio: Studio;
 }
 
+/** A longer name is set in the smaller display size. */
+const MAX_TITLE_LENGTH = 24;
+
 export function StudioLinkCard({ studio: { displayName, url } }: StudioLinkCardProps) {
   const { sharing } = useDeviceServices();
   const shareStudio = useShareStudio();
@@ -32,10 +35,19 @@ export function StudioLinkCard({ studio: { displayName, url } }: StudioLinkCardP
     <Card style={styles.card}>
       <GradientFill gradient="illustration" />
       <View style={styles.texts}>
-        <AppText variant="title" color="onAccent" numberOfLines={3}>
+        <AppText
+          variant={displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          color="onAccent"
+        >
           {displayName}
         </AppText>
-        <AppText variant="label" font="medium" color="onIllustration" selectable>
+        <AppText
+          variant="label"
+          font="medium"
+          color="onIllustration"
+          maxFontSizeMultiplier={1.4}
+          selectable
+        >
           {url.replace(/^https?:\/\//, '')}
         </AppText>
       </View>

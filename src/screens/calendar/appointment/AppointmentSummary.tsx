@@ -5,6 +5,7 @@ import { DateBadge } from '../../../components/DateBadge';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { StatusLabel } from '../../../components/StatusLabel';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { spacing } from '../../../config/theme';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import type { Appointment, Client } from '../../../types/api.generated';
@@ -30,6 +31,7 @@ export function AppointmentSummary({ appointment, client }: AppointmentSummaryPr
   const { start, serviceName, priceText, status, source } = appointment;
   const date = getLocalDate(start, timeZone);
   const duration = formatDuration(getDurationMinutes(appointment));
+  const separator = useIsLargeText() ? '\n' : ', ';
   const origin = source === 'studio' ? 'Booked on your studio page' : 'Booked by you';
 
   return (
@@ -46,7 +48,9 @@ export function AppointmentSummary({ appointment, client }: AppointmentSummaryPr
       <ListCard>
         <ListRow
           leading={<DateBadge date={date} />}
-          title={`${formatRelativeDay(start, timeZone)}, ${formatTimeRange(appointment, timeZone)}`}
+          title={
+            formatRelativeDay(start, timeZone) + separator + formatTimeRange(appointment, timeZone)
+          }
           subtitle={`${duration} · ${formatTimeZoneCity(timeZone)} time`}
         />
         {client ? (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors, radii, spacing } from '../../../config/theme';
 import { useRecords } from '../../../hooks/useStore';
 import { useTimeZone } from '../../../hooks/useTimeZone';
@@ -21,6 +22,7 @@ const REFILL_NAME_PATTERN = /fill|top.?up/i;
 export function RefillSection({ appointment }: RefillSectionProps) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
+  const isLargeText = useIsLargeText();
   const refillService = useRecords('services').find(({ name }) => REFILL_NAME_PATTERN.test(name));
   const isRefill = REFILL_NAME_PATTERN.test(appointment.serviceName);
   const options = REFILL_WEEK_COUNTS.map((weekCount) => ({
@@ -41,13 +43,13 @@ export function RefillSection({ appointment }: RefillSectionProps) {
   return (
     <View>
       <SectionHeader title="Book a refill" />
-      <View style={styles.options}>
+      <View style={[styles.options, !isLargeText && styles.row]}>
         {options.map(({ weekCount, date }) => (
           <ScalePressable
             key={date}
             accessibilityLabel={`Refill in ${weekCount} weeks, ${formatDate(date)}`}
             onPress={() => openBooking(date)}
-            style={styles.option}
+            style={[styles.option, !isLargeText && styles.expanded]}
           >
             <AppText font="semiBold">In {weekCount} weeks</AppText>
             <AppText variant="small" color="textSecondary">
@@ -61,9 +63,10 @@ export function RefillSection({ appointment }: RefillSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.sm },
+  options: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  expanded: { flex: 1 },
   option: {
-    flex: 1,
     alignItems: 'center',
     padding: spacing.md,
     borderRadius: radii.card,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -6,6 +7,7 @@ import { useRecords } from '../../../hooks/useStore';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import type { Appointment, LashMap, Look } from '../../../types/api.generated';
 import { formatRelativeDay } from '../../../utils/dateTime';
+import { LookThumbnail, MapThumbnail } from '../../booking/SetThumbnails';
 import { useAppointmentRequests } from '../useAppointmentRequests';
 
 interface SetChooserProps {
@@ -15,10 +17,7 @@ interface SetChooserProps {
   onLeave(): void;
 }
 
-const KINDS = {
-  lookId: { label: 'Look', icon: 'eye-outline' },
-  mapId: { label: 'Map', icon: 'vector-curve' },
-} as const;
+const FIELD_LABELS = { lookId: 'Look', mapId: 'Map' };
 
 /** Lists the client's looks and maps. Pressing one attaches it; pressing it again detaches it. */
 export function SetChooser({ appointment, clientId, onLeave }: SetChooserProps) {
@@ -28,13 +27,17 @@ export function SetChooser({ appointment, clientId, onLeave }: SetChooserProps) 
   const looks = useRecords('looks').filter((look) => look.clientId === clientId);
   const maps = useRecords('maps').filter((map) => map.clientId === clientId);
 
-  function renderChoice({ id, name, updatedAt }: Look | LashMap, field: keyof typeof KINDS) {
-    const { label, icon } = KINDS[field];
+  function renderChoice(
+    { id, name, updatedAt }: Look | LashMap,
+    field: keyof typeof FIELD_LABELS,
+    thumbnail: ReactNode,
+  ) {
+    const label = FIELD_LABELS[field];
     const isAttached = appointment[field] === id;
     return (
       <ListRow
         key={id}
-        icon={icon}
+        leading={thumbnail}
         title={name || label}
         subtitle={`${label} · ${isAttached ? 'Chosen' : formatRelativeDay(updatedAt, timeZone)}`}
         trailing={isAttached ? <Icon name="check-circle" color="accent" /> : null}
@@ -57,11 +60,11 @@ export function SetChooser({ appointment, clientId, onLeave }: SetChooserProps) 
   return (
     <>
       <ListCard>
-        {looks.map((look) => renderChoice(look, 'lookId'))}
+        {looks.map((look) => renderChoice(look, 'lookId', <LookThumbnail look={look} />))}
         <ListRow icon="plus" title="New look from a photo" onPress={() => openScreen('Capture')} />
       </ListCard>
       <ListCard>
-        {maps.map((map) => renderChoice(map, 'mapId'))}
+        {maps.map((map) => renderChoice(map, 'mapId', <MapThumbnail map={map} />))}
         <ListRow icon="plus" title="New map" onPress={() => openScreen('MapEditor')} />
       </ListCard>
     </>

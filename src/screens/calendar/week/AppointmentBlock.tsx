@@ -8,6 +8,7 @@ import { colors, sizes, type ColorName } from '../../../config/theme';
 import { useRecord } from '../../../hooks/useStore';
 import type { Appointment, AppointmentStatus } from '../../../types/api.generated';
 import { describeAppointment, getClientName, hasFailedEmail } from '../../../utils/appointments';
+import { BLOCK_RADIUS } from './gridMetrics';
 
 interface AppointmentBlockProps {
   appointment: Appointment;
@@ -82,7 +83,7 @@ export const blockStyles = StyleSheet.create({
     marginHorizontal: 1,
     paddingTop: 5,
     paddingHorizontal: 1,
-    borderRadius: 10,
+    borderRadius: BLOCK_RADIUS,
     overflow: 'hidden',
   },
 });

@@ -5,7 +5,7 @@ import { colors } from '../../../config/theme';
 import { convertMinutesToTime, formatDate } from '../../../utils/dateTime';
 import { AppointmentBlock, blockStyles } from './AppointmentBlock';
 import { ClosedHours } from './ClosedHours';
-import { getRangeFrame } from './gridMetrics';
+import { BLOCK_RADIUS, getRangeFrame } from './gridMetrics';
 import {
   clipRanges,
   type DayLayout,
@@ -111,7 +111,7 @@ export function DayColumn({
 const styles = StyleSheet.create({
   column: { flex: 1 },
   positioned: { position: 'absolute', left: 0, right: 0 },
-  pressed: { borderRadius: 10, backgroundColor: colors.accentMuted },
+  pressed: { borderRadius: BLOCK_RADIUS, backgroundColor: colors.accentMuted },
   busy: { backgroundColor: colors.surfaceRaised },
   nowLine: {
     height: 2,

@@ -5,6 +5,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { StatusLabel } from '../../../components/StatusLabel';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors, radii, spacing } from '../../../config/theme';
 import { useRecord } from '../../../hooks/useStore';
 import { useTimeZone } from '../../../hooks/useTimeZone';
@@ -27,6 +28,7 @@ export function RequestCard({ request, requests }: RequestCardProps) {
   const client = useRecord('clients', request.clientId);
   const { isPending, changeAppointment } = useAppointmentRequests(request.id);
   const [isListVisible, setIsListVisible] = useState(false);
+  const isLargeText = useIsLargeText();
   const clientName = getClientName(client);
   const summary = `${formatDayAndTime(request.start, timeZone)} · ${request.serviceName}`;
   const otherCount = requests.length - 1;
@@ -44,7 +46,7 @@ export function RequestCard({ request, requests }: RequestCardProps) {
         onPress={openRequests}
         style={styles.summary}
       >
-        {client && <ClientAvatar client={client} />}
+        {client && !isLargeText && <ClientAvatar client={client} />}
         <View style={styles.texts}>
           <AppText font="semiBold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {clientName}
@@ -52,7 +54,7 @@ export function RequestCard({ request, requests }: RequestCardProps) {
           <AppText
             variant="caption"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >
             {summary}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { ScalePressable } from '../../../components/ScalePressable';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { sizes, spacing } from '../../../config/theme';
 import { useCalendarConnections } from '../../../hooks/useCalendars';
 import { useTimeZone } from '../../../hooks/useTimeZone';
@@ -29,22 +31,30 @@ export function SyncStatus() {
   const label = describeConnections(connections, useTimeZone());
   const isRevoked = connections?.google.status === 'revoked';
   const color = isRevoked ? 'warning' : 'textSecondary';
+  const openConnections = () => navigation.navigate('CalendarConnections');
 
+  if (useIsLargeText()) {
+    return (
+      <View style={styles.row}>
+        <IconButton
+          icon={isRevoked ? 'alert-outline' : 'calendar-sync-outline'}
+          variant="plain"
+          color={color}
+          accessibilityLabel={label}
+          onPress={openConnections}
+        />
+      </View>
+    );
+  }
   return (
     <ScalePressable
       accessibilityLabel={label}
       pressedScale={0.98}
-      onPress={() => navigation.navigate('CalendarConnections')}
+      onPress={openConnections}
       style={styles.row}
     >
       <Icon name={isRevoked ? 'alert-outline' : 'sync'} size={14} color={color} />
-      <AppText
-        variant="caption"
-        color={color}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.label}
-      >
+      <AppText variant="caption" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </ScalePressable>

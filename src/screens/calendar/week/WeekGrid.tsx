@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, sizes, spacing } from '../../../config/theme';
@@ -9,17 +10,34 @@ import { type DayLayout, getVisibleRange, splitIntoHours } from './weekLayout';
 
 interface WeekGridProps extends Omit<DayColumnProps, 'day' | 'bounds'> {
   days: DayLayout[];
+  /** The grid scrolls to this minute of the day, unless it is outside the visible hours. */
+  shownMinute: number;
 }
+
+/** How much stays in view above shownMinute. */
+const LEAD_MINUTES = 120;
 
 /**
  * The Timeline of react-native-calendars places events in the phone's zone and cannot close
  * different hours on different days, so the grid under its week strip is our own.
  */
-export function WeekGrid({ days, ...columnProps }: WeekGridProps) {
+export function WeekGrid({ days, shownMinute, ...columnProps }: WeekGridProps) {
   const bounds = getVisibleRange(days);
   const refreshProps = usePullToRefresh();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const minutesAbove =
+    shownMinute < bounds.endMinute ? shownMinute - LEAD_MINUTES - bounds.startMinute : 0;
+  const scrollOffset = Math.max(0, Math.floor(minutesAbove / 60)) * HOUR_HEIGHT;
+
+  useEffect(() => {
+    if (isLaidOut) scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [isLaidOut, scrollOffset, shownMinute]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={() => setIsLaidOut(true)}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
       refreshControl={<RefreshControl {...refreshProps} tintColor={colors.accent} />}

@@ -1,6 +1,7 @@
 import type { MinuteRange } from './weekLayout';
 
 export const HOUR_HEIGHT = 51;
+export const BLOCK_RADIUS = 10;
 /** The hour labels, and the margin at the right. They leave 44 pt columns on a 360 pt screen. */
 export const GRID_INSETS = { left: 40, right: 8 };
 

@@ -1,6 +1,6 @@
 import type { Appointment, Availability, BusyBlock, Slot } from '../../../types/api.generated';
 import { sortByStart } from '../../../utils/appointments';
-import { convertTimeToMinutes, formatTime, getDayRange } from '../../../utils/dateTime';
+import { convertTimeToMinutes, getDayRange, getLocalMinute } from '../../../utils/dateTime';
 import { getOpenRanges, isTimeOff, type OpeningHours } from '../../../utils/openingHours';
 
 /** Wall-clock minutes after midnight. */
@@ -40,10 +40,9 @@ export function filterOverlapping<Range extends Slot>(ranges: readonly Range[], 
 export function createDayLayout(date: string, content: WeekContent): DayLayout {
   const { hours, appointments, busyBlocks, timeZone } = content;
   const day = getDayRange(date, timeZone);
-  const getMinute = (instant: string) => convertTimeToMinutes(formatTime(instant, timeZone));
   const clipToDay = ({ start, end }: Slot): MinuteRange => ({
-    startMinute: start <= day.start ? 0 : getMinute(start),
-    endMinute: end >= day.end ? MINUTES_PER_DAY : getMinute(end),
+    startMinute: start <= day.start ? 0 : getLocalMinute(start, timeZone),
+    endMinute: end >= day.end ? MINUTES_PER_DAY : getLocalMinute(end, timeZone),
   });
 
   return {
