@@ -1,11 +1,9 @@
 import { type InferType, mixed, object, string } from 'yup';
 import type { Role } from '../types/api.generated';
+import { emailSchema } from './emailSchema';
 import { collapseWhitespace } from './personNames';
 
-const email = string()
-  .trim()
-  .required('Enter your e-mail address.')
-  .email('Enter an e-mail address like name@example.com.');
+const email = emailSchema.required('Enter your e-mail address.');
 
 export const profileSchema = object({
   displayName: string()

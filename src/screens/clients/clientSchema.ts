@@ -1,28 +1,16 @@
 import { type InferType, object, string } from 'yup';
 import type { Client } from '../../types/api.generated';
+import { emailSchema } from '../../utils/emailSchema';
 import { collapseWhitespace } from '../../utils/personNames';
 import { getDialString } from './phoneNumbers';
 
 export const MAX_NAME_LENGTH = 80;
-
-/** The rule of the server's parseEmailAddress, so that an edit made offline is not refused later. */
-const EMAIL_ADDRESS_PATTERN =
-  /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.]+(\.[^\s@,;:<>()[\]"\\.]+)+$/;
 
 function createTextSchema(maxLength: number) {
   return string()
     .defined()
     .trim()
     .max(maxLength, `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.`);
-}
-
-/** A copied address can be "Name <address>" or a mailto: link, and hold invisible direction marks. */
-function removePastedMarkup(text: string): string {
-  return text
-    .replace(/\p{Cf}/gu, '')
-    .replace(/^[^<>]*<([^<>]+)>$/, '$1')
-    .replace(/^mailto:/i, '')
-    .trim();
 }
 
 export const clientSchema = object({
@@ -32,13 +20,7 @@ export const clientSchema = object({
     'Enter a phone number with at least 5 digits.',
     (phone) => phone === '' || getDialString(phone) !== '',
   ),
-  email: createTextSchema(254)
-    .transform(removePastedMarkup)
-    .lowercase()
-    .matches(EMAIL_ADDRESS_PATTERN, {
-      message: 'Enter an e-mail address like name@example.com.',
-      excludeEmptyString: true,
-    }),
+  email: emailSchema,
   allergies: createTextSchema(500),
   patchTestDate: string().defined(),
   notes: createTextSchema(2000),
