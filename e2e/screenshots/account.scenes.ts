@@ -28,6 +28,31 @@ scene('expired session', async ({ page, artist, capture }) => {
   await capture('welcome-expired');
 });
 
+scene('unreadable storage', async ({ page, capture }) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new Error('The storage is unreadable');
+    };
+  });
+  await page.goto('/');
+  await getButton(page, 'Retry').waitFor();
+  await capture('crash');
+});
+
+scene('settings offline', async ({ page, context, artist, capture }) => {
+  await openApp(page, artist);
+  await context.setOffline(true);
+  await openScreen(page, 'ClientForm');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Priya Nair');
+  await getButton(page, 'Save client').click();
+  await getButton(page, 'Back').click();
+  await selectTab(page, 'Settings');
+  await getButton(page, /^Export everything/).click();
+  await capture('settings-offline');
+  await getButton(page, 'Sign out').click();
+  await capture('settings-sign-out-unsent');
+});
+
 scene('first Apple sign-in', async ({ page, capture }) => {
   await openApp(page);
   await getButton(page, 'Continue with Apple').click();

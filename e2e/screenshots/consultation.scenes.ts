@@ -6,6 +6,7 @@ import {
   getStepTab,
   publishDailyStudio,
 } from '../support/consultation';
+import { LONG_CLIENT_NAME } from './librarySample';
 import { scene } from './scene';
 
 scene('consultation', async ({ page, artist, capture }) => {
@@ -44,6 +45,21 @@ scene('consultation', async ({ page, artist, capture }) => {
   await getButton(page, 'Book this time').click();
   await getText(page, 'All booked').waitFor();
   await capture('consultation-7-complete');
+});
+
+scene('first consultation, offline', async ({ page, context, artist, capture }) => {
+  await openApp(page, artist);
+  await setCameraPhoto(page, await loadPortrait());
+  await context.setOffline(true);
+  await openScreen(page, 'Consultation');
+  await capture('consultation-no-clients');
+  await page.getByRole('textbox', { name: 'Search or add a client' }).fill(LONG_CLIENT_NAME);
+  await getButton(page, /^Add “/).click();
+  await capture('consultation-long-name');
+  await getButton(page, 'Next: photo').click();
+  await getButton(page, 'Take photo').click();
+  await getText(page, 'Needs a connection.').waitFor();
+  await capture('consultation-offline');
 });
 
 scene('consultation from the studio page', async ({ page, artist, capture }) => {

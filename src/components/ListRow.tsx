@@ -49,7 +49,7 @@ export function ListRow({
         <AppText
           font="semiBold"
           color={isDestructive ? 'danger' : 'textPrimary'}
-          numberOfLines={isLargeText ? undefined : 2}
+          numberOfLines={isLargeText ? undefined : 3}
         >
           {title}
         </AppText>

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '../../components/ActionButton';
-import { NoticeBanner } from '../../components/NoticeBanner';
+import { InlineMessage } from '../../components/InlineMessage';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { type Profile, profileSchema } from '../../utils/accountSchemas';
 import { ProfileFields } from './ProfileFields';
@@ -21,7 +21,7 @@ export function AppleProfileForm({ displayName = '', onSubmit }: AppleProfileFor
   return (
     <>
       <ProfileFields control={form.control} onSubmit={submit} />
-      {!!errorMessage && <NoticeBanner tone="danger" message={errorMessage} />}
+      {!!errorMessage && <InlineMessage message={errorMessage} />}
       <ActionButton label="Get started" isLoading={isSubmitting} onPress={submit} />
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { NoticeBanner } from '../../components/NoticeBanner';
+import { InlineMessage } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -35,7 +35,7 @@ export function AuthForm(props: AuthFormProps) {
         {children}
       </ScreenScrollView>
       <ScreenFooter>
-        {!!errorMessage && <NoticeBanner tone="danger" message={errorMessage} />}
+        {!!errorMessage && <InlineMessage message={errorMessage} />}
         <ActionButton label={submitLabel} isLoading={isSubmitting} onPress={submit} />
       </ScreenFooter>
     </Screen>

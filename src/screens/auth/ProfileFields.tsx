@@ -1,8 +1,8 @@
 import type { Control } from 'react-hook-form';
 import { FormTextField } from '../../components/FormTextField';
-import { RolePicker } from '../../components/RolePicker';
 import type { Profile } from '../../utils/accountSchemas';
 import { NAME_INPUT_PROPS } from './inputProps';
+import { RolePicker } from './RolePicker';
 
 interface ProfileFieldsProps {
   control: Control<Profile>;

@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '../../components/ActionButton';
 import { FormTextField } from '../../components/FormTextField';
-import { RolePicker } from '../../components/RolePicker';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useApi } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -17,6 +16,7 @@ import {
   NEXT_KEY_PROPS,
   PASSWORD_INPUT_PROPS,
 } from './inputProps';
+import { RolePicker } from './RolePicker';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const api = useApi();

@@ -68,6 +68,7 @@ describe('signing up', () => {
     await pressControl('My own lashes');
     await pressControl('Get started');
 
+    await screen.findByLabelText('Settings');
     expect(api.state.user).toMatchObject({ displayName: 'Isla', role: 'diy' });
   });
 });

@@ -17,6 +17,7 @@ import { useAppSelector, useRecord } from '../../hooks/useStore';
 import { selectHasAllRecords } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { CacheGate } from '../shared/CacheGate';
+import { ClientDetailSkeleton } from './ClientDetailSkeleton';
 import { ClientHeader } from './ClientHeader';
 import { ClientOverview } from './ClientOverview';
 import { ClientSection } from './ClientSection';
@@ -119,7 +120,7 @@ function ClientDetail({ navigation, route }: ScreenProps<'ClientDetail'>) {
 export function ClientDetailScreen(props: ScreenProps<'ClientDetail'>) {
   return (
     <Screen>
-      <CacheGate>
+      <CacheGate skeleton={<ClientDetailSkeleton />}>
         <ClientDetail {...props} />
       </CacheGate>
     </Screen>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -26,6 +27,7 @@ function describeClient(client: Client, appointments: Appointment[], timeZone: s
 export function ClientRow({ client, onPress }: ClientRowProps) {
   const appointments = useAppSelector((state) => selectClientAppointments(state, client.id));
   const subtitle = describeClient(client, appointments, useTimeZone());
+  const isLargeText = useIsLargeText();
   const isAllergic = hasAllergies(client);
   return (
     <View style={styles.card}>
@@ -33,11 +35,11 @@ export function ClientRow({ client, onPress }: ClientRowProps) {
         title={client.name}
         subtitle={subtitle}
         accessibilityLabel={`${client.name}, ${subtitle}${isAllergic ? ', has allergies' : ''}`}
-        leading={<ClientAvatar client={client} />}
+        leading={!isLargeText && <ClientAvatar client={client} />}
         trailing={
           <>
             {isAllergic && <Icon name="alert-outline" size={18} color="warning" />}
-            <Icon name="chevron-right" color="textTertiary" />
+            {!isLargeText && <Icon name="chevron-right" color="textTertiary" />}
           </>
         }
         onPress={onPress}

@@ -8,7 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { TabHeader } from '../../components/TabHeader';
 import { useBottomClearance } from '../../components/useBottomClearance';
-import { sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { TabScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/formatCount';
@@ -17,6 +17,17 @@ import { ClientRow } from './ClientRow';
 import { useClientSearch } from './useClientSearch';
 
 const SKELETON_ROW_KEYS = [1, 2, 3, 4, 5];
+
+function ClientListSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <SkeletonBlock height={48} radius={radii.field} />
+      {SKELETON_ROW_KEYS.map((key) => (
+        <SkeletonBlock key={key} height={68} />
+      ))}
+    </View>
+  );
+}
 
 export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
   const { query, setQuery, matchingClients, clientCount } = useClientSearch();
@@ -40,9 +51,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
       {clientCount === 0 ? (
         <ScreenScrollView>
           <FirstSyncGate
-            skeleton={SKELETON_ROW_KEYS.map((key) => (
-              <SkeletonBlock key={key} height={64} />
-            ))}
+            skeleton={<ClientListSkeleton />}
             errorDetail="Your clients haven't loaded yet."
           >
             <EmptyState
@@ -90,5 +99,6 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { gap: spacing.sm },
   search: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
 });

@@ -24,11 +24,16 @@ export function ProfileSummary({ user, onPress }: ProfileSummaryProps) {
       onPress={onPress}
       style={styles.card}
     >
-      {!isLargeText && <Avatar name={user.displayName} size={64} />}
+      {!isLargeText && <Avatar name={user.displayName} size={56} />}
       <View style={styles.texts}>
         <AppText variant="heading">{user.displayName}</AppText>
         {!!user.email && (
-          <AppText variant="small" color="textSecondary">
+          <AppText
+            variant="small"
+            color="textSecondary"
+            numberOfLines={isLargeText ? undefined : 1}
+            ellipsizeMode="middle"
+          >
             {user.email}
           </AppText>
         )}
@@ -45,7 +50,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

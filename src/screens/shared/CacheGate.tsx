@@ -8,11 +8,19 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { synchronizeRecords } from '../../store';
 
 interface CacheGateProps {
+  skeleton?: ReactNode;
   children: ReactNode;
 }
 
+const DEFAULT_SKELETON = (
+  <>
+    <SkeletonBlock height={68} />
+    <SkeletonBlock height={240} />
+  </>
+);
+
 /** Holds a screen back after a cold start, while unread looks and maps would seem deleted. */
-export function CacheGate({ children }: CacheGateProps) {
+export function CacheGate({ skeleton = DEFAULT_SKELETON, children }: CacheGateProps) {
   const dispatch = useAppDispatch();
   const isCacheLoaded = useAppSelector(({ sync }) => sync.isCacheLoaded);
   const syncError = useAppSelector(({ sync }) => sync.syncError);
@@ -24,10 +32,7 @@ export function CacheGate({ children }: CacheGateProps) {
       {syncError ? (
         <ErrorState message={syncError} onRetry={() => dispatch(synchronizeRecords())} />
       ) : (
-        <View style={styles.skeleton}>
-          <SkeletonBlock height={68} />
-          <SkeletonBlock height={240} />
-        </View>
+        <View style={styles.skeleton}>{skeleton}</View>
       )}
     </>
   );

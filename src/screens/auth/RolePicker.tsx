@@ -6,15 +6,15 @@ import {
   useController,
 } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../config/theme';
-import type { Role } from '../types/api.generated';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { InlineMessage } from './InlineMessage';
-import { EyeIllustration, ILLUSTRATION_DESIGN } from './lashes/EyeIllustration';
-import { ZoneDiagram } from './lashes/ZoneDiagram';
-import { ScalePressable } from './ScalePressable';
-import { useIsLargeText } from './useIsLargeText';
+import { colors, radii, spacing } from '../../config/theme';
+import type { Role } from '../../types/api.generated';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { InlineMessage } from '../../components/InlineMessage';
+import { EyeIllustration, ILLUSTRATION_DESIGN } from '../../components/lashes/EyeIllustration';
+import { ZoneDiagram } from '../../components/lashes/ZoneDiagram';
+import { ScalePressable } from '../../components/ScalePressable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 
 interface RolePickerProps<Values extends FieldValues> {
   control: Control<Values>;
