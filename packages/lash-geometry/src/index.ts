@@ -7,7 +7,13 @@ export {
   IDENTITY_TRANSFORMS,
   transformEye,
 } from './eyes';
-export { buildEyeLashes, buildLashes, DEFAULT_SEED, getEyeZones } from './lashes/buildLashes';
+export {
+  buildEyeLashes,
+  buildLashes,
+  DEFAULT_SEED,
+  getEyeZones,
+  transformLashes,
+} from './lashes/buildLashes';
 export type { LashOptions } from './lashes/buildLashes';
 export { buildCurlProfilePath } from './lashes/curls';
 export { expandToAspectRatio, getBounds } from './math';

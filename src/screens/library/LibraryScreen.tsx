@@ -31,6 +31,9 @@ const SECTIONS: { section: LibrarySection; label: string; icon?: IconName }[] = 
 /** A record added at the top should appear, not be scrolled out of view. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** About one card beyond each edge. */
+const DRAW_DISTANCE = 200;
+
 const renderItem = ({ item }: { item: LibraryItem }) => <LibraryRow {...item} />;
 const getItemKey = ({ record }: LibraryItem) => record.id;
 const getItemType = ({ collection }: LibraryItem) => collection;
@@ -97,6 +100,7 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>) 
           renderItem={renderItem}
           keyExtractor={getItemKey}
           getItemType={getItemType}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,26 +1,18 @@
 import {
-  buildEyeLashes,
   getBounds,
   getLidCenter,
   getPixelsPerMm,
-  type Eye,
   type EyeTransforms,
-  type LashDesign,
   type Rect,
 } from '@lashline/lash-geometry';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { ShapeGroups } from '../../components/lashes/ShapeGroups';
 import { SvgLayer } from '../../components/lashes/SvgLayer';
 import { SelectionFrame } from './SelectionFrame';
+import type { DrawnEye } from './useDrawnEyes';
 
-interface LashLayerProps {
-  eye: Eye;
-  design: LashDesign;
-  seed: number;
-  headRoll: number;
-  isMirrored: boolean;
+interface LashLayerProps extends DrawnEye {
   isFramed: boolean;
   liveTransform: SharedValue<EyeTransforms>;
   /** The part of the photo that the parent shows, in photo pixels. */
@@ -36,13 +28,8 @@ const LASH_REACH_MM = 20;
 
 /** One eye's lashes in their own view, which a gesture transforms without drawing them again. */
 export function LashLayer(props: LashLayerProps) {
-  const { eye, design, seed, headRoll, isMirrored, isFramed } = props;
-  const { liveTransform, crop, zoom, rasterScale } = props;
+  const { eye, lashes, isFramed, liveTransform, crop, zoom, rasterScale } = props;
   const { side } = eye;
-  const groups = useMemo(
-    () => [buildEyeLashes({ eye, design, seed, headRoll, isMirrored })],
-    [eye, design, seed, headRoll, isMirrored],
-  );
   const transformStyle = useAnimatedStyle(() => {
     const { x, y, scale, rotation } = liveTransform.value[side];
     return {
@@ -71,7 +58,7 @@ export function LashLayer(props: LashLayerProps) {
   return (
     <Animated.View testID={`lashes-${side}`} style={[styles.layer, frame, transformStyle]}>
       <SvgLayer viewBox={viewBox}>
-        <ShapeGroups groups={groups} />
+        <ShapeGroups groups={[lashes]} />
         {isFramed && <SelectionFrame eye={eye} pixelsPerPoint={1 / (zoom * rasterScale)} />}
       </SvgLayer>
     </Animated.View>

@@ -1,4 +1,4 @@
-import { getHeadRoll, type Size } from '@lashline/lash-geometry';
+import { type Size } from '@lashline/lash-geometry';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -10,11 +10,13 @@ import { radii, sizes, spacing } from '../../config/theme';
 import type { AdjustmentTarget } from './adjustment';
 import { getFramingCrop, type Framing } from './framing';
 import { LashLayer } from './LashLayer';
+import type { DrawnEye } from './useDrawnEyes';
 import { useFitGesture } from './useFitGesture';
 import type { TryOnSession } from './useTryOnSession';
 
 interface PhotoStageProps {
   session: TryOnSession;
+  drawnEyes: DrawnEye[];
   uri: string;
   size: Size;
   framing: Framing;
@@ -24,8 +26,8 @@ interface PhotoStageProps {
 
 /** The photo with its lashes: fitted by gestures, or split by the before-and-after slider. */
 export function PhotoStage(props: PhotoStageProps) {
-  const { session, uri, size, framing, target, isComparing } = props;
-  const { photo, seed, selection, changeState } = session;
+  const { session, drawnEyes, uri, size, framing, target, isComparing } = props;
+  const { photo, selection, changeState } = session;
   const { eyes, source, transform } = session.state;
   const crop = getFramingCrop(framing, eyes, selection, photo, size);
   const zoom = size.width / crop.width;
@@ -40,14 +42,11 @@ export function PhotoStage(props: PhotoStageProps) {
     onEnd: (nextTransform) => changeState({ transform: nextTransform }),
   });
 
-  const lashes = eyes.map((eye) => (
+  const layers = drawnEyes.map(({ eye, lashes }) => (
     <LashLayer
       key={eye.side}
       eye={eye}
-      design={source.design}
-      seed={seed}
-      headRoll={getHeadRoll(eyes)}
-      isMirrored={transform[eye.side].mirror}
+      lashes={lashes}
       isFramed={selection === eye.side && framing.level !== 'eye' && !isComparing}
       liveTransform={liveTransform}
       crop={crop}
@@ -62,7 +61,7 @@ export function PhotoStage(props: PhotoStageProps) {
       {isComparing ? (
         <BeforeAfterSlider
           before={null}
-          after={lashes}
+          after={layers}
           afterLabel={source.name}
           style={StyleSheet.absoluteFill}
           labelRowStyle={styles.compareLabels}
@@ -76,7 +75,7 @@ export function PhotoStage(props: PhotoStageProps) {
             collapsable={false}
             style={StyleSheet.absoluteFill}
           >
-            {lashes}
+            {layers}
           </View>
         </GestureDetector>
       )}

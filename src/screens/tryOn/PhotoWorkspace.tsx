@@ -23,6 +23,7 @@ import { PhotoStage } from './PhotoStage';
 import { StageBackdrop } from './StageBackdrop';
 import { StageTools, type EditorMode } from './StageTools';
 import { CAROUSEL_HEIGHT, StyleCarousel } from './StyleCarousel';
+import { useDrawnEyes } from './useDrawnEyes';
 import type { TryOnSession } from './useTryOnSession';
 
 interface PhotoWorkspaceProps {
@@ -36,6 +37,7 @@ export function PhotoWorkspace({ session, primaryAction, onOpenMenu }: PhotoWork
   const { photo, photoMedia, state, initialState, isFittedByHand, selection } = session;
   const { eyes, source, transform } = state;
   const { uri } = photoMedia;
+  const drawnEyes = useDrawnEyes(session);
   const playHaptic = useContext(HapticsContext);
   const [stageSize, setStageSize] = useState<Size>();
   const [mode, setMode] = useState<EditorMode>('styles');
@@ -89,10 +91,11 @@ export function PhotoWorkspace({ session, primaryAction, onOpenMenu }: PhotoWork
   return (
     <>
       <View testID="try-on-stage" style={styles.stage} onLayout={handleStageLayout}>
-        <StageBackdrop session={session} />
+        <StageBackdrop session={session} drawnEyes={drawnEyes} />
         {uri && stageSize && (
           <PhotoStage
             session={session}
+            drawnEyes={drawnEyes}
             uri={uri}
             size={stageSize}
             framing={framing}

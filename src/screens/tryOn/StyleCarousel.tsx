@@ -1,6 +1,6 @@
 import type { Eye, EyeTransforms, Size } from '@lashline/lash-geometry';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -13,29 +13,41 @@ import type { DesignSource } from '../../types/navigation';
 import { checkSameSource, includeSource, type StyleOption } from './styleOptions';
 import { StyleTile, THUMBNAIL_SIZE } from './StyleTile';
 
+interface ThumbnailPhoto {
+  uri: string;
+  photoSize: Size;
+  eyes: Eye[];
+  transform?: EyeTransforms;
+}
+
 interface StyleCarouselProps {
   styleOptions: StyleOption[];
   mapOptions: StyleOption[];
   initialSource: DesignSource;
   selectedSource: DesignSource;
   /** The person's own eyes. Without them the thumbnails show the vector eye. */
-  photo?: { uri: string; photoSize: Size; eyes: Eye[]; transform?: EyeTransforms };
+  photo?: ThumbnailPhoto;
   onSelect(source: DesignSource): void;
 }
 
 export const CAROUSEL_HEIGHT = 120;
 
-function Thumbnail({ design, photo }: { design: LashDesign } & Pick<StyleCarouselProps, 'photo'>) {
-  if (!photo) {
-    return (
-      <EyeIllustration design={design} hasBrow={false} detail="thumbnail" style={THUMBNAIL_SIZE} />
-    );
-  }
-  const aspectRatio = THUMBNAIL_SIZE.width / THUMBNAIL_SIZE.height;
+/** About one tile beyond each edge, since every thumbnail draws its own lashes. */
+const DRAW_DISTANCE = 120;
+
+function VectorThumbnail({ design }: { design: LashDesign }) {
   return (
-    <EyePhoto {...photo} design={design} side="left" detail="thumbnail" aspectRatio={aspectRatio} />
+    <EyeIllustration design={design} hasBrow={false} detail="thumbnail" style={THUMBNAIL_SIZE} />
   );
 }
+
+function PhotoThumbnail(props: ThumbnailPhoto & { design: LashDesign }) {
+  const aspectRatio = THUMBNAIL_SIZE.width / THUMBNAIL_SIZE.height;
+  return <EyePhoto {...props} side="left" detail="thumbnail" aspectRatio={aspectRatio} />;
+}
+
+const MemoizedVectorThumbnail = memo(VectorThumbnail);
+const MemoizedPhotoThumbnail = memo(PhotoThumbnail);
 
 /** The catalogue or, behind the leading button, the user's saved maps. */
 export function StyleCarousel(props: StyleCarouselProps) {
@@ -72,6 +84,7 @@ export function StyleCarousel(props: StyleCarouselProps) {
         <FlashList
           key={String(isMapList)}
           horizontal
+          drawDistance={DRAW_DISTANCE}
           data={options}
           keyExtractor={({ key }) => key}
           initialScrollIndex={selectedIndex > 1 ? selectedIndex - 1 : undefined}
@@ -83,7 +96,11 @@ export function StyleCarousel(props: StyleCarouselProps) {
               isSelected={index === selectedIndex}
               onPress={() => index !== selectedIndex && onSelect(item.source)}
             >
-              <Thumbnail design={item.source.design} photo={photo} />
+              {photo ? (
+                <MemoizedPhotoThumbnail {...photo} design={item.source.design} />
+              ) : (
+                <MemoizedVectorThumbnail design={item.source.design} />
+              )}
             </StyleTile>
           )}
         />

@@ -111,12 +111,17 @@ export function buildEyeLashes(options: EyeLashOptions): ShapeGroup {
   return { shapes: shapes.filter((shape) => shape.d), transform: lashLine.photoTransform };
 }
 
-function formatEyeTransform(eye: Eye, { x, y, scale, rotation }: EyeTransform): string {
+/** Moves, scales and turns the result of buildEyeLashes. Its shapes are reused. */
+export function transformLashes(
+  lashes: ShapeGroup,
+  eye: Eye,
+  { x, y, scale, rotation }: EyeTransform,
+): ShapeGroup {
   const pivot = getLidCenter(eye);
-  return (
+  const transform =
     `translate(${pivot.x + x} ${pivot.y + y}) rotate(${rotation}) scale(${scale}) ` +
-    `translate(${-pivot.x} ${-pivot.y})`
-  );
+    `translate(${-pivot.x} ${-pivot.y}) ${lashes.transform}`;
+  return { ...lashes, transform };
 }
 
 export interface LashOptions extends Pick<EyeLashOptions, 'design' | 'seed' | 'detail'> {
@@ -140,6 +145,6 @@ export function buildLashes(options: LashOptions): ShapeGroup[] {
         headRoll,
         isMirrored: eyeTransform.mirror,
       });
-      return { ...group, transform: `${formatEyeTransform(eye, eyeTransform)} ${group.transform}` };
+      return transformLashes(group, eye, eyeTransform);
     });
 }

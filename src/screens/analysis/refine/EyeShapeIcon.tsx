@@ -70,9 +70,14 @@ export function EyeShapeIcon({ eyeShape }: EyeShapeIconProps) {
           <Path d={opening} />
         </ClipPath>
       </Defs>
-      <G fill="none" strokeWidth={1.8} strokeLinecap="round" strokeLinejoin="round">
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {eyeTransforms.map((transform) => (
-          <G key={transform} transform={transform} stroke={colors.textSecondary}>
+          <G
+            key={transform}
+            transform={transform}
+            stroke={colors.textSecondary}
+            strokeWidth={1.8 * eyeTransforms.length}
+          >
             <G clipPath={`url(#${clipId})`}>
               <Circle r={8.5} fill={colors.borderInput} />
               <Circle r={3.5} fill={colors.background} stroke="none" />
