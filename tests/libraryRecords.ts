@@ -6,11 +6,12 @@ import { createId } from '../src/utils/createId';
 
 type StateHolder = Pick<InMemoryApi, 'state'>;
 
+export const PHOTO_SIZE = { width: 1200, height: 1600 };
+
 export function addPhoto(api: StateHolder, clientId: string | null = null): Photo {
   return api.state.addRecord('photos', {
     mediaId: createId(),
-    width: 1200,
-    height: 1600,
+    ...PHOTO_SIZE,
     clientId,
   });
 }

@@ -7,10 +7,9 @@ import { addFixedAnalysis } from '../dev/inMemoryApi/fixedAnalysis';
 import { createZones } from '../dev/inMemoryApi/fixedCatalogue';
 import type { TryOnParams } from '../src/screens/tryOn/useTryOnInputs';
 import type { Look } from '../src/types/api.generated';
-import { createId } from '../src/utils/createId';
+import { addLook, addPhoto, PHOTO_SIZE } from './libraryRecords';
 import { openScreen, pressControl, renderApp } from './renderApp';
 
-export const PHOTO_SIZE = { width: 1200, height: 1600 };
 const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 520 };
 const SAVED_TRANSFORM = {
   left: { ...IDENTITY_TRANSFORM, x: 12, scale: 1.2 },
@@ -20,7 +19,7 @@ const SAVED_TRANSFORM = {
 /** An artist's account with one photo. */
 export function createAccount() {
   const api = createInMemoryApi();
-  return { api, photo: api.state.addRecord('photos', { mediaId: createId(), ...PHOTO_SIZE }) };
+  return { api, photo: addPhoto(api) };
 }
 
 export type Account = ReturnType<typeof createAccount>;
@@ -38,32 +37,22 @@ export async function openEditor(
   await screen.findByLabelText(/^Photo with/);
 }
 
-export function openAnalysedPhoto(account: Account, services = createTestDeviceServices()) {
+export function openAnalyzedPhoto(account: Account, services = createTestDeviceServices()) {
   const analysis = addFixedAnalysis(account.api.state, account.photo);
   return openEditor(account, { analysisId: analysis.id }, services);
 }
 
-export function addMap({ api }: Account, lengthsMm: number[]) {
-  const zones = createZones(lengthsMm);
-  return api.state.addRecord('maps', {
-    name: 'My map',
-    eyeShape: 'almond',
-    method: 'extensions',
-    zones,
-  });
-}
-
-export function addLook({ api, photo }: Account, fields: Partial<Look> = {}): Look {
+/** Adds a look of the account's photo with its own drawing and a changed fit. */
+export function addDrawnLook({ api, photo }: Account, fields: Partial<Look> = {}): Look {
   const design = {
     zones: createZones([9, 12, 15]),
     rightEyeZones: null,
     texture: 'wet',
     method: 'extensions',
   } as const;
-  return api.state.addRecord('looks', {
+  return addLook(api, {
     name: 'Wedding',
     photoId: photo.id,
-    renderMediaId: createId(),
     transform: SAVED_TRANSFORM,
     drawing: { eyes: createDefaultEyes(PHOTO_SIZE), design, seed: 42 },
     ...fields,

@@ -23,7 +23,7 @@ async function openResult(page: Page, account: TestAccount, jpeg: Buffer, client
   await getText(page, 'Fine-tune').waitFor();
 }
 
-async function analysePortrait(account: TestAccount, portraitIndex: number) {
+async function analyzePortrait(account: TestAccount, portraitIndex: number) {
   const portrait = await loadPortrait(portraitIndex);
   const photo = await account.addPhoto(portrait);
   return { portrait, photo, eyes: (await account.analysePhoto(photo.id)).eyes };
@@ -70,7 +70,7 @@ async function lineUpEyes(page: Page, portrait: Buffer, eyes: Eye[]) {
 }
 
 scene('capture', async ({ page, diyUser, capture }) => {
-  const { portrait, eyes } = await analysePortrait(diyUser, 0);
+  const { portrait, eyes } = await analyzePortrait(diyUser, 0);
   await openApp(page, diyUser);
   await openScreen(page, 'Capture');
   await lineUpEyes(page, portrait, eyes);
@@ -140,15 +140,18 @@ scene('all styles', async ({ page, artist, capture }) => {
   await capture('all-styles-category');
   await getButton(page, /^Fox/).click();
   await capture('all-styles-details');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
+});
+
+scene('all styles that were never loaded, offline', async ({ page, diyUser, capture }) => {
+  await page.route('**/analyses/*/styles', (route) => route.abort());
+  await openResult(page, diyUser, await loadPortrait(2));
   await page.context().setOffline(true);
   await getButton(page, 'All styles').click();
   await capture('all-styles-offline');
 });
 
 scene('analysis of one eye', async ({ page, diyUser, capture }) => {
-  const { portrait, photo, eyes } = await analysePortrait(diyUser, 3);
+  const { portrait, photo, eyes } = await analyzePortrait(diyUser, 3);
   const closeUp = await cropImage(portrait, getEyeCrop(eyes.slice(0, 1), photo, 1.2));
   await openResult(page, diyUser, closeUp);
   await capture('analysis-result-one-eye');

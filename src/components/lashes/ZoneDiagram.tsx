@@ -108,7 +108,13 @@ export function ZoneDiagram({
       {variant === 'full' && (
         <View style={styles.corners}>
           {CORNER_NAMES[side].map((name) => (
-            <AppText key={name} variant="caption" font="medium" color="onIllustration">
+            <AppText
+              key={name}
+              variant="caption"
+              font="medium"
+              color="onIllustration"
+              maxFontSizeMultiplier={1.3}
+            >
               {name}
             </AppText>
           ))}

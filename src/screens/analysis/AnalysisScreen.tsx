@@ -3,6 +3,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { sizes, spacing } from '../../config/theme';
 import { useAppStore, useIsArtist, useRecord } from '../../hooks/useStore';
 import { deleteRecord, selectRecords } from '../../store';
@@ -18,6 +19,7 @@ export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
   const { photoId, analysisId, eyeSide, source: presetSource } = route.params;
   const store = useAppStore();
   const isArtist = useIsArtist();
+  const secondaryStyle = [styles.secondaryButton, useIsLargeText() && styles.growingButton];
   const clientId = useRecord('photos', photoId)?.clientId ?? undefined;
   useReleasePhotoOnLeave(photoId);
 
@@ -62,9 +64,9 @@ export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
               onPress={() =>
                 navigation.navigate('MapEditor', createMapEditorParams(analysis, source))
               }
-              style={styles.secondaryButton}
+              style={secondaryStyle}
             />
-            {isArtist && <SaveToClientButton analysis={analysis} style={styles.secondaryButton} />}
+            {isArtist && <SaveToClientButton analysis={analysis} style={secondaryStyle} />}
           </>
         )}
         onAnalyzed={tryOnPreset}
@@ -80,5 +82,6 @@ export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
 }
 
 const styles = StyleSheet.create({
-  secondaryButton: { minHeight: sizes.button, maxWidth: '50%', paddingHorizontal: spacing.md },
+  secondaryButton: { minHeight: sizes.button, paddingHorizontal: spacing.md },
+  growingButton: { flexGrow: 1 },
 });

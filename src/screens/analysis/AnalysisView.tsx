@@ -1,5 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { spacing } from '../../config/theme';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { useRecord } from '../../hooks/useStore';
 import type { Analysis } from '../../types/api.generated';
@@ -67,10 +69,15 @@ function PhotoAnalysis({
       analyzedPhoto={{ photo, image, eyes: analysis.eyes }}
       preferredStyleId={preferredStyleId}
       renderActions={(source) => (
-        <>
+        <View style={styles.actions}>
           {renderSecondaryActions?.(source, analysis)}
-          <ActionButton label={primaryLabel} isExpanded onPress={() => onDone(source, analysis)} />
-        </>
+          <ActionButton
+            label={primaryLabel}
+            isExpanded
+            onPress={() => onDone(source, analysis)}
+            style={styles.primaryButton}
+          />
+        </View>
       )}
       onRetake={onRetake}
       onChangeEyeSide={changeEyeSide}
@@ -78,3 +85,9 @@ function PhotoAnalysis({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the primary button moves under an artist's two others.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primaryButton: { minWidth: 84 },
+});

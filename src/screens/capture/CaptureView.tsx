@@ -71,7 +71,7 @@ export function CaptureView({ clientId, renderHeader, onDone }: CaptureViewProps
       async () => cameraRef.current?.takePhoto() ?? null,
       "The camera couldn't take the photo. Try again, or pick one.",
     );
-  const choosePhoto = () => submitPhoto(pickPhoto, "We couldn't open that photo. Try another.");
+  const choosePhoto = () => submitPhoto(pickPhoto, "Couldn't open that photo. Try another.");
 
   const flashButton = status === 'granted' && (
     <IconButton

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { EyePhoto } from '../../components/lashes/EyePhoto';
+import { EyePhoto, LOOK_ASPECT_RATIO } from '../../components/lashes/EyePhoto';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { useRecord, useStyle } from '../../hooks/useStore';
 import type { Analysis, Photo } from '../../types/api.generated';
@@ -12,24 +12,22 @@ interface AnalysisCardProps extends CardOptions {
   analysis: Analysis;
 }
 
-const PICTURE_ASPECT_RATIO = 1.5;
+interface EyesThumbnailProps {
+  photo: Photo;
+  eyes: Analysis['eyes'];
+  aspectRatio: number;
+}
+
+const SIDE_PICTURE_ASPECT_RATIO = 1.4;
 
 function getAnalysisTitle({ status, eyeShape }: Analysis): string {
   if (eyeShape) return `${EYE_SHAPE_LABELS[eyeShape]} eyes`;
   return status === 'pending' ? 'Analysing…' : 'No result';
 }
 
-function EyesThumbnail({ photo, eyes }: { photo: Photo; eyes: Analysis['eyes'] }) {
+function EyesThumbnail({ photo, eyes, aspectRatio }: EyesThumbnailProps) {
   const { uri } = useMediaUri(photo.mediaId, 'thumbnail');
-  return (
-    <EyePhoto
-      uri={uri ?? null}
-      photoSize={photo}
-      eyes={eyes}
-      aspectRatio={PICTURE_ASPECT_RATIO}
-      style={styles.picture}
-    />
-  );
+  return <EyePhoto uri={uri ?? null} photoSize={photo} eyes={eyes} aspectRatio={aspectRatio} />;
 }
 
 export function AnalysisCard({ analysis, ...options }: AnalysisCardProps) {
@@ -37,6 +35,7 @@ export function AnalysisCard({ analysis, ...options }: AnalysisCardProps) {
   const { id, photoId, eyes, recommendations } = analysis;
   const photo = useRecord('photos', photoId);
   const bestStyle = useStyle(recommendations[0]?.styleId);
+  const aspectRatio = useIsLargeText() ? LOOK_ASPECT_RATIO : SIDE_PICTURE_ASPECT_RATIO;
   return (
     <LibraryCard
       record={analysis}
@@ -45,9 +44,9 @@ export function AnalysisCard({ analysis, ...options }: AnalysisCardProps) {
       isHorizontal
       picture={
         photo && eyes.length > 0 ? (
-          <EyesThumbnail photo={photo} eyes={eyes} />
+          <EyesThumbnail photo={photo} eyes={eyes} aspectRatio={aspectRatio} />
         ) : (
-          <MediaImage mediaId={photo?.mediaId} style={styles.picture} />
+          <MediaImage mediaId={photo?.mediaId} style={{ aspectRatio }} />
         )
       }
       onPress={() => navigation.navigate('Analysis', { photoId, analysisId: id })}
@@ -55,7 +54,3 @@ export function AnalysisCard({ analysis, ...options }: AnalysisCardProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { width: 144, aspectRatio: PICTURE_ASPECT_RATIO, alignSelf: 'center' },
-});

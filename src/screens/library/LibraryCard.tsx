@@ -23,7 +23,7 @@ interface LibraryCardProps extends CardOptions {
   title: string;
   detail?: string;
   picture: ReactNode;
-  /** Puts the picture beside the text instead of above it. */
+  /** Puts the picture beside the text instead of above it, unless the text is large. */
   isHorizontal?: boolean;
   /** A 44 pt control in the bottom trailing corner. */
   accessory?: ReactNode;
@@ -44,6 +44,7 @@ export function LibraryCard({
 }: LibraryCardProps) {
   const isArtist = useIsArtist();
   const isLargeText = useIsLargeText();
+  const isSideBySide = isHorizontal && !isLargeText;
   const client = useRecord('clients', record.clientId);
   const day = formatRelativeDay(record.createdAt, useTimeZone());
   const ownerName = client?.name ?? (isArtist ? 'Mine' : undefined);
@@ -61,17 +62,17 @@ export function LibraryCard({
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') onDelete?.();
         }}
-        style={[styles.card, isHorizontal && styles.horizontal]}
+        style={[styles.card, isSideBySide && styles.horizontal]}
       >
-        {picture}
+        <View style={isSideBySide && styles.sidePicture}>{picture}</View>
         <View
           style={[
             styles.caption,
-            isHorizontal && styles.sideCaption,
+            isSideBySide && styles.sideCaption,
             !!accessory && styles.captionWithAccessory,
           ]}
         >
-          <AppText font="semiBold" numberOfLines={2}>
+          <AppText font="semiBold" numberOfLines={isLargeText ? 4 : 2}>
             {title}
           </AppText>
           {!!detail && (
@@ -88,7 +89,7 @@ export function LibraryCard({
               <AppText
                 variant="caption"
                 color="textSecondary"
-                numberOfLines={1}
+                numberOfLines={isLargeText ? undefined : 1}
                 style={styles.name}
               >
                 {shownName}
@@ -108,6 +109,7 @@ export function LibraryCard({
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden' },
   horizontal: { flexDirection: 'row' },
+  sidePicture: { width: '40%', justifyContent: 'center' },
   caption: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   sideCaption: { flex: 1, justifyContent: 'center' },
   captionWithAccessory: { paddingRight: sizes.touchTarget + spacing.xs },

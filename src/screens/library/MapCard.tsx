@@ -36,5 +36,5 @@ export function MapCard({ map, ...options }: MapCardProps) {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '40%', minHeight: 112 },
+  picture: { flexGrow: 1, minHeight: 112 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { spacing } from '../../config/theme';
 import type { LashMethod, Zone } from '../../types/api.generated';
 import { formatLengthRange } from '../../utils/lashDesign';
@@ -11,6 +12,7 @@ interface MapTotalsProps {
 }
 
 export function MapTotals({ zones, method }: MapTotalsProps) {
+  const isLargeText = useIsLargeText();
   const totalLengthMm = getTotalLengthMm(zones);
   const totals = [
     { label: `${ZONE_NOUNS[method]}s`, value: zones.length },
@@ -21,7 +23,12 @@ export function MapTotals({ zones, method }: MapTotalsProps) {
   return (
     <View style={styles.row}>
       {totals.map(({ label, value }) => (
-        <View key={label} accessible accessibilityLabel={`${label}: ${value}`} style={styles.total}>
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={`${label}: ${value}`}
+          style={[styles.total, isLargeText && styles.halfWidth]}
+        >
           <AppText font="semiBold">{value}</AppText>
           <AppText variant="caption" color="textSecondary">
             {label}
@@ -37,9 +44,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: 2,
   },
   total: { alignItems: 'center' },
+  halfWidth: { width: '50%', marginBottom: spacing.sm },
 });

@@ -84,7 +84,7 @@ export function PhotoWorkspace({ session, primaryAction, onOpenMenu }: PhotoWork
     if (mode === 'nudge' && leadingEye) return describeFit(leadingEye, transform[leadingEye.side]);
     if (mode === 'compare' || transform !== initialState.transform) return null;
     return framing.level === 'photo' && isFittedByHand
-      ? 'Drag and pinch the lashes onto the eyes'
+      ? 'Drag and pinch onto the eyes'
       : 'Drag, pinch or turn to fit';
   }
 

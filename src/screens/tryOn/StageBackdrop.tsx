@@ -1,10 +1,10 @@
 import { transformLashes } from '@lashline/lash-geometry';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { EyePhoto } from '../../components/lashes/EyePhoto';
 import { ShapeGroups } from '../../components/lashes/ShapeGroups';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
-import { colors } from '../../config/theme';
+import { colors, radii, sizes } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useStore';
 import { OFFLINE_MESSAGE } from '../../services/api/errors';
 import type { DrawnEye } from './useDrawnEyes';
@@ -41,11 +41,13 @@ export function StageBackdrop({ session, drawnEyes }: StageBackdropProps) {
       </View>
       <View style={styles.cover}>
         {hasFailed && (
-          <ErrorState
-            message={isOnline ? 'This photo could not be loaded.' : OFFLINE_MESSAGE}
-            detail={isOnline ? undefined : 'This photo is not on this phone yet.'}
-            onRetry={retry}
-          />
+          <ScrollView contentContainerStyle={styles.error}>
+            <ErrorState
+              message={isOnline ? "Couldn't load the photo." : OFFLINE_MESSAGE}
+              detail={isOnline ? undefined : "The photo isn't on this phone yet."}
+              onRetry={retry}
+            />
+          </ScrollView>
         )}
         {!uri && !hasFailed && <SkeletonBlock height="100%" radius={0} />}
       </View>
@@ -55,5 +57,7 @@ export function StageBackdrop({ session, drawnEyes }: StageBackdropProps) {
 
 const styles = StyleSheet.create({
   picture: { position: 'absolute', top: 0, left: 0, right: 0 },
+  // The header overlaps the stage's top, and the panel its bottom.
+  error: { flexGrow: 1, paddingTop: sizes.touchTarget, paddingBottom: radii.sheet },
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.surface },
 });

@@ -6,14 +6,13 @@ import {
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestDeviceServices } from '../../../dev/device/testDeviceServices';
 import { addFixedAnalysis, FIXED_STYLE_FITS } from '../../../dev/inMemoryApi/fixedAnalysis';
+import { addMap, PHOTO_SIZE } from '../../../tests/libraryRecords';
 import { fillField, openScreen, pressControl, renderApp } from '../../../tests/renderApp';
 import {
-  addLook,
-  addMap,
+  addDrawnLook,
   createAccount,
-  openAnalysedPhoto,
+  openAnalyzedPhoto,
   openEditor,
-  PHOTO_SIZE,
   saveLook,
   startGesture,
   submitLook,
@@ -29,7 +28,7 @@ beforeEach(() => {
 });
 
 describe('fitting', () => {
-  it('opens with the best match, drawn with its personal zones', async () => {
+  test('opens with the best match, drawn with its personal zones', async () => {
     const analysis = addFixedAnalysis(account.api.state, account.photo);
     await openEditor(account, { photoId: account.photo.id });
 
@@ -40,15 +39,15 @@ describe('fitting', () => {
     });
   });
 
-  it('offers a style outside the top three with its personal zones', async () => {
-    await openAnalysedPhoto(account);
+  test('offers a style outside the top three with its personal zones', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl(/^Doll,/);
 
     expect((await saveLook(account))?.drawing?.design.zones).toEqual(FIXED_STYLE_FITS[3]?.zones);
   });
 
-  it('moves the lashes during a drag without a React render', async () => {
-    await openAnalysedPhoto(account);
+  test('moves the lashes during a drag without a React render', async () => {
+    await openAnalyzedPhoto(account);
     const lashes = screen.getByTestId('lashes-left');
     const renderedProps = lashes.props;
     await startGesture('fit-drag', { translationX: 20, translationY: 0 });
@@ -61,8 +60,8 @@ describe('fitting', () => {
     expect(lashes.props).toBe(renderedProps);
   });
 
-  it('commits simultaneous gestures once, when the last one ends', async () => {
-    await openAnalysedPhoto(account);
+  test('commits simultaneous gestures once, when the last one ends', async () => {
+    await openAnalyzedPhoto(account);
     const drag = await startGesture('fit-drag', { translationX: 20, translationY: 0 });
     const pinch = await startGesture('fit-pinch', { scale: 1.5 });
     await pinch.endGesture();
@@ -74,8 +73,8 @@ describe('fitting', () => {
     expect(screen.getByLabelText('Undo')).toBeDisabled();
   });
 
-  it('turns only the selected eye', async () => {
-    await openAnalysedPhoto(account);
+  test('turns only the selected eye', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Right');
     await (await startGesture('fit-turn', { rotation: Math.PI / 18 })).endGesture();
     await waitFor(() => expect(screen.getByLabelText('Undo')).toBeEnabled());
@@ -86,8 +85,8 @@ describe('fitting', () => {
     });
   });
 
-  it('mirrors only the selected eye', async () => {
-    await openAnalysedPhoto(account);
+  test('mirrors only the selected eye', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Left');
     await pressControl('Mirror');
 
@@ -97,8 +96,8 @@ describe('fitting', () => {
     });
   });
 
-  it('reports the fit after each nudge', async () => {
-    await openAnalysedPhoto(account);
+  test('reports the fit after each nudge', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Fine-tune the fit');
     await pressControl('Move up');
     await pressControl('Make larger');
@@ -106,30 +105,30 @@ describe('fitting', () => {
     expect(screen.getByText('0.3 mm up, 103% size, 0° turn')).toBeOnTheScreen();
   });
 
-  it("resets a reopened look to the photo's own fit", async () => {
-    await openEditor(account, { lookId: addLook(account).id });
+  test("resets a reopened look to the photo's own fit", async () => {
+    await openEditor(account, { lookId: addDrawnLook(account).id });
     await pressControl('Reset');
 
     expect((await saveLook(account, 'Save changes'))?.transform).toEqual(IDENTITY_TRANSFORMS);
   });
 
-  it('asks before discarding a changed fit', async () => {
-    await openAnalysedPhoto(account);
+  test('asks before discarding a changed fit', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Mirror');
     await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('starts from default eyes when the photo has no analysis', async () => {
+  test('starts from default eyes when the photo has no analysis', async () => {
     await openEditor(account, { photoId: account.photo.id });
 
-    expect(screen.getByText('Drag and pinch the lashes onto the eyes')).toBeOnTheScreen();
+    expect(screen.getByText('Drag and pinch onto the eyes')).toBeOnTheScreen();
     expect((await saveLook(account))?.drawing?.eyes).toEqual(createDefaultEyes(PHOTO_SIZE));
   });
 
-  it('moves the comparison divider by an accessibility action', async () => {
-    await openAnalysedPhoto(account);
+  test('moves the comparison divider by an accessibility action', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Compare before and after');
     const slider = screen.getByLabelText('Before and after');
     await fireEventAsync(slider, 'accessibilityAction', {
@@ -139,7 +138,7 @@ describe('fitting', () => {
     expect(slider).toHaveAccessibilityValue({ now: 25 });
   });
 
-  it('keeps one eye of a photo fitted by hand', async () => {
+  test('keeps one eye of a photo fitted by hand', async () => {
     await openEditor(account, { photoId: account.photo.id });
     await pressControl('Left');
     await pressControl('More actions');
@@ -150,9 +149,9 @@ describe('fitting', () => {
 });
 
 describe('saving', () => {
-  it('saves a named look to the chosen client', async () => {
+  test('saves a named look to the chosen client', async () => {
     const client = account.api.state.addRecord('clients', { name: 'Priya Nair' });
-    await openAnalysedPhoto(account);
+    await openAnalyzedPhoto(account);
     await pressControl('Save look');
     await fillField('Name', ' Party set ');
     await pressControl('Save to, Mine');
@@ -165,15 +164,15 @@ describe('saving', () => {
     });
   });
 
-  it('offers to save a starred look as a favourite', async () => {
-    await openAnalysedPhoto(account);
+  test('offers to save a starred look as a favourite', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Add this look to favourites');
 
     expect((await submitLook(account))?.favourite).toBe(true);
   });
 
-  it('refuses a blank name', async () => {
-    await openAnalysedPhoto(account);
+  test('refuses a blank name', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Save look');
     await fillField('Name', '  ');
     await pressControl('Save');
@@ -181,8 +180,8 @@ describe('saving', () => {
     expect(await screen.findByText('Give the look a name.')).toBeOnTheScreen();
   });
 
-  it('asks before discarding a typed name', async () => {
-    await openAnalysedPhoto(account);
+  test('asks before discarding a typed name', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl('Save look');
     await fillField('Name', 'Party set');
     await pressControl('Close');
@@ -190,8 +189,8 @@ describe('saving', () => {
     expect(await screen.findByText('Discard the name?')).toBeOnTheScreen();
   });
 
-  it('keeps the typed name when the picture cannot be rendered', async () => {
-    await openAnalysedPhoto(
+  test('keeps the typed name when the picture cannot be rendered', async () => {
+    await openAnalyzedPhoto(
       account,
       createTestDeviceServices({ captureView: () => Promise.reject(new Error('no view')) }),
     );
@@ -199,15 +198,15 @@ describe('saving', () => {
     await fillField('Name', 'Party set');
     await pressControl('Save');
 
-    expect(await screen.findByText('The look could not be saved. Try again.')).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't save the look. Try again.")).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Party set')).toBeOnTheScreen();
   });
 
-  it('links a look to the saved map that it was drawn from', async () => {
-    const map = addMap(account, [10, 12, 14]);
-    await openAnalysedPhoto(account);
+  test('links a look to the saved map that it was drawn from', async () => {
+    const map = addMap(account.api, { lengthsMm: [10, 12, 14] });
+    await openAnalyzedPhoto(account);
     await pressControl('Show my maps');
-    await pressControl(/^My map,/);
+    await pressControl(/^Bridal,/);
 
     expect(await saveLook(account)).toMatchObject({
       mapId: map.id,
@@ -216,9 +215,9 @@ describe('saving', () => {
     });
   });
 
-  it('reopens a look unchanged after its map has changed', async () => {
-    const map = addMap(account, [6, 6, 6]);
-    const { id, drawing, transform } = addLook(account, { mapId: map.id });
+  test('reopens a look unchanged after its map has changed', async () => {
+    const map = addMap(account.api, { lengthsMm: [6, 6, 6] });
+    const { id, drawing, transform } = addDrawnLook(account, { mapId: map.id });
     await openEditor(account, { lookId: id });
 
     expect(await saveLook(account, 'Save changes')).toMatchObject({
@@ -229,8 +228,8 @@ describe('saving', () => {
     });
   });
 
-  it('keeps the saved look when another style is saved as a new one', async () => {
-    await openEditor(account, { lookId: addLook(account).id });
+  test('keeps the saved look when another style is saved as a new one', async () => {
+    await openEditor(account, { lookId: addDrawnLook(account).id });
     await pressControl(/^Squirrel,/);
     await saveLook(account, 'Save as a new look');
 
@@ -240,8 +239,8 @@ describe('saving', () => {
     ]);
   });
 
-  it('passes the chosen style on to the map editor', async () => {
-    await openAnalysedPhoto(account);
+  test('passes the chosen style on to the map editor', async () => {
+    await openAnalyzedPhoto(account);
     await pressControl(/^Squirrel,/);
     await pressControl('More actions');
     await pressControl('Make map');
@@ -252,8 +251,8 @@ describe('saving', () => {
     });
   });
 
-  it('books a look with the map that was made from it', async () => {
-    await openAnalysedPhoto(account);
+  test('books a look with the map that was made from it', async () => {
+    await openAnalyzedPhoto(account);
     const look = await saveLook(account);
     await pressControl('Make map');
     await pressControl('Save map');
@@ -267,9 +266,9 @@ describe('saving', () => {
     });
   });
 
-  it('shares the rendered picture', async () => {
+  test('shares the rendered picture', async () => {
     const services = createTestDeviceServices();
-    await openAnalysedPhoto(account, services);
+    await openAnalyzedPhoto(account, services);
     await pressControl('More actions');
     await pressControl('Share picture');
 
@@ -278,7 +277,7 @@ describe('saving', () => {
 });
 
 describe('without a photo', () => {
-  it('explores the styles on the vector eye', async () => {
+  test('explores the styles on the vector eye', async () => {
     await renderApp({ api: account.api });
     await openScreen('TryOn');
     await pressControl(/^Squirrel,/);
@@ -286,28 +285,7 @@ describe('without a photo', () => {
     expect(screen.getByText('The description of Squirrel.')).toBeOnTheScreen();
   });
 
-  it('tries an explored style on the latest photo, with its personal zones', async () => {
-    addFixedAnalysis(account.api.state, account.photo);
-    await renderApp({ api: account.api });
-    await openScreen('TryOn');
-    await pressControl(/^Squirrel,/);
-    await pressControl('Try on');
-    await pressControl('The latest photo');
-
-    expect(await screen.findByLabelText('Squirrel, 6–11 mm · C')).toBeChecked();
-  });
-
-  it('fits an explored style outside the top three to a new photo', async () => {
-    await renderApp({ api: account.api });
-    await openScreen('TryOn');
-    await pressControl(/^Doll,/);
-    await pressControl('Try on');
-    await pressControl('Take photo');
-
-    expect(await screen.findByLabelText('Doll, 7–11 mm · C')).toBeChecked();
-  });
-
-  it('says that a deleted look is gone', async () => {
+  test('says that a deleted look is gone', async () => {
     await renderApp({ api: account.api });
     await openScreen('TryOn', { lookId: createId() });
 

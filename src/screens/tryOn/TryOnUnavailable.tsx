@@ -27,7 +27,7 @@ export function TryOnUnavailable({ isRecordMissing }: TryOnUnavailableProps) {
   }
   return (
     <ErrorState
-      message={isOnline ? 'The styles could not be loaded.' : OFFLINE_MESSAGE}
+      message={isOnline ? "Couldn't load the styles." : OFFLINE_MESSAGE}
       detail="Once loaded, they work offline too."
       onRetry={() => dispatch(synchronizeRecords())}
     />

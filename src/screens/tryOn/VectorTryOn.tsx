@@ -34,10 +34,10 @@ export function VectorTryOn({ inputs, initialSource }: VectorTryOnProps) {
       <View style={styles.content}>
         <EyeIllustration design={source.design} style={styles.eye} />
         <View accessible aria-live="polite" style={styles.texts}>
-          <AppText variant="title" numberOfLines={1}>
+          <AppText variant="title" numberOfLines={2}>
             {source.name}
           </AppText>
-          <AppText variant="small" color="textSecondary" numberOfLines={3}>
+          <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {catalogueStyle?.description ?? summary}
           </AppText>
         </View>

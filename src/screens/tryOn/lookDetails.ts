@@ -1,7 +1,7 @@
 import { boolean, object, string, type InferType } from 'yup';
 
 const MAXIMUM_NAME_LENGTH = 80;
-export const SAVE_FAILURE_MESSAGE = 'The look could not be saved. Try again.';
+export const SAVE_FAILURE_MESSAGE = "Couldn't save the look. Try again.";
 
 export const lookDetailsSchema = object({
   name: string()

@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SkeletonBlock } from '../../../components/SkeletonBlock';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors, radii, spacing } from '../../../config/theme';
 import { OFFLINE_MESSAGE } from '../../../services/api/errors';
 import { ScanIndicator } from './ScanIndicator';
@@ -31,6 +32,7 @@ export function AnalysisProgress({
   onSkip,
 }: AnalysisProgressProps) {
   const height = useWindowDimensions().height * PHOTO_HEIGHT_RATIO;
+  const isLargeText = useIsLargeText();
   const isOffline = errorMessage === OFFLINE_MESSAGE;
   const photo = (
     <View style={[styles.photo, { height }]}>
@@ -82,7 +84,7 @@ export function AnalysisProgress({
       <ScreenFooter isRow>
         <ActionButton
           label="New photo"
-          icon="camera-outline"
+          icon={isLargeText ? undefined : 'camera-outline'}
           variant="secondary"
           isExpanded
           onPress={onRetake}

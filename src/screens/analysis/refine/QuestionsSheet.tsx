@@ -41,7 +41,7 @@ export function QuestionsSheet({
               aspectRatio={THUMBNAIL_ASPECT_RATIO}
               style={styles.thumbnail}
             />
-            <AppText variant="caption" font="medium" align="center" numberOfLines={1}>
+            <AppText variant="caption" font="medium" align="center" maxFontSizeMultiplier={1.3}>
               {index + 1}. {style.name}
             </AppText>
           </View>

@@ -28,7 +28,7 @@ interface AnalysisResultProps {
   analysis: Analysis;
   analyzedPhoto: AnalyzedPhoto;
   preferredStyleId?: string | null;
-  /** Returns the footer's buttons for the selected style. */
+  /** Returns the footer's content for the selected style. */
   renderActions(source: DesignSource): ReactNode;
   onRetake(): void;
   onChangeEyeSide(eyeSide: EyeSide): void;
@@ -129,7 +129,7 @@ export function AnalysisResult({
           </View>
         )}
       </ScreenScrollView>
-      {selectedOption && <ScreenFooter isRow>{renderActions(selectedOption.source)}</ScreenFooter>}
+      {selectedOption && <ScreenFooter>{renderActions(selectedOption.source)}</ScreenFooter>}
 
       <ShapeSheet
         isVisible={openSheet === 'shape'}

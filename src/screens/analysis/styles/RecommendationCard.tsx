@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { GradientFill } from '../../../components/GradientFill';
 import { ScalePressable } from '../../../components/ScalePressable';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors, radii, spacing } from '../../../config/theme';
 import { formatMatch, type StyleOption } from './styleOption';
 import { type AnalyzedPhoto, StyleThumbnail } from './StyleThumbnail';
@@ -27,6 +28,12 @@ export function RecommendationCard({
 }: RecommendationCardProps) {
   const match = fit && formatMatch(fit.score);
   const reason = fit?.reason ?? style.description;
+  const isLargeText = useIsLargeText();
+  const reasonText = (
+    <AppText variant="small" color="textSecondary" style={isLargeText && styles.reasonRow}>
+      {reason}
+    </AppText>
+  );
   return (
     <ScalePressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -69,10 +76,9 @@ export function RecommendationCard({
             {match}
           </AppText>
         </View>
-        <AppText variant="small" color="textSecondary">
-          {reason}
-        </AppText>
+        {!isLargeText && reasonText}
       </View>
+      {isLargeText && reasonText}
     </ScalePressable>
   );
 }
@@ -80,8 +86,9 @@ export function RecommendationCard({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     padding: 6,
     paddingRight: spacing.md,
     borderRadius: radii.card,
@@ -104,6 +111,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.scrim,
   },
+  reasonRow: { width: '100%', padding: 6 },
   texts: { flex: 1, gap: 2 },
   titleRow: {
     flexDirection: 'row',
