@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
@@ -77,12 +77,6 @@ export function ClientChooser({
         value={query}
         onChangeText={setQuery}
       />
-      {clientCount === 0 && newName === '' && (
-        <AppText color="textSecondary">Type a name to add your first client.</AppText>
-      )}
-      {matchingClients.length === 0 && newName !== '' && !canAdd && (
-        <AppText color="textSecondary">No client matches. Type a name to add one.</AppText>
-      )}
       <View style={styles.list}>
         <FlashList
           data={matchingClients}
@@ -92,6 +86,15 @@ export function ClientChooser({
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={mineRow || null}
+          ListEmptyComponent={
+            canAdd ? null : (
+              <EmptyState
+                icon="account-plus-outline"
+                title={clientCount === 0 ? 'No clients yet' : 'No matching clients'}
+                message="Type a name above to add one."
+              />
+            )
+          }
           ListFooterComponent={addRow || null}
           renderItem={({ item: client }) => (
             <ListRow

@@ -18,7 +18,7 @@ export function AllergyNotice({ client }: ClientNotesProps) {
   return <NoticeBanner tone="warning" title="Allergies" message={client.allergies} />;
 }
 
-/** The client's notes and patch test, and a recorded absence of allergies. */
+/** The client's notes and patch test, and their allergies unless AllergyNotice shows them. */
 export function ClientNotes({ client }: ClientNotesProps) {
   const { id, notes, allergies, patchTestDate } = client;
   const navigation = useNavigation();
@@ -35,11 +35,11 @@ export function ClientNotes({ client }: ClientNotesProps) {
           <AppText selectable>{notes}</AppText>
         </View>
       )}
-      {allergies !== '' && !hasAllergies(client) && (
+      {!hasAllergies(client) && (
         <ListRow
           icon="shield-check-outline"
           title="Allergies"
-          value={allergies}
+          value={allergies || 'Not recorded'}
           onPress={editClient}
         />
       )}

@@ -31,6 +31,17 @@ async function openDraftAtAnalysis() {
   return { api, photo, otherClient, getConsultation, restartAndResume };
 }
 
+async function chooseOtherClient() {
+  await pressControl('Step 1: Client');
+  await pressControl('Change client');
+  await pressControl('Mei Tanaka');
+  await waitFor(() =>
+    expect(
+      screen.queryByLabelText('Search or add a client', { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+}
+
 test('leaves no draft when it is closed before any choice', async () => {
   const { api } = await renderApp();
   await openScreen('Consultation');
@@ -117,9 +128,7 @@ test('does not let the step indicator skip saving the map', async () => {
 
 test('moves the photo along when the client is corrected', async () => {
   const { api, otherClient, getConsultation } = await openDraftAtAnalysis();
-  await pressControl('Step 1: Client');
-  await pressControl('Change client');
-  await pressControl('Mei Tanaka');
+  await chooseOtherClient();
 
   await pressControl('Move');
 
@@ -132,9 +141,7 @@ test("leaves a photo with the first client when that client's other look uses it
   const { clientId, id: photoId } = photo;
   const transform = IDENTITY_TRANSFORMS;
   api.state.addRecord('looks', { clientId, photoId, transform, renderMediaId: 'render' });
-  await pressControl('Step 1: Client');
-  await pressControl('Change client');
-  await pressControl('Mei Tanaka');
+  await chooseOtherClient();
 
   await pressControl('Change');
 
