@@ -37,6 +37,12 @@ async function waitForLook(account: TestAccount): Promise<Look> {
   return (await findLook()) as Look;
 }
 
+async function openPhotoByHand(page: Page, account: TestAccount) {
+  const photo = await account.addPhoto(await loadPortrait());
+  await openApp(page, account);
+  await openScreen(page, 'TryOn', { photoId: photo.id });
+}
+
 async function saveLook(page: Page, name: string) {
   await getButton(page, 'Save look').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
@@ -94,9 +100,7 @@ test('a look saved offline is uploaded with its picture on reconnecting', async 
   page,
   diyUser,
 }) => {
-  const photo = await diyUser.addPhoto(await loadPortrait());
-  await openApp(page, diyUser);
-  await openScreen(page, 'TryOn', { photoId: photo.id });
+  await openPhotoByHand(page, diyUser);
   await expect(page.getByRole('img', { name: /^Photo with/ })).toBeVisible();
 
   await page.context().setOffline(true);
@@ -116,9 +120,7 @@ test('dragging the comparison divider uncovers the photo without moving the lash
   page,
   diyUser,
 }) => {
-  const photo = await diyUser.addPhoto(await loadPortrait());
-  await openApp(page, diyUser);
-  await openScreen(page, 'TryOn', { photoId: photo.id });
+  await openPhotoByHand(page, diyUser);
   await getButton(page, 'Compare before and after').click();
 
   await moveFingers(page, [

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { spacing } from '../../config/theme';
@@ -9,6 +7,7 @@ import { useIsFirstSyncPending, useRecords, useStyles } from '../../hooks/useSto
 import type { Look } from '../../types/api.generated';
 import { getLookName } from '../library/lookName';
 import { MediaImage } from '../shared/MediaImage';
+import { FirstLookPrompt } from './FirstLookPrompt';
 import { TILE_SIZE, TileCarousel } from './TileCarousel';
 
 const RECENT_LOOK_COUNT = 10;
@@ -50,16 +49,7 @@ export function RecentLooks() {
         />
       )}
       {!hasLooks && isLoading && <SkeletonBlock height={TILE_SIZE.height} />}
-      {!hasLooks && !isLoading && (
-        <ListCard>
-          <ListRow
-            icon="camera-outline"
-            title="Start with a photo of your eyes."
-            subtitle="The looks you save appear here."
-            onPress={() => navigation.navigate('Capture')}
-          />
-        </ListCard>
-      )}
+      {!hasLooks && !isLoading && <FirstLookPrompt />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { ActionButton } from '../../components/ActionButton';
@@ -9,6 +10,7 @@ import type { MapDetails } from './useMapEditor';
 
 interface MapDetailsFormProps {
   defaultValues: MapDetails;
+  onNameDirtyChange(isDirty: boolean): void;
   onSubmit(details: MapDetails): void;
 }
 
@@ -22,13 +24,19 @@ const mapDetailsSchema = object({
   clientId: string().nullable().defined(),
 });
 
-export function MapDetailsForm({ defaultValues, onSubmit }: MapDetailsFormProps) {
+export function MapDetailsForm({
+  defaultValues,
+  onNameDirtyChange,
+  onSubmit,
+}: MapDetailsFormProps) {
   const isArtist = useIsArtist();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(mapDetailsSchema),
     defaultValues,
   });
-  const submit = handleSubmit((details) => onSubmit(details));
+  const isNameDirty = Boolean(formState.dirtyFields.name);
+  useEffect(() => onNameDirtyChange(isNameDirty), [isNameDirty, onNameDirtyChange]);
+  const submitDetails = handleSubmit((details) => onSubmit(details));
 
   return (
     <>
@@ -40,7 +48,7 @@ export function MapDetailsForm({ defaultValues, onSubmit }: MapDetailsFormProps)
           render={({ field }) => <SaveToRow clientId={field.value} onChange={field.onChange} />}
         />
       )}
-      <ActionButton label="Save" isDisabled={formState.isSubmitting} onPress={submit} />
+      <ActionButton label="Save" isDisabled={formState.isSubmitting} onPress={submitDetails} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { updateRecord } from '../../store';
 import type { DesignSource, ScreenProps } from '../../types/navigation';
 import { useDeleteLibraryItem } from '../library/useDeleteLibraryItem';
+import { useTypedNameGuard } from '../library/useTypedNameGuard';
 import { TryOnButton } from '../tryOn/TryOnButton';
 import { MapDetailsForm } from './MapDetailsForm';
 import { MapFields } from './MapFields';
@@ -30,6 +31,7 @@ export function MapEditorScreen({ navigation, route }: ScreenProps<'MapEditor'>)
   const deleteItem = useDeleteLibraryItem();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
+  const { dismissSheet, setHasTypedName } = useTypedNameGuard(closeOverlay);
   const source: DesignSource = { name: details.name, design: draft.design, mapId: savedMap?.id };
 
   function leaveEditor() {
@@ -118,12 +120,17 @@ export function MapEditorScreen({ navigation, route }: ScreenProps<'MapEditor'>)
           },
         ]}
       />
-      <BottomSheet isVisible={overlay === 'save'} title="Save map" onClose={closeOverlay}>
-        <MapDetailsForm defaultValues={details} onSubmit={saveMap} />
+      <BottomSheet isVisible={overlay === 'save'} title="Save map" onClose={dismissSheet}>
+        <MapDetailsForm
+          defaultValues={details}
+          onNameDirtyChange={setHasTypedName}
+          onSubmit={saveMap}
+        />
       </BottomSheet>
-      <BottomSheet isVisible={overlay === 'duplicate'} title="Duplicate map" onClose={closeOverlay}>
+      <BottomSheet isVisible={overlay === 'duplicate'} title="Duplicate map" onClose={dismissSheet}>
         <MapDetailsForm
           defaultValues={{ ...details, name: `${details.name} copy` }}
+          onNameDirtyChange={setHasTypedName}
           onSubmit={saveCopy}
         />
       </BottomSheet>

@@ -137,6 +137,16 @@ test('a blank name is refused', async () => {
   expect(await screen.findByText('Give the map a name.')).toBeOnTheScreen();
 });
 
+test('closing the save sheet asks before discarding a typed name', async () => {
+  await openEditor();
+
+  await pressControl('Save map');
+  await fillField('Map name', 'Party set');
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard the name?')).toBeOnTheScreen();
+});
+
 test('a duplicate takes the unsaved changes and leaves the original', async () => {
   await openEditor({ mapId: addMap(api, { name: 'Bridal', lengthsMm: [8, 9, 10] }).id });
   await pressControl('Increase length');

@@ -1,13 +1,13 @@
 import { useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
-import { useConfirm } from '../../components/ConfirmationAlert';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { HapticsContext } from '../../components/HapticsContext';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { updateRecord } from '../../store';
+import { useTypedNameGuard } from '../library/useTypedNameGuard';
 import type { LookDetails } from './lookDetails';
 import { LookMenu } from './LookMenu';
 import { PhotoWorkspace } from './PhotoWorkspace';
@@ -20,14 +20,6 @@ interface PhotoTryOnProps {
   inputs: PhotoTryOnInputs;
 }
 
-const DISCARD_NAME_CONFIRMATION = {
-  title: 'Discard the name?',
-  message: 'The look has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
-
 /** The whole screen for a photo: the workspace, with saving and the ways on. */
 export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
   const session = useTryOnSession(inputs);
@@ -37,8 +29,7 @@ export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
   const [openSheet, setOpenSheet] = useState<'save' | 'menu' | null>(null);
   const [menuTitle, setMenuTitle] = useState('');
   const [isStarred, setIsStarred] = useState(false);
-  const [hasTypedName, setHasTypedName] = useState(false);
-  const confirm = useConfirm();
+  const { dismissSheet, setHasTypedName } = useTypedNameGuard(closeSheet);
   const isFavourite = savedLook?.favourite ?? isStarred;
   useUnsavedChangesGuard(session.isFitUnsaved);
 
@@ -59,12 +50,7 @@ export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
 
   function closeSheet() {
     setIsStarred(false);
-    setHasTypedName(false);
     setOpenSheet(null);
-  }
-
-  async function dismissSaveSheet() {
-    if (!hasTypedName || (await confirm(DISCARD_NAME_CONFIRMATION))) closeSheet();
   }
 
   async function saveLook(details: LookDetails & { id?: string }) {
@@ -92,12 +78,12 @@ export function PhotoTryOn({ inputs }: PhotoTryOnProps) {
         primaryAction={{ label: 'Save look', onPress: () => setOpenSheet('save') }}
         onOpenMenu={() => openMenu(defaultDetails.name)}
       />
-      <BottomSheet isVisible={openSheet === 'save'} title="Save look" onClose={dismissSaveSheet}>
+      <BottomSheet isVisible={openSheet === 'save'} title="Save look" onClose={dismissSheet}>
         <SaveLookForm
           defaultDetails={{ ...defaultDetails, favourite: isFavourite }}
           savedLook={savedLook}
           isNewLookPreferred={session.isSourceChanged}
-          onNameEdit={() => setHasTypedName(true)}
+          onNameDirtyChange={setHasTypedName}
           onSave={saveLook}
         />
       </BottomSheet>

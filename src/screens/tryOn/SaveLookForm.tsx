@@ -18,7 +18,7 @@ interface SaveLookFormProps {
   savedLook: Look | undefined;
   /** Makes a new look the primary choice, where savedLook could be replaced instead. */
   isNewLookPreferred: boolean;
-  onNameEdit(): void;
+  onNameDirtyChange(isDirty: boolean): void;
   onSave(details: LookDetails & { id?: string }): Promise<void>;
 }
 
@@ -26,7 +26,7 @@ export function SaveLookForm({
   defaultDetails,
   savedLook,
   isNewLookPreferred,
-  onNameEdit,
+  onNameDirtyChange,
   onSave,
 }: SaveLookFormProps) {
   const isArtist = useIsArtist();
@@ -36,10 +36,8 @@ export function SaveLookForm({
     defaultValues: defaultDetails,
   });
   const client = useRecord('clients', watch('clientId'));
-  const isNameEdited = formState.dirtyFields.name;
-  useEffect(() => {
-    if (isNameEdited) onNameEdit();
-  }, [isNameEdited, onNameEdit]);
+  const isNameDirty = Boolean(formState.dirtyFields.name);
+  useEffect(() => onNameDirtyChange(isNameDirty), [isNameDirty, onNameDirtyChange]);
 
   const createAction = (label: string, id?: string) => ({
     label,

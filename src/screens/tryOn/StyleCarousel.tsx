@@ -10,7 +10,7 @@ import { ScalePressable } from '../../components/ScalePressable';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import type { LashDesign } from '../../types/api.generated';
 import type { DesignSource } from '../../types/navigation';
-import { checkSameSource, includeSource, type StyleOption } from './styleOptions';
+import { checkSameSource, includeSource, type CarouselOption } from './styleOptions';
 import { StyleTile, THUMBNAIL_SIZE } from './StyleTile';
 
 interface ThumbnailPhoto {
@@ -21,8 +21,8 @@ interface ThumbnailPhoto {
 }
 
 interface StyleCarouselProps {
-  styleOptions: StyleOption[];
-  mapOptions: StyleOption[];
+  styleOptions: CarouselOption[];
+  mapOptions: CarouselOption[];
   initialSource: DesignSource;
   selectedSource: DesignSource;
   /** The person's own eyes. Without them the thumbnails show the vector eye. */

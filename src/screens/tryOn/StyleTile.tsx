@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, radii, spacing } from '../../config/theme';
-import type { StyleOption } from './styleOptions';
+import type { CarouselOption } from './styleOptions';
 
 interface StyleTileProps {
-  option: StyleOption;
+  option: CarouselOption;
   isSelected: boolean;
   onPress(): void;
   /** The thumbnail. It has THUMBNAIL_SIZE. */

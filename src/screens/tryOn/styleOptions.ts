@@ -9,7 +9,7 @@ import type { DesignSource } from '../../types/navigation';
 import { createStyleSource } from '../../utils/designSource';
 import { createMapSource, describeDesign } from '../../utils/lashDesign';
 
-export interface StyleOption {
+export interface CarouselOption {
   key: string;
   source: DesignSource;
   caption: string;
@@ -31,7 +31,7 @@ export function checkSameSource(first: DesignSource, second: DesignSource): bool
   );
 }
 
-function createOption(source: DesignSource, key: string, isBestMatch = false): StyleOption {
+function createOption(source: DesignSource, key: string, isBestMatch = false): CarouselOption {
   const caption = isBestMatch ? 'Best match' : describeDesign(source.design);
   return { key, source, caption, isBestMatch };
 }
@@ -41,7 +41,7 @@ export function listStyleOptions(
   styles: readonly Style[],
   analysis: Analysis | undefined,
   fits: readonly Recommendation[] = analysis?.recommendations ?? [],
-): StyleOption[] {
+): CarouselOption[] {
   const rankedIds = analysis?.rankedStyleIds ?? [];
   const getRank = ({ id }: Style) =>
     rankedIds.includes(id) ? rankedIds.indexOf(id) : rankedIds.length;
@@ -55,7 +55,10 @@ export function listStyleOptions(
 }
 
 /** Lists the saved maps, those of clientId first. */
-export function listMapOptions(maps: readonly LashMap[], clientId: string | null): StyleOption[] {
+export function listMapOptions(
+  maps: readonly LashMap[],
+  clientId: string | null,
+): CarouselOption[] {
   return [...maps]
     .sort(
       (first, second) => Number(second.clientId === clientId) - Number(first.clientId === clientId),
@@ -64,7 +67,7 @@ export function listMapOptions(maps: readonly LashMap[], clientId: string | null
 }
 
 /** Keeps source on offer, in place of any other version of its style. */
-export function includeSource(options: StyleOption[], source: DesignSource): StyleOption[] {
+export function includeSource(options: CarouselOption[], source: DesignSource): CarouselOption[] {
   if (options.some((option) => checkSameSource(option.source, source))) return options;
   const styleOption = options.find((option) => !source.mapId && option.key === source.styleId);
   if (!styleOption)
@@ -78,7 +81,7 @@ export function includeSource(options: StyleOption[], source: DesignSource): Sty
 export function fitCatalogueSource(
   source: DesignSource,
   styles: readonly Style[],
-  options: StyleOption[],
+  options: CarouselOption[],
 ): DesignSource {
   const style = styles.find((candidate) => checkSameSource(source, createStyleSource(candidate)));
   return options.find(({ key }) => key === style?.id)?.source ?? source;

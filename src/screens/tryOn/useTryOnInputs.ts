@@ -7,7 +7,7 @@ import {
   fitCatalogueSource,
   listMapOptions,
   listStyleOptions,
-  type StyleOption,
+  type CarouselOption,
 } from './styleOptions';
 
 export type TryOnParams = NonNullable<RootStackParamList['TryOn']>;
@@ -18,8 +18,8 @@ export interface TryOnInputs {
   /** Only an analysis that found eyes. */
   analysis: Analysis | undefined;
   clientId: string | null;
-  styleOptions: StyleOption[];
-  mapOptions: StyleOption[];
+  styleOptions: CarouselOption[];
+  mapOptions: CarouselOption[];
   /** undefined until the catalogue has been downloaded, unless the params carry a design. */
   initialSource: DesignSource | undefined;
   /** True when the params name a record that the store lacks. */
@@ -32,7 +32,7 @@ export interface PhotoTryOnInputs extends TryOnInputs {
 }
 
 /** A look's own copy of its design comes first; a look without one uses its map or style. */
-function getLookSource(look: Look, options: StyleOption[]): DesignSource | undefined {
+function getLookSource(look: Look, options: CarouselOption[]): DesignSource | undefined {
   // A look of a style may also have a map, which was made from it afterwards.
   const origin = options.find(({ key }) => key === (look.styleId ?? look.mapId))?.source;
   if (!look.drawing) return origin;

@@ -6,7 +6,8 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { ZoneDiagram } from '../../../components/lashes/ZoneDiagram';
 import { type ColorName, radii, spacing } from '../../../config/theme';
 import { describeSetType, formatThickness } from '../../../utils/lashDesign';
-import { INTENSITY_LABELS } from '../../../utils/lashLabels';
+import { INTENSITY_LABELS, TEXTURE_LABELS } from '../../../utils/lashLabels';
+import { getZoneAt } from '../../maps/zones';
 import type { StyleOption } from './styleOption';
 
 interface StyleDetailsProps {
@@ -42,12 +43,15 @@ function NoteList({ title, icon, color, notes = [] }: NoteListProps) {
 /** A style's map as fitted to the person, with the rest of the consultation notes. */
 export function StyleDetails({ option: { style, fit, source } }: StyleDetailsProps) {
   const { design } = source;
-  const [firstZone] = design.zones;
-  const tags = [INTENSITY_LABELS[style.intensity], describeSetType(design)];
   // Cluster trays are not labelled with a diameter.
-  if (design.method === 'extensions' && firstZone) {
-    tags.push(`${formatThickness(firstZone.thicknessMm)} mm thick`);
-  }
+  const materials =
+    design.method === 'clusters'
+      ? [describeSetType(design)]
+      : [
+          TEXTURE_LABELS[design.texture],
+          `${formatThickness(getZoneAt(design.zones, 0).thicknessMm)} mm thick`,
+        ];
+  const tags = [INTENSITY_LABELS[style.intensity], ...materials];
 
   return (
     <View style={styles.details}>

@@ -63,6 +63,15 @@ describe('All styles', () => {
   });
 });
 
+test('Home leads from a first analysis to trying on its best match', async () => {
+  addFixedAnalysis(api.state, addPhoto(api));
+  await renderApp({ api });
+
+  await pressControl(/^Try on your best match/);
+
+  expect(await screen.findByLabelText('Cat-eye, Best match')).toBeChecked();
+});
+
 describe('a style explored without a photo', () => {
   test('is fitted to the latest photo', async () => {
     addFixedAnalysis(api.state, addPhoto(api));
