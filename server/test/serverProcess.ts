@@ -33,7 +33,7 @@ export function buildServer(): void {
 async function startServerProcess(environment: NodeJS.ProcessEnv) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(`exec env ${packageJson.scripts.start}`, {
+  const child = spawn(packageJson.scripts.start, {
     shell: true,
     cwd: resolveServerPath('.'),
     env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: url, ...environment },
