@@ -10,7 +10,7 @@ test.describe.configure({ mode: 'serial' });
 let metroServer: Server;
 
 test.beforeAll(async () => {
-  metroServer = await startDevelopmentPreview(PORTS.metro, API_URL);
+  metroServer = await startDevelopmentPreview(PORTS.metro, API_URL, { watch: false });
 });
 
 test.afterAll(() => {

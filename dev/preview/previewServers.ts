@@ -10,13 +10,18 @@ const HOST = '127.0.0.1';
  * Serves the preview from Metro, which rebuilds on each page load. It avoids `react-native start`,
  * which also serves the project's other files regardless of resolver.blockList.
  */
-export async function startDevelopmentPreview(port: number, apiUrl: string): Promise<Server> {
+export async function startDevelopmentPreview(
+  port: number,
+  apiUrl: string,
+  { watch = true } = {},
+): Promise<Server> {
   function servePage(request: IncomingMessage, response: ServerResponse, next: () => void) {
     if (request.url === '/') sendPreviewPage(response, apiUrl);
     else next();
   }
   const { httpServer } = await runServer(await loadPreviewMetroConfig(port), {
     host: HOST,
+    watch,
     unstable_extraMiddleware: [servePage],
   });
   return httpServer;
