@@ -72,7 +72,7 @@ test('a cold start without a connection has the cache, the photos and the queue'
 }) => {
   const client = await artist.addRecord('clients', { name: 'Priya Nair' });
   const photo = await artist.addPhoto(await loadPortrait(), client.id);
-  await artist.analysePhoto(photo.id);
+  await artist.analyzePhoto(photo.id);
   await openApp(page, artist);
   const photoDownload = page.waitForResponse(/size=full/);
   await openScreen(page, 'TryOn', { photoId: photo.id });

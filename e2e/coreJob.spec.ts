@@ -25,7 +25,7 @@ async function signUpArtist(page: Page, email: string) {
   await getButton(page, 'Get started').click();
 }
 
-async function analyseEyes(page: Page) {
+async function analyzeEyes(page: Page) {
   await setCameraPhoto(page, await loadPortrait());
   await getButton(page, 'New analysis').click();
   await getButton(page, 'Take photo').click();
@@ -72,7 +72,7 @@ test('a new artist goes from a photo through try-on to a booked visitor', async 
   const artistEmail = createEmailAddress('maya');
   const slug = `maya-${Date.now()}`;
   await signUpArtist(page, artistEmail);
-  await analyseEyes(page);
+  await analyzeEyes(page);
   await saveAndReopenLook(page);
   await publishStudio(page, slug);
   await selectTab(page, 'Home');

@@ -55,7 +55,7 @@ test('a dragged, pinched and turned look reopens with the same position and scal
   diyUser,
 }) => {
   const photo = await diyUser.addPhoto(await loadPortrait());
-  const analysis = await diyUser.analysePhoto(photo.id);
+  const analysis = await diyUser.analyzePhoto(photo.id);
   await openApp(page, diyUser);
   await openScreen(page, 'TryOn', { analysisId: analysis.id });
   const fitted = await measureLashes(page);

@@ -17,7 +17,7 @@ const CROP_PADDING = 800;
 
 async function openResult(page: Page, account: TestAccount, jpeg: Buffer, clientId?: string) {
   const photo = await account.addPhoto(jpeg, clientId);
-  await account.analysePhoto(photo.id);
+  await account.analyzePhoto(photo.id);
   await openApp(page, account);
   await openScreen(page, 'Analysis', { photoId: photo.id });
   await getText(page, 'Fine-tune').waitFor();
@@ -26,7 +26,7 @@ async function openResult(page: Page, account: TestAccount, jpeg: Buffer, client
 async function analyzePortrait(account: TestAccount, portraitIndex: number) {
   const portrait = await loadPortrait(portraitIndex);
   const photo = await account.addPhoto(portrait);
-  return { portrait, photo, eyes: (await account.analysePhoto(photo.id)).eyes };
+  return { portrait, photo, eyes: (await account.analyzePhoto(photo.id)).eyes };
 }
 
 /** The crop may extend up to CROP_PADDING pixels beyond the image. */

@@ -22,7 +22,7 @@ export async function addSampleLook(
   clientId: string | null = null,
 ): Promise<Look> {
   const photo = await account.addPhoto(await loadPortrait(index), clientId);
-  const { eyes } = await account.analysePhoto(photo.id);
+  const { eyes } = await account.analyzePhoto(photo.id);
   const { items: styles } = await account.request<{ items: Style[] }>('GET', '/styles');
   const { name, styleId, design } = createStyleSource(styles[(index * 3 + 2) % styles.length]!);
   const crop = getEyeCrop(eyes, photo, RENDER_SIZE.width / RENDER_SIZE.height);

@@ -13,7 +13,7 @@ const CLUSTER_ZONES = [10, 12, 14, 12, 10].map((lengthMm, index) => ({
 scene('try-on of an analysed photo', async ({ page, artist, capture }) => {
   const client = await artist.addRecord('clients', { name: LONG_CLIENT_NAME });
   const photo = await artist.addPhoto(await loadPortrait(3), client.id);
-  const analysis = await artist.analysePhoto(photo.id);
+  const analysis = await artist.analyzePhoto(photo.id);
   await artist.addRecord('maps', {
     name: 'Weekend clusters with a long name',
     eyeShape: 'almond',

@@ -73,7 +73,7 @@ export class TestAccount {
   }
 
   /** Resolves when the analysis is done or failed. */
-  async analysePhoto(photoId: string): Promise<Analysis> {
+  async analyzePhoto(photoId: string): Promise<Analysis> {
     const { id } = await this.request<Analysis>('POST', '/analyses', { photoId });
     const getAnalysis = () => this.request<Analysis>('GET', `/analyses/${id}`);
     await expect.poll(async () => (await getAnalysis()).status).not.toBe('pending');

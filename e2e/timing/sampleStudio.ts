@@ -11,7 +11,7 @@ export async function createSampleStudio(clientCount: number) {
   const artist = await TestAccount.create();
   const { studio, service } = await publishStudio(artist);
   const photo = await artist.addPhoto(await loadPortrait());
-  const analysis = await artist.analysePhoto(photo.id);
+  const analysis = await artist.analyzePhoto(photo.id);
   const { items: templates } = await artist.request<{ items: MapTemplate[] }>('GET', '/templates');
 
   async function addClient(index: number) {
