@@ -260,6 +260,7 @@ test('Enter in the name field moves to the address and submits nothing', async (
 test('the link in the mail moves the booking', async ({ page, artist }) => {
   const email = await bookOnPage(page, (await publishStudio(artist)).studio);
   await page.setContent((await waitForMail(email)).html);
+  await expectNoAxeViolations(page);
   await page.getByRole('link', { name: 'Move or cancel' }).click();
 
   await page.getByRole('link', { name: 'Move booking' }).click();

@@ -11,6 +11,7 @@
   color: var(--text);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

@@ -27,6 +27,9 @@
 .studio-cover {
   margin-top: 16px;
 }
+.studio-cover {
+  object-position: 50% 30%;
+}
 .showcase li {
   position: relative;
   width: min(400px, 88%);
