@@ -13,6 +13,7 @@ import {
 } from './fixtures';
 import { addAppointment, getNextWeekDate, getNextWeekTimestamp } from './support/booking';
 import { addService, getTimeOption, listAppointments, publishStudio } from './support/studio';
+import { moveFingers } from './support/touch';
 
 const FRIDAY_INDEX = 4;
 const FRIDAY = getNextWeekDate(FRIDAY_INDEX);
@@ -63,6 +64,20 @@ test('the calendar scrolls to a late booking on a small phone', async ({ page, a
   await getButton(page, 'Move to this time').click();
 
   await expect(getButton(page, /^Priya Nair, .*16:00, Confirmed$/)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a swipe on the calendar shows the next week', async ({ page, artist }) => {
+  await arrangeFridayAppointment(artist);
+  await openApp(page, artist);
+  await selectTab(page, 'Calendar');
+  await getButton(page, 'Show').waitFor();
+
+  await moveFingers(page, [
+    { x: 300, y: 330 },
+    { x: 100, y: 330 },
+  ]);
+
+  await expect(getButton(page, /^Priya Nair, .*15:00, Confirmed$/)).toBeVisible();
 });
 
 test('rescheduling and then cancelling tells the client each time', async ({ page, artist }) => {

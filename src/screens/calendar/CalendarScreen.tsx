@@ -12,7 +12,7 @@ import { useNow } from '../../hooks/useNow';
 import { useAvailability } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import type { TabScreenProps } from '../../types/navigation';
-import { formatDate, getLocalDate, getLocalMinute } from '../../utils/dateTime';
+import { addDays, formatDate, getLocalDate, getLocalMinute } from '../../utils/dateTime';
 import { FirstSyncGate } from '../shared/FirstSyncGate';
 import { useShownDate } from './useShownDate';
 import { CalendarNotice } from './week/CalendarNotice';
@@ -105,6 +105,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
             timeZone={timeZone}
             hasHours={hasHours}
             shownMinute={shownMinute}
+            onSwipe={(weekOffset) => setShownDate(addDays(date, weekOffset * 7))}
             now={{ date: today, minute: getLocalMinute(currentTime, timeZone) }}
             onPressTime={(pressedDate, time) =>
               navigation.navigate('Booking', { date: pressedDate, time })

@@ -7,60 +7,65 @@ import { convertMinutesToTime } from '../../../utils/dateTime';
 import { DayColumn, type DayColumnProps } from './DayColumn';
 import { getRangeFrame, GRID_INSETS, HOUR_HEIGHT } from './gridMetrics';
 import { type DayLayout, getVisibleRange, splitIntoHours } from './weekLayout';
+import { WeekSwipeArea } from './WeekSwipeArea';
 
 interface WeekGridProps extends Omit<DayColumnProps, 'day' | 'bounds'> {
   days: DayLayout[];
-  /** The grid scrolls to this minute of the day, unless it is outside the visible hours. */
+  /** The grid scrolls this minute of the day into view, unless it is after the last hour. */
   shownMinute: number;
+  onSwipe(weekOffset: number): void;
 }
 
-/** How much stays in view above shownMinute. */
-const LEAD_MINUTES = 120;
+/** How much of the grid is brought into view below shownMinute. */
+const TRAILING_HEIGHT = 2.5 * HOUR_HEIGHT;
 
 /**
  * The Timeline of react-native-calendars places events in the phone's zone and cannot close
  * different hours on different days, so the grid under its week strip is our own.
  */
-export function WeekGrid({ days, shownMinute, ...columnProps }: WeekGridProps) {
+export function WeekGrid({ days, shownMinute, onSwipe, ...columnProps }: WeekGridProps) {
   const bounds = getVisibleRange(days);
   const refreshProps = usePullToRefresh();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const minutesAbove =
-    shownMinute < bounds.endMinute ? shownMinute - LEAD_MINUTES - bounds.startMinute : 0;
-  const scrollOffset = Math.max(0, Math.floor(minutesAbove / 60)) * HOUR_HEIGHT;
+  const [viewportHeight, setViewportHeight] = useState<number>();
+  const { top } = getRangeFrame({ ...bounds, startMinute: shownMinute }, bounds);
+  const requiredHeight = shownMinute < bounds.endMinute ? top + TRAILING_HEIGHT : 0;
 
   useEffect(() => {
-    if (isLaidOut) scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });
-  }, [isLaidOut, scrollOffset, shownMinute]);
+    if (!viewportHeight) return;
+    const y = Math.max(0, requiredHeight - viewportHeight);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }, [requiredHeight, viewportHeight]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      onContentSizeChange={() => setIsLaidOut(true)}
+      onLayout={({ nativeEvent }) => setViewportHeight(viewportHeight || nativeEvent.layout.height)}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
       refreshControl={<RefreshControl {...refreshProps} tintColor={colors.accent} />}
     >
-      <View style={{ height: getRangeFrame(bounds, bounds).height }}>
-        {splitIntoHours(bounds).map(({ startMinute }) => (
-          <View key={startMinute} aria-hidden style={styles.hour}>
-            <AppText
-              variant="micro"
-              color="textTertiary"
-              allowFontScaling={false}
-              style={styles.hourLabel}
-            >
-              {convertMinutesToTime(startMinute).slice(0, 2)}
-            </AppText>
-          </View>
-        ))}
-        <View style={styles.columns}>
-          {days.map((day) => (
-            <DayColumn key={day.date} day={day} bounds={bounds} {...columnProps} />
+      <WeekSwipeArea onSwipe={onSwipe}>
+        <View style={{ height: getRangeFrame(bounds, bounds).height }}>
+          {splitIntoHours(bounds).map(({ startMinute }) => (
+            <View key={startMinute} aria-hidden style={styles.hour}>
+              <AppText
+                variant="micro"
+                color="textTertiary"
+                allowFontScaling={false}
+                style={styles.hourLabel}
+              >
+                {convertMinutesToTime(startMinute).slice(0, 2)}
+              </AppText>
+            </View>
           ))}
+          <View style={styles.columns}>
+            {days.map((day) => (
+              <DayColumn key={day.date} day={day} bounds={bounds} {...columnProps} />
+            ))}
+          </View>
         </View>
-      </View>
+      </WeekSwipeArea>
     </ScrollView>
   );
 }
