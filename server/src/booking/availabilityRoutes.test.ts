@@ -132,6 +132,18 @@ describe('GET /slots', () => {
     expect(starts).toContain('2027-03-01T15:30:00.000Z');
   });
 
+  test.each([
+    ['Pacific/Auckland', '2027-02-28T20:00:00.000Z'],
+    ['Pacific/Honolulu', '2027-03-02T02:00:00.000Z'],
+  ])('in %s omits a taken time that is on another UTC date', async (timezone, start) => {
+    const studio = await createBookableStudio(server.url, { timezone });
+    expect(await studio.listPublicStarts(MONDAY)).toContain(start);
+
+    await studio.bookAsArtist(start);
+
+    expect(await studio.listPublicStarts(MONDAY)).not.toContain(start);
+  });
+
   test('limits an unbounded date range to the booking window', async () => {
     const studio = await createBookableStudio(server.url, { bookingWindowDays: 7 });
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { setUpCurrentTime } from '../../../test/currentTime';
 import {
   createGoogleEvent,
@@ -136,6 +136,16 @@ describe('reading again', () => {
     await syncGoogle().expect(200);
 
     expect(await studio.listPublicStarts(MONDAY)).toContain(BUSY_BLOCK.start);
+  });
+
+  test('a read that started before the stored one does not replace it', async () => {
+    const { studio, google, syncGoogle } = await createBusyStudio();
+    await google.setState({ events: [] });
+    vi.setSystemTime(Date.now() - 1000);
+
+    await syncGoogle().expect(200);
+
+    expect(await listBusyBlocks(studio)).toEqual([BUSY_BLOCK]);
   });
 
   // https://github.com/calcom/cal.diy/issues/11688

@@ -150,6 +150,14 @@ describe('a booking', () => {
     expect(await studio.listRecords('analyses')).toMatchObject([{ status: 'done' }]);
   });
 
+  test('does not keep a photo whose analysis failed', async () => {
+    const { studio, analysis } = await analyzeVisitorPhoto(await createWallImage());
+
+    await studio.bookAsVisitor({ analysisToken: analysis.token });
+
+    expect(await studio.listRecords('photos')).toEqual([]);
+  });
+
   test('succeeds with an expired token', async () => {
     await (await createOpenStudio(server)).postBooking({ analysisToken: 'expired' }).expect(201);
   });

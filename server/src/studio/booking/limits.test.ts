@@ -32,6 +32,13 @@ test('an IP address makes 5 bookings an hour', async () => {
   expect(await countUntilLimited(postNewBooking)).toBe(5);
 });
 
+test("only the trusted proxy's entry in X-Forwarded-For identifies the sender", async () => {
+  const postBooking = (index: number) =>
+    postNewBooking(index).set('X-Forwarded-For', `198.51.100.${index}, 203.0.113.7`);
+
+  expect(await countUntilLimited(postBooking)).toBe(5);
+});
+
 test('a mailbox gets 3 bookings a day, whatever its tag', async () => {
   const postBooking = (index: number) =>
     studio.postBooking({ start: getStart(index), email: `mei+${index}@example.com` });
