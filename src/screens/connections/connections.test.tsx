@@ -74,6 +74,12 @@ describe("the phone's calendar", () => {
     ]);
   });
 
+  it('sends the id of an event once', async () => {
+    const app = await renderConnectedApp();
+    await pressControl('Sync now');
+    expect(app.listRequests('PATCH /appointments/{id}')).toHaveLength(1);
+  });
+
   it('uploads the times of personal events, and nothing else', async () => {
     const app = await renderConnectedApp();
     await app.runBackgroundFetch();

@@ -18,6 +18,7 @@ import type { RootState } from '../rootReducer';
 import { selectUser } from '../selectors';
 import { updateConnections } from '../slices/connectionsSlice';
 import type { AppThunk } from '../types';
+import { synchronizeRecords } from './sync';
 
 function selectDeviceConnection(state: RootState) {
   const user = selectUser(state);
@@ -57,7 +58,7 @@ export function loadCalendars(): AppThunk<Promise<void>> {
 }
 
 function writeDeviceEvents(calendar: DeviceCalendarService): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { api }) => {
+  return async (dispatch, getState, { api }) => {
     const isGranted = (await calendar.getPermission()) === 'granted';
     const state = getState();
     const connection = selectDeviceConnection(state);
@@ -65,10 +66,11 @@ function writeDeviceEvents(calendar: DeviceCalendarService): AppThunk<Promise<vo
     if (!isGranted || !connection || state.sync.cursor === null) return;
     const appointments = selectNamedAppointments(state);
     const idChanges = await writeAppointmentEvents(calendar, connection.ownerId, appointments);
-    // The next pull delivers the results. Storing each would start one more export per event.
     for (const { appointmentId, deviceEventId } of idChanges) {
       await updateAppointment(api, appointmentId, { deviceEventId });
     }
+    // Storing each response instead would start one more export per event.
+    if (idChanges.length > 0) await dispatch(synchronizeRecords());
   };
 }
 
