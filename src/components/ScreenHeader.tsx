@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget, flexDirection: 'row' },
   trailingSide: { justifyContent: 'flex-end' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

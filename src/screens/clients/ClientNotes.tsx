@@ -37,7 +37,7 @@ export function ClientNotes({ client }: ClientNotesProps) {
       )}
       {!hasAllergies(client) && (
         <ListRow
-          icon="shield-check-outline"
+          icon="shield-outline"
           title="Allergies"
           value={allergies || 'Not recorded'}
           onPress={editClient}
