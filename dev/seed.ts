@@ -44,7 +44,7 @@ async function seedStudio(api: AxiosInstance): Promise<Studio> {
     weekly: [1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '09:00', end: '18:00' })),
     slotMinutes: 60,
     bufferMinutes: 15,
-    timezone: moment.tz.guess(),
+    timezone: 'Europe/London',
     acceptingBookings: true,
   });
   const { id: serviceId } = await putRecord(api, `/services/${randomUUID()}`, {
