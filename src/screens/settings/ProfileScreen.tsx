@@ -1,10 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { ActionButton } from '../../components/ActionButton';
-import { InlineMessage } from '../../components/InlineMessage';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showToast } from '../../components/ToastBanner';
@@ -17,6 +14,7 @@ import { updateUser } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { type Profile, profileSchema } from '../../utils/accountSchemas';
 import { ProfileFields } from '../auth/ProfileFields';
+import { OnlineSubmitFooter } from '../shared/OnlineSubmitFooter';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const api = useApi();
@@ -45,10 +43,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           <NoticeBanner message="Clients and Calendar are hidden, and your studio page stops taking bookings. Everything is kept for when you switch back." />
         )}
       </ScreenScrollView>
-      <ScreenFooter>
-        {!!errorMessage && <InlineMessage message={errorMessage} />}
-        <ActionButton label="Save" isLoading={isSubmitting} onPress={submit} />
-      </ScreenFooter>
+      <OnlineSubmitFooter
+        label="Save"
+        isSubmitting={isSubmitting}
+        errorMessage={errorMessage}
+        onSubmit={submit}
+      />
     </Screen>
   );
 }
