@@ -11,6 +11,7 @@ import { scheduleGoogleReads } from '../../src/calendars/jobs';
 import { createBookingToken } from '../../src/studio/booking/token';
 import { createAvailabilityInput, EVERY_DAY_NINE_TO_FIVE } from '../bookableStudio';
 import { createGoogleEvent, setUpServerWithGoogle } from '../googleCalendar';
+import { createWallImage } from '../images';
 import { setUpQueryCounter } from '../queryCounter';
 import { sendEdit } from '../records';
 import { getFutureStart } from '../visitors';
@@ -97,17 +98,36 @@ describe('ten times the records take no more queries', () => {
       'its slots',
       ({ slug, serviceId }) => `/public/studio/${slug}/slots?serviceId=${serviceId}&${dateRange}`,
     ],
+    ['a showcase image', ({ slug, mediaId }) => `/public/studio/${slug}/showcase/${mediaId}`],
+    [
+      'the slots for a move',
+      ({ bookingToken }) => `/public/bookings/${bookingToken}/slots?${dateRange}`,
+    ],
     ['the booking page', ({ bookingToken }) => `/booking/${bookingToken}`],
     ['the move page', ({ bookingToken }) => `/booking/${bookingToken}/move`],
   ])('in %s', async (_name, getPath) => {
     await expectSameQueryCount((artist) => visitorApi.get(getPath(artist)).expect(200));
   });
 
-  test("in a visitor's booking", async () => {
-    await expectSameQueryCount(({ slug, serviceId }) => {
+  test("in a visitor's analysis, booking, move and cancellation", async () => {
+    await expectSameQueryCount(async ({ slug, serviceId }) => {
+      const { body: analysis } = await visitorApi
+        .post(`/public/studio/${slug}/analyses`)
+        .field('consent', 'true')
+        .attach('file', await createWallImage(), 'photo.jpg')
+        .expect(201);
       const visitor = { name: 'Mei Tanaka', email: `${randomUUID()}@example.com` };
-      const booking = { ...visitor, serviceId, start: getFutureStart(10, 1) };
-      return visitorApi.post(`/public/studio/${slug}/bookings`).send(booking).expect(201);
+      const { body: booking } = await visitorApi
+        .post(`/public/studio/${slug}/bookings`)
+        .send({ ...visitor, serviceId, start: getFutureStart(10, 1) })
+        .expect(201);
+      const bookingPath = `/public/bookings/${booking.token}`;
+      await visitorApi
+        .patch(bookingPath)
+        .send({ start: getFutureStart(12, 1) })
+        .expect(200);
+      await visitorApi.delete(bookingPath).expect(200);
+      await visitorApi.delete(`/public/analyses/${analysis.token}`).expect(204);
     });
   });
 
