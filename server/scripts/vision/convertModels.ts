@@ -8,7 +8,6 @@ import { readTensorFlowGraph } from './tensorFlowGraph';
 
 interface ModelDefinition {
   name: string;
-  inputSize: number;
   /** The TensorFlow node of each ONNX output. */
   outputNodes: Record<string, string>;
 }
@@ -16,7 +15,6 @@ interface ModelDefinition {
 const MODELS: ModelDefinition[] = [
   {
     name: 'blazeface',
-    inputSize: 256,
     outputNodes: {
       fineLogits: 'Identity',
       coarseLogits: 'Identity_1',
@@ -26,19 +24,18 @@ const MODELS: ModelDefinition[] = [
   },
   {
     name: 'facemesh',
-    inputSize: 192,
     outputNodes: { landmarks: 'Identity_2', probability: 'Identity_1' },
   },
-  { name: 'iris', inputSize: 64, outputNodes: { landmarks: 'Identity' } },
+  { name: 'iris', outputNodes: { landmarks: 'Identity' } },
 ];
 
 await tf.setBackend('wasm');
-for (const { name, inputSize, outputNodes } of MODELS) {
+for (const { name, outputNodes } of MODELS) {
   const converter = new GraphConverter(await readTensorFlowGraph(name));
   const outputs = Object.fromEntries(
     Object.entries(outputNodes).map(([output, node]) => [output, converter.convertValue(node)]),
   );
-  const modelBytes = converter.builder.encodeModel(name, inputSize, outputs);
+  const modelBytes = converter.builder.encodeModel(name, outputs);
   await writeFile(resolveServerPath(`models/${name}.onnx`), modelBytes);
   console.log(`models/${name}.onnx: ${modelBytes.length} bytes`);
 }

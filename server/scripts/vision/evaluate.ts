@@ -1,5 +1,6 @@
 // Usage: npm run evaluate -- PHOTO_DIRECTORY. docs/analysis.md explains the rows.
 import { loadNetworks } from '../../src/analysis/vision/landmarks/networks';
+import { isCroppable, reportCloseUps, reportNonEyeCrops } from './closeUpReport';
 import { reportEdgeCases } from './edgeCaseReport';
 import { printRows } from './metrics';
 import {
@@ -14,7 +15,7 @@ import {
   requireSets,
 } from './photoSets';
 import { printPortraitReport, TRANSFORM_NAMES } from './portraitReport';
-import { measureFittingSamples, measureSamples } from './samples';
+import { isAccepted, measureFittingSamples, measureSamples } from './samples';
 
 const photoDirectory = readPhotoDirectoryArgument();
 requireSets(photoDirectory, REQUIRED_SET_NAMES);
@@ -38,10 +39,20 @@ const heldOutPortraits = missingSetNames.includes(HELD_OUT_SET_NAME)
   ? []
   : await listPortraits(photoDirectory, HELD_OUT_SET_NAME);
 
-console.error('Analysing up to 1,300 images on one thread; this takes a few minutes');
-await printPortraitReport([
+console.error('Analysing up to 2,200 images on one thread; this takes a few minutes');
+const samples = [
   ...(await measureFittingSamples(networks, photoDirectory, fittingSetNames)),
   ...(await measureSamples(networks, transformedPortraits, TRANSFORM_NAMES)),
   ...(await measureSamples(networks, heldOutPortraits, ['original'])),
-]);
+];
+await printPortraitReport(samples);
+
+const croppableSamples = samples.filter(isAccepted).filter(isCroppable);
+for (const setName of new Set(croppableSamples.map((sample) => sample.setName))) {
+  const setSamples = croppableSamples.filter((sample) => sample.setName === setName);
+  printRows(`Close-ups cropped from ${setName}`, [
+    ...(await reportCloseUps(networks, setSamples)),
+    await reportNonEyeCrops(networks, setSamples),
+  ]);
+}
 printRows('Other inputs', await reportEdgeCases(networks, photoDirectory));

@@ -144,10 +144,10 @@ export class GraphConverter {
         });
       case 'Pad':
         return this.addChannelPadding(node, input);
+      // Only outputs are reshaped, and they are read as one flat array per image.
       case 'Reshape': {
         const channelsLast = builder.addNode('Transpose', [input], { perm: [0, 2, 3, 1] });
-        const shape = builder.addIntegers([...this.getWeight(node, 1).dataSync()]);
-        return builder.addNode('Reshape', [channelsLast, shape]);
+        return builder.addNode('Flatten', [channelsLast]);
       }
       default:
         throw new Error(`Unsupported operator ${node.op} in ${node.name}`);

@@ -5,6 +5,12 @@ const { AttributeType } = onnx.AttributeProto;
 const { DataType } = onnx.TensorProto;
 const OPSET_VERSION = 13;
 const IR_VERSION = 7;
+const INPUT_DIMENSIONS = [
+  { dimParam: 'imageCount' },
+  { dimValue: 3 },
+  { dimParam: 'size' },
+  { dimParam: 'size' },
+];
 
 export type Attributes = Record<string, number | number[] | string>;
 
@@ -19,16 +25,11 @@ export class OnnxGraphBuilder {
   private readonly nodes: onnxProto.onnx.INodeProto[] = [];
   private readonly constants: onnxProto.onnx.ITensorProto[] = [];
 
-  addConstant(dims: number[], values: Float32Array | BigInt64Array): string {
+  addConstant(dims: number[], values: Float32Array): string {
     const name = `constant_${this.constants.length}`;
-    const dataType = values instanceof Float32Array ? DataType.FLOAT : DataType.INT64;
     const rawData = new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
-    this.constants.push({ name, dims, dataType, rawData });
+    this.constants.push({ name, dims, dataType: DataType.FLOAT, rawData });
     return name;
-  }
-
-  addIntegers(values: number[]): string {
-    return this.addConstant([values.length], BigInt64Array.from(values, BigInt));
   }
 
   addNode(opType: string, input: string[], attributes: Attributes = {}): string {
@@ -39,8 +40,7 @@ export class OnnxGraphBuilder {
   }
 
   /** The input is named `image`. `outputs` maps each public output name to a value name. */
-  encodeModel(name: string, inputSize: number, outputs: Record<string, string>): Uint8Array {
-    const inputDimensions = [1, 3, inputSize, inputSize].map((dimValue) => ({ dimValue }));
+  encodeModel(name: string, outputs: Record<string, string>): Uint8Array {
     const tensorType = { elemType: DataType.FLOAT };
     const outputNodes = Object.entries(outputs).map(([outputName, valueName]) => ({
       opType: 'Identity',
@@ -57,7 +57,7 @@ export class OnnxGraphBuilder {
         input: [
           {
             name: 'image',
-            type: { tensorType: { ...tensorType, shape: { dim: inputDimensions } } },
+            type: { tensorType: { ...tensorType, shape: { dim: INPUT_DIMENSIONS } } },
           },
         ],
         output: Object.keys(outputs).map((output) => ({ name: output, type: { tensorType } })),

@@ -11,7 +11,7 @@ export interface LinearModel {
   weights: number[];
 }
 
-const ITERATION_COUNT = 300;
+const ITERATION_COUNT = 500;
 const MOMENTUM = 0.9;
 
 export function getDeviation(values: number[]): number {

@@ -24,7 +24,7 @@ interface ExpressionPair {
 
 /** The network shortens the contour of a narrowed eye, which makes the eyes look further apart. */
 const COVARIATE_NAMES: Record<ProportionName, (keyof Covariates)[]> = {
-  aperture: ['smile'],
+  aperture: ['smile', 'squint'],
   tiltDegrees: ['smile', 'pitchDegrees'],
   spacing: ['pitchDegrees', 'aperture'],
   browGap: ['smile', 'pitchDegrees'],
@@ -93,17 +93,14 @@ function fitSlopes(pairs: ExpressionPair[], name: ProportionName, models: Covari
 export function fitTraitModels(samples: AcceptedSample[]): TraitModels {
   const pairs = listExpressionPairs(samples);
   const neutrals = pairs.map(({ neutral }) => neutral);
+  const getNeutralMedian = (getValue: (features: PhotoFeatures) => number) =>
+    getPercentile(neutrals.map(getValue), 0.5);
   const covariateModels = {
     smile: fitSmileModel(pairs),
     typicalPhoto: {
-      pitchDegrees: getPercentile(
-        neutrals.map(({ face }) => face!.pitchDegrees),
-        0.5,
-      ),
-      aperture: getPercentile(
-        neutrals.map(({ proportions }) => proportions.aperture),
-        0.5,
-      ),
+      pitchDegrees: getNeutralMedian(({ face }) => face!.pitchDegrees),
+      aperture: getNeutralMedian(({ proportions }) => proportions.aperture),
+      lowerLidGap: getNeutralMedian(({ lowerLidGap }) => lowerLidGap),
     },
   };
   const slopes = mapProportions((name) => fitSlopes(pairs, name, covariateModels));

@@ -135,6 +135,19 @@ describe('a close-up', () => {
     },
   );
 
+  it.each([
+    ['right', false],
+    ['left', true],
+  ])('recognises a %s eye without being told its side', async (side, isMirrored) => {
+    const image = await sharp(await createOneEyeImage())
+      .flop(isMirrored)
+      .toBuffer();
+
+    const { eyes } = await requireAnalysis(image);
+
+    expect(eyes.map((eye) => eye.side)).toEqual([side]);
+  });
+
   it('finds an eye that is turned sideways', async () => {
     const image = await sharp(await createOneEyeImage())
       .rotate(90)

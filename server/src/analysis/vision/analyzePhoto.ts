@@ -4,6 +4,7 @@ import { findEyes } from './landmarks/findEyes';
 import type { Networks } from './landmarks/networks';
 import { decodePhoto } from './photo';
 import { createEyeAnalysis } from './traits/eyeAnalysis';
+import { resolveEyeSide } from './traits/eyeSide';
 import { measurePhotoFeatures, type PhotoFeatures } from './traits/photoFeatures';
 import traitModels from './traits/traitModels.json';
 
@@ -14,8 +15,9 @@ export async function readPhotoFeatures(
   eyeSide?: EyeSide,
 ): Promise<PhotoFeatures | null> {
   const photo = await decodePhoto(source);
-  const found = await findEyes(networks, photo, eyeSide);
-  return found && measurePhotoFeatures(photo, found);
+  const found = await findEyes(networks, photo);
+  if (!found) return null;
+  return measurePhotoFeatures(photo, resolveEyeSide(photo, found, traitModels.direction, eyeSide));
 }
 
 export async function analyzePhoto(

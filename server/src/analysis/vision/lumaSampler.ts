@@ -1,6 +1,7 @@
 import { composeFrames, createFrame, type Point } from './geometry';
 import { type EyeCorners, getEyeFrame } from './landmarks/eyeLandmarks';
-import { type Photo, sampleRegion } from './photo';
+import type { Photo } from './photo';
+import { sampleRegion } from './regionSampling';
 import { clampValue } from './statistics';
 
 /** Returns luma from 0 to 255 at a point in the eye's frame. */

@@ -8,9 +8,16 @@ import {
   type Point,
   subtractPoints,
 } from '../geometry';
-import { normalizeExposure, type Photo, sampleRegion } from '../photo';
+import type { Photo } from '../photo';
+import { normalizeExposure } from '../planes';
+import { sampleRegion } from '../regionSampling';
 import { getMean } from '../statistics';
-import { decodeLandmarks, IRIS_INPUT_SIZE, type Networks } from './networks';
+import {
+  createLandmarkDecoder,
+  IRIS_INPUT_SIZE,
+  type LandmarkDecoder,
+  type Networks,
+} from './networks';
 
 export interface EyeCorners {
   /** The wearer's side. */
@@ -30,8 +37,8 @@ export interface EyeLandmarks extends EyeCorners {
   irisSpread: number;
 }
 
-/** For a region around corners that the iris network itself gave. */
-export const REGION_SIZE_IN_EYE_WIDTHS = 2.5;
+/** The view that the network is trained on. */
+export const REGION_SIZE_IN_EYE_WIDTHS = 2.3;
 const OUTER_CORNER_INDEX = 0;
 const INNER_CORNER_INDEX = 8;
 const UPPER_LID_INDICES = [0, 9, 10, 11, 12, 13, 14, 15, 8];
@@ -41,13 +48,17 @@ const IRIS_CENTER_INDEX = 71;
 const IRIS_EDGE_INDICES = [72, 74] as const;
 
 /** Shifted, scaled and turned variants of the eye's region, in region sizes. */
-export const CROPS = [
+const CROPS = [
   createFrame({ x: 0, y: 0 }, 1, 0),
   createFrame({ x: 0.04, y: 0.04 }, 0.92, 0.06),
   createFrame({ x: -0.04, y: -0.04 }, 1.08, -0.06),
   createFrame({ x: -0.04, y: 0.04 }, 1.08, 0.06),
   createFrame({ x: 0.04, y: -0.04 }, 0.92, -0.06),
 ];
+
+export function getOtherSide(side: EyeSide): EyeSide {
+  return side === 'right' ? 'left' : 'right';
+}
 
 export function getEyeWidth({ outerCorner, innerCorner }: EyeCorners): number {
   return getDistance(outerCorner, innerCorner);
@@ -71,41 +82,27 @@ export function getEyeFrame({ side, outerCorner, innerCorner }: EyeCorners): Fra
 }
 
 /** The network knows only right eyes, so the region of a left eye is mirrored. */
-export function getEyeRegion(corners: EyeCorners, sizeInEyeWidths: number): Frame {
+function getEyeRegion(corners: EyeCorners, sizePixels: number): Frame {
+  const size = sizePixels / getEyeWidth(corners);
   return composeFrames(getEyeFrame(corners), {
     origin: { x: 0.5, y: 0 },
-    xAxis: { x: sizeInEyeWidths, y: 0 },
-    yAxis: { x: 0, y: -sizeInEyeWidths },
+    xAxis: { x: size, y: 0 },
+    yAxis: { x: 0, y: -size },
   });
 }
 
-/** Returns the network's 76 points for each crop of `region`. */
-export async function predictCrops(
-  networks: Networks,
-  photo: Photo,
-  region: Frame,
-  crops: Frame[],
-): Promise<Point[][]> {
-  const predictions: Point[][] = [];
-  for (const crop of crops) {
-    const cropRegion = composeFrames(region, crop);
-    const planes = normalizeExposure(sampleRegion(photo, cropRegion, IRIS_INPUT_SIZE));
-    const { landmarks } = await networks.runIris(planes);
-    predictions.push(decodeLandmarks(landmarks, cropRegion, IRIS_INPUT_SIZE));
-  }
-  return predictions;
-}
-
-export function averagePredictions(side: EyeSide, predictions: Point[][]): EyeLandmarks {
-  const getPoint = (index: number) => getCentroid(predictions.map((points) => points[index]!));
+function averagePredictions(side: EyeSide, predictions: LandmarkDecoder[]): EyeLandmarks {
+  const getPoint = (index: number) => getCentroid(predictions.map((decode) => decode(index)));
   const corners = {
     side,
     outerCorner: getPoint(OUTER_CORNER_INDEX),
     innerCorner: getPoint(INNER_CORNER_INDEX),
   };
-  const getSpread = (index: number) =>
-    getMean(predictions.map((points) => getDistance(points[index]!, getPoint(index)))) /
-    getEyeWidth(corners);
+  const getSpread = (index: number) => {
+    const mean = getPoint(index);
+    const distances = predictions.map((decode) => getDistance(decode(index), mean));
+    return getMean(distances) / getEyeWidth(corners);
+  };
 
   return {
     ...corners,
@@ -118,12 +115,34 @@ export function averagePredictions(side: EyeSide, predictions: Point[][]): EyeLa
   };
 }
 
-export async function fitEyeLandmarks(
+async function predictEye(networks: Networks, photo: Photo, side: EyeSide, regions: Frame[]) {
+  const outputs = await networks.runIris(
+    regions.map((region) => normalizeExposure(sampleRegion(photo, region, IRIS_INPUT_SIZE))),
+  );
+  const predictions = outputs.map(({ landmarks }, index) =>
+    createLandmarkDecoder(landmarks, regions[index]!, IRIS_INPUT_SIZE),
+  );
+  return averagePredictions(side, predictions);
+}
+
+/** Improves rough `corners` with a single crop, so the spreads of the result are 0. */
+export function estimateEyeLandmarks(
   networks: Networks,
   photo: Photo,
   corners: EyeCorners,
-  crops = CROPS,
-) {
-  const region = getEyeRegion(corners, REGION_SIZE_IN_EYE_WIDTHS);
-  return averagePredictions(corners.side, await predictCrops(networks, photo, region, crops));
+  regionSizePixels: number,
+): Promise<EyeLandmarks> {
+  return predictEye(networks, photo, corners.side, [getEyeRegion(corners, regionSizePixels)]);
+}
+
+/** Averages the predictions for five crops around `corners`. */
+export function fitEyeLandmarks(
+  networks: Networks,
+  photo: Photo,
+  corners: EyeCorners,
+  regionSizePixels: number,
+): Promise<EyeLandmarks> {
+  const region = getEyeRegion(corners, regionSizePixels);
+  const cropRegions = CROPS.map((crop) => composeFrames(region, crop));
+  return predictEye(networks, photo, corners.side, cropRegions);
 }

@@ -1,4 +1,4 @@
-import { mapToFrame } from '../geometry';
+import { mapToFrame, mapToPhoto } from '../geometry';
 import { createLumaSampler, type LumaSampler, toLogLuma } from '../lumaSampler';
 import { isInsidePhoto, type Photo } from '../photo';
 import { createRange, getMean } from '../statistics';
@@ -21,6 +21,13 @@ const MIN_SECOND_EYE_APERTURE_RATIO = 0.75;
 const MIN_APERTURE = 0.2;
 const MIN_WIDTH_PIXELS = 20;
 const MIN_SCLERA_CONTRAST = 0.3;
+const MAX_CLOSE_UP_SPREAD_IN_EYE_HEIGHTS = 0.11;
+const MIN_CLOSE_UP_SCLERA_CONTRAST = 0.4;
+/** In the eye's frame: the skin just above the upper lid and just below the lower lid. */
+const LID_SKIN_POINTS = [
+  { x: 0.5, y: 0.35 },
+  { x: 0.5, y: -0.25 },
+];
 const PATCH_SIZE_PIXELS = 40;
 const COARSE_PATCH_SIZE_PIXELS = 12;
 
@@ -57,9 +64,10 @@ export function isFeatureless(photo: Photo, corners: EyeCorners): boolean {
   return Math.max(...logLumas) - Math.min(...logLumas) < MIN_SCLERA_CONTRAST;
 }
 
-export function hasDarkIris(photo: Photo, eye: EyeLandmarks): boolean {
+/** How much brighter the sclera is than the iris, in log luma. */
+export function measureScleraContrast(photo: Photo, eye: EyeLandmarks): number {
   const { iris, sclera } = measureEyeLuma(createLumaSampler(photo, eye, PATCH_SIZE_PIXELS), eye);
-  return toLogLuma(sclera) - toLogLuma(iris) >= MIN_SCLERA_CONTRAST;
+  return toLogLuma(sclera) - toLogLuma(iris);
 }
 
 export function isOpenEye(photo: Photo, eye: EyeLandmarks): boolean {
@@ -67,15 +75,35 @@ export function isOpenEye(photo: Photo, eye: EyeLandmarks): boolean {
     eye.contourSpread <= MAX_CONTOUR_SPREAD &&
     eye.irisSpread <= MAX_IRIS_SPREAD &&
     hasOpenOutline(photo, eye) &&
-    hasDarkIris(photo, eye)
+    measureScleraContrast(photo, eye) >= MIN_SCLERA_CONTRAST
+  );
+}
+
+/** Without a face around it, a brow, a nostril or a closed lid can pass isOpenEye. */
+export function isOpenCloseUpEye(photo: Photo, eye: EyeLandmarks): boolean {
+  return (
+    isOpenEye(photo, eye) &&
+    LID_SKIN_POINTS.every((point) => isInsidePhoto(photo, mapToPhoto(getEyeFrame(eye), point))) &&
+    eye.contourSpread <= MAX_CLOSE_UP_SPREAD_IN_EYE_HEIGHTS * getAperture(eye) &&
+    measureScleraContrast(photo, eye) >= MIN_CLOSE_UP_SCLERA_CONTRAST
   );
 }
 
 /** Beside an open eye, the other may be in shadow or behind a reflection, so it needs less proof. */
-export function isOpenSecondEye(photo: Photo, eye: EyeLandmarks, openEye: EyeLandmarks): boolean {
+function isOpenSecondEye(photo: Photo, eye: EyeLandmarks, openEye: EyeLandmarks): boolean {
   return (
     eye.contourSpread <= MAX_SECOND_EYE_CONTOUR_SPREAD &&
     hasOpenOutline(photo, eye) &&
     getAperture(eye) >= MIN_SECOND_EYE_APERTURE_RATIO * getAperture(openEye)
   );
+}
+
+/** Returns the open eyes of a pair, of which at least one must pass `isClearlyOpen`. */
+export function selectOpenEyes(
+  photo: Photo,
+  eyes: EyeLandmarks[],
+  isClearlyOpen: typeof isOpenEye,
+): EyeLandmarks[] {
+  const openEye = eyes.find((eye) => isClearlyOpen(photo, eye));
+  return openEye ? eyes.filter((eye) => isOpenSecondEye(photo, eye, openEye)) : [];
 }

@@ -6,9 +6,11 @@ import {
   getFrameSize,
   mapToPhoto,
 } from '../geometry';
-import { type Photo, sampleRegion } from '../photo';
+import type { Photo } from '../photo';
+import { toSignedRange } from '../planes';
+import { interpolateRegion } from '../regionSampling';
 import { applySigmoid } from '../statistics';
-import { DETECTOR_INPUT_SIZE, type Networks } from './networks';
+import type { Networks } from './networks';
 
 export interface FaceDetection {
   /** Centred on the face, as large as the face, and turned to the line through the eyes. */
@@ -23,6 +25,8 @@ interface AnchorGrid {
   boxes: Float32Array;
 }
 
+/** Half the trained size: a quarter of the work, and it also finds a face that fills the photo. */
+const INPUT_SIZE = 128;
 const VALUES_PER_BOX = 16;
 /** Two boxes whose centres are closer than this, in box sizes, are the same face. */
 const SAME_FACE_DISTANCE = 0.5;
@@ -32,8 +36,7 @@ function decodeDetection(grid: AnchorGrid, anchorIndex: number, region: Frame): 
   const cellIndex = Math.floor(anchorIndex / anchorsPerCell);
   const anchorX = ((cellIndex % cellsPerSide) + 0.5) / cellsPerSide - 0.5;
   const anchorY = (Math.floor(cellIndex / cellsPerSide) + 0.5) / cellsPerSide - 0.5;
-  const getValue = (offset: number) =>
-    boxes[anchorIndex * VALUES_PER_BOX + offset]! / DETECTOR_INPUT_SIZE;
+  const getValue = (offset: number) => boxes[anchorIndex * VALUES_PER_BOX + offset]! / INPUT_SIZE;
   const getPoint = (offset: number) =>
     mapToPhoto(region, { x: anchorX + getValue(offset), y: anchorY + getValue(offset + 1) });
 
@@ -61,13 +64,13 @@ export async function detectFaces(
   photo: Photo,
   region: Frame,
 ): Promise<FaceDetection[]> {
-  const planes = sampleRegion({ ...photo, fillColor: [0, 0, 0] }, region, DETECTOR_INPUT_SIZE, 1);
-  for (let index = 0; index < planes.length; index += 1) planes[index] = planes[index]! * 2 - 1;
-  const { fineLogits, fineBoxes, coarseLogits, coarseBoxes } = await networks.runDetector(planes);
+  const planes = interpolateRegion({ ...photo, fillColor: [0, 0, 0] }, region, INPUT_SIZE);
+  const [outputs] = await networks.runDetector([toSignedRange(planes)]);
+  const { fineLogits, fineBoxes, coarseLogits, coarseBoxes } = outputs!;
 
   const detections = [
-    { cellsPerSide: 16, anchorsPerCell: 2, logits: fineLogits, boxes: fineBoxes },
-    { cellsPerSide: 8, anchorsPerCell: 6, logits: coarseLogits, boxes: coarseBoxes },
+    { cellsPerSide: INPUT_SIZE / 16, anchorsPerCell: 2, logits: fineLogits, boxes: fineBoxes },
+    { cellsPerSide: INPUT_SIZE / 32, anchorsPerCell: 6, logits: coarseLogits, boxes: coarseBoxes },
   ]
     .flatMap((grid) => decodeGrid(grid, region))
     .sort((first, second) => second.probability - first.probability);

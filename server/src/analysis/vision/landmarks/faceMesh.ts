@@ -6,9 +6,12 @@ import {
   getDirectionRadians,
   mapToFrame,
 } from '../geometry';
-import { isInsidePhoto, mirrorPlanes, normalizeExposure, type Photo, sampleRegion } from '../photo';
+import { isInsidePhoto, type Photo } from '../photo';
+import { mirrorPlanes, normalizeExposure } from '../planes';
+import { interpolateRegion } from '../regionSampling';
 import { getMean } from '../statistics';
-import { decodeLandmarks, type Landmark, MESH_INPUT_SIZE, type Networks } from './networks';
+import { getOtherSide } from './eyeLandmarks';
+import { createLandmarkDecoder, type Landmark, MESH_INPUT_SIZE, type Networks } from './networks';
 
 /** Indices into MediaPipe's 468-point mesh. A point on the midline is in both halves. */
 const MESH_INDICES = {
@@ -33,6 +36,7 @@ export type HalfFace = Record<MeshPointName, Landmark>;
 /** The halves are named from the wearer's view. */
 export type FaceMesh = Record<EyeSide, HalfFace>;
 
+const POINT_NAMES = Object.keys(MESH_INDICES) as MeshPointName[];
 const REGION_SIZE = 1.5;
 const REGION = createFrame({ x: 0, y: 0 }, REGION_SIZE, 0);
 const MIRRORED_REGION = { ...REGION, xAxis: { x: -REGION_SIZE, y: 0 } };
@@ -55,37 +59,39 @@ function getBoundingBox(landmarks: Landmark[], rollRadians: number): Frame {
   return composeFrames(levelFrame, createFrame(center, Math.max(maxX - minX, maxY - minY), 0));
 }
 
-async function predictMesh(networks: Networks, planes: Float32Array, region: Frame) {
-  const { landmarks, probability } = await networks.runMesh(planes);
-  return {
-    landmarks: decodeLandmarks(landmarks, region, MESH_INPUT_SIZE),
-    probability: probability[0]!,
-  };
+function createMesh(getLandmark: (name: MeshPointName, side: EyeSide) => Landmark): FaceMesh {
+  const createHalfFace = (side: EyeSide) =>
+    Object.fromEntries(POINT_NAMES.map((name) => [name, getLandmark(name, side)])) as HalfFace;
+  return { right: createHalfFace('right'), left: createHalfFace('left') };
+}
+
+function decodeMesh(values: Float32Array, region: Frame): FaceMesh {
+  const decodeLandmark = createLandmarkDecoder(values, region, MESH_INPUT_SIZE);
+  return createMesh((name, side) => decodeLandmark(MESH_INDICES[name][side]));
+}
+
+function sampleFace(photo: Photo, region: Frame): Float32Array {
+  return normalizeExposure(interpolateRegion(photo, region, MESH_INPUT_SIZE));
+}
+
+async function estimateMesh(networks: Networks, photo: Photo, box: Frame): Promise<FaceMesh> {
+  const region = composeFrames(box, REGION);
+  const [output] = await networks.runMesh([sampleFace(photo, region)]);
+  return decodeMesh(output!.landmarks, region);
 }
 
 /** The network is not symmetric, so this is its mean over the face and the mirrored face. */
 async function predictSymmetricMesh(networks: Networks, photo: Photo, box: Frame) {
   const region = composeFrames(box, REGION);
-  const planes = normalizeExposure(sampleRegion(photo, region, MESH_INPUT_SIZE, 1));
-  const direct = await predictMesh(networks, planes, region);
-  const mirrored = await predictMesh(
-    networks,
-    mirrorPlanes(planes, MESH_INPUT_SIZE),
-    composeFrames(box, MIRRORED_REGION),
-  );
-  const getHalfFace = (side: EyeSide, otherSide: EyeSide) =>
-    Object.fromEntries(
-      Object.entries(MESH_INDICES).map(([name, indices]) => [
-        name,
-        averageLandmarks([
-          direct.landmarks[indices[side]]!,
-          mirrored.landmarks[indices[otherSide]]!,
-        ]),
-      ]),
-    ) as HalfFace;
+  const planes = sampleFace(photo, region);
+  const outputs = await networks.runMesh([planes, mirrorPlanes(planes, MESH_INPUT_SIZE)]);
+  const direct = decodeMesh(outputs[0]!.landmarks, region);
+  const mirrored = decodeMesh(outputs[1]!.landmarks, composeFrames(box, MIRRORED_REGION));
   return {
-    mesh: { right: getHalfFace('right', 'left'), left: getHalfFace('left', 'right') },
-    probability: getMean([direct.probability, mirrored.probability]),
+    mesh: createMesh((name, side) =>
+      averageLandmarks([direct[side][name], mirrored[getOtherSide(side)][name]]),
+    ),
+    probability: getMean(outputs.map(({ probability }) => probability[0]!)),
   };
 }
 
@@ -95,7 +101,7 @@ export async function fitFaceMesh(
   photo: Photo,
   box: Frame,
 ): Promise<FaceMesh | null> {
-  const { right, left } = (await predictSymmetricMesh(networks, photo, box)).mesh;
+  const { right, left } = await estimateMesh(networks, photo, box);
   if (!isInsidePhoto(photo, right.upperLip)) return null;
 
   const meshBox = getBoundingBox(

@@ -1,4 +1,3 @@
-import type { EyeSide } from '../../../types/api.generated';
 import type { Photo } from '../photo';
 import { findMaximum, getSum } from '../statistics';
 import { searchCloseUp } from './closeUpSearch';
@@ -8,8 +7,6 @@ import { isClearlyUpright } from './orientation';
 import type { SearchResult } from './searchResult';
 
 const TURNED_ANGLES = [Math.PI, Math.PI / 2, -Math.PI / 2];
-/** The detector misses a face that fills the photo. */
-const FILLED_PHOTO_PADDING = 2;
 const MISSING_EYE_SPREAD = 0.06;
 const CONFIDENT_FACE_PROBABILITY = 0.8;
 
@@ -38,23 +35,17 @@ function selectBestResult(results: SearchResult[]): SearchResult | null {
   return findMaximum(candidates, (result) => -getTotalSpread(result)) ?? null;
 }
 
-/** Resolves to null without an open eye. `eyeSide` applies to a close-up of one eye. */
-export async function findEyes(
-  networks: Networks,
-  photo: Photo,
-  eyeSide?: EyeSide,
-): Promise<SearchResult | null> {
+/** Resolves to null without an open eye. */
+export async function findEyes(networks: Networks, photo: Photo): Promise<SearchResult | null> {
   const results: SearchResult[] = [];
-  const searchUnlessFaceFound = (search: () => Promise<SearchResult | undefined>) => () =>
-    results.some(isConfidentFace) ? undefined : search();
-  const createCloseUpSearch = (angle: number) =>
-    searchUnlessFaceFound(() => searchCloseUp(networks, photo, angle, eyeSide));
+  const createFaceSearch = (angle: number) => () => searchFace(networks, photo, angle);
+  const createCloseUpSearch = (angle: number) => () =>
+    results.some(isConfidentFace) ? undefined : searchCloseUp(networks, photo, angle);
   // The most common kinds of photo come first.
   const searches = [
-    () => searchFace(networks, photo, 0),
-    searchUnlessFaceFound(() => searchFace(networks, photo, 0, FILLED_PHOTO_PADDING)),
+    createFaceSearch(0),
     createCloseUpSearch(0),
-    ...TURNED_ANGLES.map((angle) => () => searchFace(networks, photo, angle)),
+    ...TURNED_ANGLES.map(createFaceSearch),
     ...TURNED_ANGLES.map(createCloseUpSearch),
   ];
 

@@ -14,6 +14,7 @@ import traitModels from './traitModels.json';
 
 const EYE_WIDTH_PIXELS = 100;
 const CREASE_HEIGHT = 0.17;
+const RAISED_LOWER_LID_GAP = traitModels.typicalPhoto.lowerLidGap - 0.035;
 const RELAXED_FACE: FaceGeometry = {
   yawDegrees: 0,
   pitchDegrees: traitModels.typicalPhoto.pitchDegrees,
@@ -76,6 +77,7 @@ function analyzeFeatures(
   const features: PhotoFeatures = {
     eyes: [createEye('right'), createEye('left')],
     proportions: { ...TYPICAL_PROPORTIONS, ...proportions },
+    lowerLidGap: traitModels.typicalPhoto.lowerLidGap,
     lidTexture: measureTexture(CREASED_LID),
     face: RELAXED_FACE,
     eyeWidthPixels: EYE_WIDTH_PIXELS,
@@ -125,10 +127,20 @@ describe('proportions', () => {
     expect(analyzeFeatures({}).measurements.eyeWidthMm).toBe(26);
   });
 
-  it('adds back the opening that a smile takes away', () => {
-    const { apertureRatio } = analyzeFeatures({}, { face: SMILING_FACE }).measurements;
+  it('adds back the opening that a smile takes away by raising the lower lid', () => {
+    const smile = { face: SMILING_FACE, lowerLidGap: RAISED_LOWER_LID_GAP };
 
-    expect(apertureRatio).toBeGreaterThan(analyzeFeatures({}).measurements.apertureRatio + 0.01);
+    const { apertureRatio } = analyzeFeatures({ aperture: 0.33 }, smile).measurements;
+
+    expect(apertureRatio).toBeGreaterThan(0.37);
+  });
+
+  it('keeps the narrow opening of a relaxed face', () => {
+    const relaxed = { lowerLidGap: RAISED_LOWER_LID_GAP };
+
+    const { apertureRatio } = analyzeFeatures({ aperture: 0.33 }, relaxed).measurements;
+
+    expect(apertureRatio).toBeLessThan(0.34);
   });
 
   it('does not read the tilt of a lowered head as an upturn', () => {

@@ -41,6 +41,8 @@ export interface TracedEye extends EyeLandmarks {
 export interface PhotoFeatures {
   eyes: TracedEye[];
   proportions: Proportions;
+  /** From the iris centre down to the lower lid, in eye widths. */
+  lowerLidGap: number;
   lidTexture: number[];
   face: FaceGeometry | null;
   eyeWidthPixels: number;
@@ -69,6 +71,12 @@ function getBrowGap(eye: EyeLandmarks, mesh: FaceMesh): number {
   const { outerLowerBrow, innerLowerBrow } = mesh[eye.side];
   const lidTop = Math.max(...eye.upperLid.map((point) => mapToFrame(frame, point).y));
   return mapToFrame(frame, getCentroid([outerLowerBrow, innerLowerBrow])).y - lidTop;
+}
+
+function getLowerLidGap(eye: EyeLandmarks): number {
+  const frame = getEyeFrame(eye);
+  const lidBottom = Math.min(...eye.lowerLid.map((point) => mapToFrame(frame, point).y));
+  return mapToFrame(frame, eye.irisCenter).y - lidBottom;
 }
 
 function measureProportions({ eyes, mesh }: SearchResult, face: FaceGeometry | null): Proportions {
@@ -111,22 +119,25 @@ function measureSharpness(sampleLuma: LumaSampler): number {
   return Math.sqrt(Math.min(horizontal, vertical));
 }
 
+export function measureEye(photo: Photo, eye: EyeLandmarks) {
+  const sampleLuma = createLumaSampler(photo, eye, PATCH_SIZE_PIXELS);
+  const strip = sampleLidStrip(sampleLuma, eye);
+  return {
+    eye: { ...eye, creaseLine: traceCreaseLine(strip) },
+    texture: measureLidTexture(strip),
+    brightness: measureBrightness(sampleLuma, eye),
+    sharpness: measureSharpness(sampleLuma),
+  };
+}
+
 export function measurePhotoFeatures(photo: Photo, found: SearchResult): PhotoFeatures {
   const face = found.mesh ? measureFaceGeometry(found.mesh) : null;
-  const measuredEyes = found.eyes.map((eye) => {
-    const sampleLuma = createLumaSampler(photo, eye, PATCH_SIZE_PIXELS);
-    const strip = sampleLidStrip(sampleLuma, eye);
-    return {
-      eye: { ...eye, creaseLine: traceCreaseLine(strip) },
-      texture: measureLidTexture(strip),
-      brightness: measureBrightness(sampleLuma, eye),
-      sharpness: measureSharpness(sampleLuma),
-    };
-  });
+  const measuredEyes = found.eyes.map((eye) => measureEye(photo, eye));
 
   return {
     eyes: measuredEyes.map(({ eye }) => eye),
     proportions: measureProportions(found, face),
+    lowerLidGap: getMean(found.eyes.map(getLowerLidGap)),
     lidTexture: measuredEyes[0]!.texture.map((_, index) =>
       getMean(measuredEyes.map(({ texture }) => texture[index]!)),
     ),

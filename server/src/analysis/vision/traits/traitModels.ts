@@ -8,6 +8,8 @@ export type ProportionName = keyof Proportions;
 /** What changes the proportions of one person between photos. All are 0 in a typical photo. */
 export interface Covariates {
   smile: number;
+  /** How far a smile has raised the lower lid. People differ in this more than in their mouths. */
+  squint: number;
   pitchDegrees: number;
   aperture: number;
 }
@@ -26,12 +28,14 @@ export interface Norm {
 /** The contents of traitModels.json, which `npm run fit` writes. */
 export interface TraitModels {
   smile: { intercept: number; weights: MouthShape };
-  typicalPhoto: { pitchDegrees: number; aperture: number };
+  typicalPhoto: { pitchDegrees: number; aperture: number; lowerLidGap: number };
   /** The change in each proportion per unit of each covariate. */
   slopes: Record<ProportionName, Partial<Covariates>>;
   norms: Record<ProportionName, Norm>;
   hooded: LidModel;
   monolid: LidModel;
+  /** Whether the texture's first zone really is the outer corner. */
+  direction: LidModel;
 }
 
 export function predictLidProbability(
@@ -49,11 +53,13 @@ function predictSmileProbability({ intercept, weights }: TraitModels['smile'], m
 }
 
 export function getCovariates(
-  { face, proportions }: PhotoFeatures,
+  { face, proportions, lowerLidGap }: PhotoFeatures,
   { smile, typicalPhoto }: Pick<TraitModels, 'smile' | 'typicalPhoto'>,
 ): Covariates {
+  const smileProbability = face ? predictSmileProbability(smile, face.mouth) : 0;
   return {
-    smile: face ? predictSmileProbability(smile, face.mouth) : 0,
+    smile: smileProbability,
+    squint: smileProbability * (typicalPhoto.lowerLidGap - lowerLidGap),
     pitchDegrees: face ? face.pitchDegrees - typicalPhoto.pitchDegrees : 0,
     aperture: proportions.aperture - typicalPhoto.aperture,
   };
@@ -66,9 +72,10 @@ export function correctProportions(
   slopes: TraitModels['slopes'],
 ): Proportions {
   const getShift = (name: ProportionName) => {
-    const { smile = 0, pitchDegrees = 0, aperture = 0 } = slopes[name];
+    const { smile = 0, squint = 0, pitchDegrees = 0, aperture = 0 } = slopes[name];
     return (
       smile * covariates.smile +
+      squint * covariates.squint +
       pitchDegrees * covariates.pitchDegrees +
       aperture * covariates.aperture
     );
