@@ -143,7 +143,7 @@
     border-radius: 28px;
     background: var(--surface);
     /* Covers the content that scrolls beside and below the bar. */
-    box-shadow: 0 24px 16px 24px var(--background);
+    box-shadow: 0 12px 12px 24px var(--background);
   }
 }
 

@@ -13,5 +13,5 @@ export function MapThumbnail({ map }: { map: LashMap }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 72, height: 44, borderRadius: radii.field, overflow: 'hidden' },
+  thumbnail: { width: 88, height: 44, borderRadius: radii.field, overflow: 'hidden' },
 });
