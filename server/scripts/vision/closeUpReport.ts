@@ -95,7 +95,9 @@ export async function reportCloseUps(
     ),
     createRateRow(
       'Its side guessed correctly',
-      outcomes.filter(({ isOneEyeFound }) => isOneEyeFound).map((one) => one.isSideCorrect),
+      outcomes
+        .filter(({ isOneEyeFound }) => isOneEyeFound)
+        .map(({ isSideCorrect }) => isSideCorrect),
     ),
     createRateRow(
       'Both eyes found',

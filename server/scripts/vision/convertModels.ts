@@ -4,30 +4,8 @@ import '@tensorflow/tfjs-backend-wasm';
 import * as tf from '@tensorflow/tfjs-core';
 import { resolveServerPath } from '../../src/serverPaths';
 import { GraphConverter } from './graphConversion';
+import { MODELS } from './modelDefinitions';
 import { readTensorFlowGraph } from './tensorFlowGraph';
-
-interface ModelDefinition {
-  name: string;
-  /** The TensorFlow node of each ONNX output. */
-  outputNodes: Record<string, string>;
-}
-
-const MODELS: ModelDefinition[] = [
-  {
-    name: 'blazeface',
-    outputNodes: {
-      fineLogits: 'Identity',
-      coarseLogits: 'Identity_1',
-      fineBoxes: 'Identity_2',
-      coarseBoxes: 'Identity_3',
-    },
-  },
-  {
-    name: 'facemesh',
-    outputNodes: { landmarks: 'Identity_2', probability: 'Identity_1' },
-  },
-  { name: 'iris', outputNodes: { landmarks: 'Identity' } },
-];
 
 await tf.setBackend('wasm');
 for (const { name, outputNodes } of MODELS) {

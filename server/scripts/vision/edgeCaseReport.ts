@@ -35,6 +35,12 @@ export async function reportEdgeCases(
     await createTexturedWallImage(),
     ...(await listPaths('file-variants/no-face')),
   ];
+  const closeUpPaths = await listPaths('edge-cases/close-up');
+  const checkCloseUps = (suffix: string, eyeCount: number) =>
+    checkEyeCount(
+      closeUpPaths.filter((filePath) => filePath.endsWith(suffix)),
+      eyeCount,
+    );
   const turnedFaces = await Promise.all(
     facePaths.map((filePath, index) =>
       sharp(filePath)
@@ -68,6 +74,10 @@ export async function reportEdgeCases(
       'Profiles rejected',
       await checkEyeCount(await listPaths('edge-cases/profile'), 0),
     ),
+    createRateRow('Close-up files found', [
+      ...(await checkCloseUps('one_eye.jpg', 1)),
+      ...(await checkCloseUps('both_eyes.jpg', 2)),
+    ]),
     createRateRow('Faces turned by 45 to 315 degrees found', await checkEyeCount(turnedFaces, 2)),
     createRateRow(
       'Warned as dark at 30% exposure',

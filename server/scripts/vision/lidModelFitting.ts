@@ -93,8 +93,9 @@ function fitMonolidModel(samples: AcceptedSample[]): LidModel {
 
 /** Returns the texture that the same lid gives when its corners are exchanged. */
 function mirrorTexture(texture: number[]): number[] {
+  const grids = toChannelGrids(texture);
   return TEXTURE_CHANNEL_NAMES.flatMap((name) =>
-    toChannelGrids(texture)[MIRRORED_CHANNELS[name] ?? name].flatMap((band) => band.toReversed()),
+    grids[MIRRORED_CHANNELS[name] ?? name].flatMap((band) => band.toReversed()),
   );
 }
 

@@ -117,6 +117,15 @@ function printStability(samples: AnalyzedSample[]): void {
       compareExpressions(crossValidated),
       '>= 85%',
     ),
+    // A correction could raise the agreement by making every smiling face almond.
+    ...(['neutral', 'smiling'] as const).map((expression) =>
+      createRateRow(
+        `Almond among the ${expression} photos`,
+        selectOriginals(samples, { expression }).map(
+          ({ analysis }) => analysis.detectedEyeShape === 'almond',
+        ),
+      ),
+    ),
   ]);
 }
 
@@ -143,9 +152,16 @@ export async function printPortraitReport(samples: Sample[]): Promise<void> {
   );
   printRows(
     'Portraits accepted',
-    listMeasuredSets(samples, [...FITTING_SET_NAMES, HELD_OUT_SET_NAME]).map((setName) =>
-      createRateRow(setName, selectOriginals(samples, { setName }).map(isAccepted), '>= 99%'),
-    ),
+    listMeasuredSets(samples, [...FITTING_SET_NAMES, HELD_OUT_SET_NAME]).flatMap((setName) => {
+      const originals = selectOriginals(samples, { setName });
+      return [
+        createRateRow(setName, originals.map(isAccepted), '>= 99%'),
+        createRateRow(
+          `${setName}, with both eyes`,
+          originals.map(({ features }) => features?.eyes.length === 2),
+        ),
+      ];
+    }),
   );
   printHeldOutLidTypes(analyzed);
   printLidTypes(analyzed);

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getAreaUnderCurve } from './metrics';
 import { fitLeastSquares, fitLogistic, predictLinear } from './regression';
 
-it('recovers the coefficients of a linear function', () => {
+test('recovers the coefficients of a linear function', () => {
   const examples = [
     [0, 10],
     [1, 30],
@@ -20,12 +20,12 @@ it('recovers the coefficients of a linear function', () => {
   });
 });
 
-it('puts the logistic boundary midway between classes of unequal size', () => {
+test('puts the logistic boundary midway between classes of unequal size', () => {
   const examples = [0, 0, 0, 0, 1].map((target) => ({ inputs: [4 * target], target, weight: 1 }));
 
   expect(predictLinear(fitLogistic(examples, 0.3), [2])).toBeCloseTo(0);
 });
 
-it('counts a tie as half in the area under the curve', () => {
+test('counts a tie as half in the area under the curve', () => {
   expect(getAreaUnderCurve([2, 3], [1, 2])).toBe(0.875);
 });

@@ -21,12 +21,21 @@ export function resolveHumanPath(relativePath: string): string {
   return path.join(entryPath, '../..', relativePath);
 }
 
-export async function readTensorFlowGraph(modelName: string): Promise<TensorFlowGraph> {
+export async function readModelFiles(modelName: string) {
   const model = JSON.parse(await readFile(resolveHumanPath(`models/${modelName}.json`), 'utf8'));
   const weightBytes = new Uint8Array(await readFile(resolveHumanPath(`models/${modelName}.bin`)));
-  const nodes: TensorFlowNode[] = model.modelTopology.node;
+  return {
+    modelTopology: model.modelTopology,
+    weightSpecs: model.weightsManifest[0].weights,
+    weightData: weightBytes.buffer,
+  };
+}
+
+export async function readTensorFlowGraph(modelName: string): Promise<TensorFlowGraph> {
+  const { modelTopology, weightSpecs, weightData } = await readModelFiles(modelName);
+  const nodes: TensorFlowNode[] = modelTopology.node;
   return {
     nodes: new Map(nodes.map((node) => [node.name, node])),
-    weights: tf.io.decodeWeights(weightBytes.buffer, model.weightsManifest[0].weights),
+    weights: tf.io.decodeWeights(weightData, weightSpecs),
   };
 }

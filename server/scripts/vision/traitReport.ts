@@ -22,6 +22,10 @@ function isMonolid({ analysis }: AnalyzedSample): boolean {
   return analysis.measurements.lidType === 'monolid';
 }
 
+function hasVisibleCrease({ analysis: { measurements } }: AnalyzedSample): boolean {
+  return measurements.lidType === 'crease' || measurements.lidType === 'deep-set';
+}
+
 export function reportHooded(name: string, samples: AnalyzedSample[]): ReportRow[] {
   const hooded = samples.filter(({ lidLabel }) => lidLabel === 'hooded');
   const creased = samples.filter(({ lidLabel }) => lidLabel === 'visible_crease');
@@ -35,11 +39,7 @@ export function reportHooded(name: string, samples: AnalyzedSample[]): ReportRow
       target: '>= 0.90',
     },
     createRateRow(`Hooded recall, ${name}`, hooded.map(isHooded), '>= 80%'),
-    createRateRow(
-      `Visible-crease recall, ${name}`,
-      creased.map((sample) => !isHooded(sample) && !isMonolid(sample)),
-      '>= 80%',
-    ),
+    createRateRow(`Visible-crease recall, ${name}`, creased.map(hasVisibleCrease), '>= 80%'),
   ];
 }
 
@@ -53,7 +53,9 @@ export function reportMonolidRecall(
 }
 
 export function reportFalseMonolids(name: string, samples: AnalyzedSample[]): ReportRow {
-  const others = samples.filter(({ lidLabel }) => lidLabel !== 'monolid');
+  const others = samples.filter(
+    ({ lidLabel, analysis }) => lidLabel !== 'monolid' && analysis.measurements.lidType !== null,
+  );
   return createRateRow(`Crease or hood read as monolid, ${name}`, others.map(isMonolid), '<= 1%');
 }
 

@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   BOTH_EYES_CROP,
   createBothEyesImage,
@@ -39,25 +39,25 @@ function getEye({ eyes }: EyeAnalysis, side: EyeSide): Eye {
 const portraitAnalysis = await requireAnalysis(portrait);
 
 describe('a full face', () => {
-  it.each(['right', 'left'] as const)("finds the iris of the wearer's %s eye", (side) => {
+  test.each(['right', 'left'] as const)("finds the iris of the wearer's %s eye", (side) => {
     const { irisCenter } = getEye(portraitAnalysis, side);
 
     expect(getDistance(irisCenter, PUPILS[side])).toBeLessThan(TOLERANCE_PIXELS);
   });
 
-  it('orders the lid points from the inner to the outer corner', () => {
+  test('orders the lid points from the inner to the outer corner', () => {
     const xValues = getEye(portraitAnalysis, 'left').upperLidPoints.map(({ x }) => x);
 
     expect(xValues).toEqual(xValues.toSorted((first, second) => first - second));
   });
 
-  it('places the crease above the lash line', () => {
+  test('places the crease above the lash line', () => {
     const { creasePoints, upperLidPoints } = getEye(portraitAnalysis, 'right');
 
     expect(creasePoints?.[4]?.y).toBeLessThan(upperLidPoints[4]!.y);
   });
 
-  it("swaps the wearer's sides in a mirrored photo", async () => {
+  test("swaps the wearer's sides in a mirrored photo", async () => {
     const analysis = await requireAnalysis(await editPortrait((image) => image.flop()));
 
     const expected = { x: PORTRAIT_WIDTH - PUPILS.right.x, y: PUPILS.right.y };
@@ -66,18 +66,21 @@ describe('a full face', () => {
     );
   });
 
-  it.each([30, 90, 180, 270])('measures the same tilt when turned by %i degrees', async (angle) => {
-    const { measurements } = await requireAnalysis(
-      await editPortrait((image) => image.rotate(angle)),
-    );
+  test.each([30, 90, 180, 270])(
+    'measures the same tilt when turned by %i degrees',
+    async (angle) => {
+      const { measurements } = await requireAnalysis(
+        await editPortrait((image) => image.rotate(angle)),
+      );
 
-    expect(measurements.canthalTiltDegrees).toBeCloseTo(
-      portraitAnalysis.measurements.canthalTiltDegrees!,
-      0,
-    );
-  });
+      expect(measurements.canthalTiltDegrees).toBeCloseTo(
+        portraitAnalysis.measurements.canthalTiltDegrees!,
+        0,
+      );
+    },
+  );
 
-  it('analyses the largest of several faces', async () => {
+  test('analyses the largest of several faces', async () => {
     const smallFace = await editPortrait((image) => image.resize(600));
     const group = await editPortrait((image) =>
       image
@@ -90,7 +93,20 @@ describe('a full face', () => {
     expect(getDistance(irisCenter, PUPILS.right)).toBeLessThan(TOLERANCE_PIXELS);
   });
 
-  it('accepts a greyscale photo', async () => {
+  test('prefers a larger upside-down face to a smaller upright one', async () => {
+    const smallFace = await editPortrait((image) => image.resize(500));
+    const upsideDownFace = await editPortrait((image) => image.rotate(180));
+    const group = await sharp(upsideDownFace)
+      .extend({ right: 600, background: 'gray' })
+      .composite([{ input: smallFace, left: PORTRAIT_WIDTH, top: 0 }])
+      .toBuffer();
+
+    const { irisCenter } = getEye(await requireAnalysis(group), 'right');
+
+    expect(irisCenter.x).toBeLessThan(PORTRAIT_WIDTH);
+  });
+
+  test('accepts a greyscale photo', async () => {
     const { eyes } = await requireAnalysis(
       await editPortrait((image) => image.toColourspace('b-w')),
     );
@@ -100,17 +116,20 @@ describe('a full face', () => {
 });
 
 describe('a close-up', () => {
-  it.each(['right', 'left'] as const)('finds the %s iris in a photo of both eyes', async (side) => {
-    const { irisCenter } = getEye(await requireAnalysis(await createBothEyesImage()), side);
+  test.each(['right', 'left'] as const)(
+    'finds the %s iris in a photo of both eyes',
+    async (side) => {
+      const { irisCenter } = getEye(await requireAnalysis(await createBothEyesImage()), side);
 
-    const expected = subtractPoints(PUPILS[side], {
-      x: BOTH_EYES_CROP.left,
-      y: BOTH_EYES_CROP.top,
-    });
-    expect(getDistance(irisCenter, expected)).toBeLessThan(TOLERANCE_PIXELS);
-  });
+      const expected = subtractPoints(PUPILS[side], {
+        x: BOTH_EYES_CROP.left,
+        y: BOTH_EYES_CROP.top,
+      });
+      expect(getDistance(irisCenter, expected)).toBeLessThan(TOLERANCE_PIXELS);
+    },
+  );
 
-  it('states no tilt, spacing or brow gap from one eye', async () => {
+  test('states no tilt, spacing or brow gap from one eye', async () => {
     const { measurements } = await requireAnalysis(await createOneEyeImage());
 
     expect(measurements).toMatchObject({
@@ -120,13 +139,13 @@ describe('a close-up', () => {
     });
   });
 
-  it('warns that one eye limits the result', async () => {
+  test('warns that one eye limits the result', async () => {
     const { photoQualityWarnings } = await requireAnalysis(await createOneEyeImage());
 
     expect(photoQualityWarnings).toContain('one-eye');
   });
 
-  it.each(['right', 'left'] as const)(
+  test.each(['right', 'left'] as const)(
     'takes %s as the side of one eye when told so',
     async (side) => {
       const { eyes } = await requireAnalysis(await createOneEyeImage(), side);
@@ -135,7 +154,7 @@ describe('a close-up', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['right', false],
     ['left', true],
   ])('recognises a %s eye without being told its side', async (side, isMirrored) => {
@@ -148,7 +167,7 @@ describe('a close-up', () => {
     expect(eyes.map((eye) => eye.side)).toEqual([side]);
   });
 
-  it('finds an eye that is turned sideways', async () => {
+  test('finds an eye that is turned sideways', async () => {
     const image = await sharp(await createOneEyeImage())
       .rotate(90)
       .toBuffer();
@@ -166,11 +185,23 @@ describe('a photo without an open eye', () => {
     return editPortrait((image) => image.composite([{ input }]));
   }
 
-  it.each([
+  /** Paints skin and a downward lash line over each eye. */
+  function createClosedEyesImage(): Promise<Buffer> {
+    const lids = Object.values(PUPILS).map(
+      ({ x, y }) => `<g transform="translate(${x} ${y}) rotate(-7)">
+        <ellipse rx="85" ry="42" fill="#b9836c"/>
+        <path d="M-65 5Q0 38 65 5" fill="none" stroke="#2a1a16" stroke-width="9"/></g>`,
+    );
+    const input = Buffer.from(`<svg width="900" height="1200">${lids.join('')}</svg>`);
+    return editPortrait((image) => image.composite([{ input }]));
+  }
+
+  test.each([
     ['a plain wall', () => createWallImage()],
     ['a brick wall', createTexturedWallImage],
     ['a single pixel', () => createWallImage(1, 1)],
     ['a mouth', createMouthImage],
+    ['a face with closed eyes', createClosedEyesImage],
     ['a face with dark glasses', createCoveredEyesImage],
   ])('rejects %s', async (_name, createImage) => {
     expect(await analyzePhoto(networks, await createImage())).toBeNull();
@@ -178,7 +209,7 @@ describe('a photo without an open eye', () => {
 });
 
 describe('photo warnings', () => {
-  it.each([
+  test.each([
     ['dark', (image: Sharp) => image.linear(0.25)],
     ['blur', (image: Sharp) => image.blur(6)],
     ['small', (image: Sharp) => image.resize(230)],

@@ -15,9 +15,9 @@ export async function readPhotoFeatures(
   eyeSide?: EyeSide,
 ): Promise<PhotoFeatures | null> {
   const photo = await decodePhoto(source);
-  const found = await findEyes(networks, photo);
-  if (!found) return null;
-  return measurePhotoFeatures(photo, resolveEyeSide(photo, found, traitModels.direction, eyeSide));
+  const result = await findEyes(networks, photo);
+  if (!result) return null;
+  return measurePhotoFeatures(photo, resolveEyeSide(photo, result, traitModels.direction, eyeSide));
 }
 
 export async function analyzePhoto(

@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { createPortraitImage } from '../../../test/images';
 import { createEyeAnalyzerPool } from './eyeAnalyzerPool';
 
@@ -13,7 +13,7 @@ afterAll(async () => {
   await rm(directory, { recursive: true });
 });
 
-it('analyses the next photo after a file that cannot be decoded', async () => {
+test('analyses the next photo after a file that cannot be decoded', async () => {
   const textPath = path.join(directory, 'text.jpg');
   const portraitPath = path.join(directory, 'portrait.jpg');
   await writeFile(textPath, 'not an image');

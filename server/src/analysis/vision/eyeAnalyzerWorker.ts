@@ -12,6 +12,9 @@ export interface AnalysisTask {
 sharp.cache(false);
 const networks = await loadNetworks();
 
+/** A task that resolves once this module has loaded. */
+export function confirmStart(): void {}
+
 export default function runAnalysisTask({ filePath, eyeSide }: AnalysisTask) {
   return analyzePhoto(networks, filePath, eyeSide);
 }

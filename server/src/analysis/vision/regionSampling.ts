@@ -1,5 +1,4 @@
-// A region is the square from -0.5 to 0.5 of a frame. These loops run for every network input, so
-// the colour channels are written out.
+// A region is the square from -0.5 to 0.5 of a frame.
 import { type Frame, getFrameSize, mapToPhoto } from './geometry';
 import type { Photo } from './photo';
 

@@ -1,5 +1,5 @@
 import type { EyeSide } from '../../../types/api.generated';
-import { createFrame } from '../geometry';
+import { createFrame, getFrameSize } from '../geometry';
 import { isInsidePhoto, type Photo } from '../photo';
 import {
   estimateEyeLandmarks,
@@ -31,12 +31,14 @@ export async function searchFace(
   networks: Networks,
   photo: Photo,
   angleRadians: number,
+  minSizePixels = 0,
 ): Promise<SearchResult | undefined> {
   const center = { x: photo.width / 2, y: photo.height / 2 };
   const view = createFrame(center, Math.max(photo.width, photo.height), angleRadians);
   const detections = await detectFaces(networks, photo, view);
-  for (const { box, probability } of detections.slice(0, MAX_DETECTION_COUNT)) {
-    const mesh = await fitFaceMesh(networks, photo, box);
+  const candidates = detections.filter(({ box }) => getFrameSize(box) >= minSizePixels);
+  for (const detection of candidates.slice(0, MAX_DETECTION_COUNT)) {
+    const mesh = await fitFaceMesh(networks, photo, detection.box);
     if (!mesh) continue;
 
     const fits = [
@@ -49,7 +51,7 @@ export async function searchFace(
     return {
       eyes: selectOpenEyes(photo, fits, isOpenEye),
       mesh: isWholeFace ? mesh : undefined,
-      faceProbability: probability,
+      detection,
     };
   }
   return undefined;

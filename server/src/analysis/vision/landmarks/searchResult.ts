@@ -1,5 +1,6 @@
 import { getMean } from '../statistics';
 import type { EyeLandmarks } from './eyeLandmarks';
+import type { FaceDetection } from './faceDetector';
 import type { FaceMesh } from './faceMesh';
 
 export interface SearchResult {
@@ -9,8 +10,8 @@ export interface SearchResult {
   swappedEye?: EyeLandmarks;
   /** Absent for a close-up. */
   mesh?: FaceMesh;
-  /** The face detector's output; absent when the eyes were found without it. */
-  faceProbability?: number;
+  /** Absent when the eyes were found without the face detector. */
+  detection?: FaceDetection;
 }
 
 export function getMeanSpread(eyes: EyeLandmarks[]): number {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { EyeSide } from '../../../types/api.generated';
 import { mapToPhoto } from '../geometry';
 import { getEyeFrame } from '../landmarks/eyeLandmarks';
@@ -89,7 +89,7 @@ function analyzeFeatures(
 }
 
 describe('proportions', () => {
-  it.each([
+  test.each([
     ['almond', {}],
     ['round', { aperture: 0.45, spacing: 1.29 }],
     ['upturned', { tiltDegrees: 7 }],
@@ -101,7 +101,7 @@ describe('proportions', () => {
     expect(analyzeFeatures(proportions).detectedEyeShape).toBe(shape);
   });
 
-  it('scores a slight upturn as a trait without making it the primary shape', () => {
+  test('scores a slight upturn as a trait without making it the primary shape', () => {
     const { median, deviation } = traitModels.norms.tiltDegrees;
     const tiltDegrees = median + 1.35 * deviation;
 
@@ -111,7 +111,7 @@ describe('proportions', () => {
     expect(detectedEyeShape).toBe('almond');
   });
 
-  it('scores 0 for a trait that the photo cannot show', () => {
+  test('scores 0 for a trait that the photo cannot show', () => {
     const { shapeScores } = analyzeFeatures({ tiltDegrees: null, spacing: null, browGap: null });
 
     expect(shapeScores).toMatchObject({
@@ -123,11 +123,11 @@ describe('proportions', () => {
     });
   });
 
-  it('takes the scale in millimetres from the iris', () => {
+  test('takes the scale in millimetres from the iris', () => {
     expect(analyzeFeatures({}).measurements.eyeWidthMm).toBe(26);
   });
 
-  it('adds back the opening that a smile takes away by raising the lower lid', () => {
+  test('adds back the opening that a smile takes away by raising the lower lid', () => {
     const smile = { face: SMILING_FACE, lowerLidGap: RAISED_LOWER_LID_GAP };
 
     const { apertureRatio } = analyzeFeatures({ aperture: 0.33 }, smile).measurements;
@@ -135,7 +135,7 @@ describe('proportions', () => {
     expect(apertureRatio).toBeGreaterThan(0.37);
   });
 
-  it('keeps the narrow opening of a relaxed face', () => {
+  test('keeps the narrow opening of a relaxed face', () => {
     const relaxed = { lowerLidGap: RAISED_LOWER_LID_GAP };
 
     const { apertureRatio } = analyzeFeatures({ aperture: 0.33 }, relaxed).measurements;
@@ -143,7 +143,7 @@ describe('proportions', () => {
     expect(apertureRatio).toBeLessThan(0.34);
   });
 
-  it('does not read the tilt of a lowered head as an upturn', () => {
+  test('does not read the tilt of a lowered head as an upturn', () => {
     const face = { ...RELAXED_FACE, pitchDegrees: RELAXED_FACE.pitchDegrees - 18 };
 
     expect(analyzeFeatures({ tiltDegrees: 5.5 }, { face }).shapeScores.upturned).toBeLessThan(0.5);
@@ -151,17 +151,17 @@ describe('proportions', () => {
 });
 
 describe('the lid', () => {
-  it('reads a line above the lashes as a crease', () => {
+  test('reads a line above the lashes as a crease', () => {
     expect(analyzeFeatures({}).measurements.lidType).toBe('crease');
   });
 
-  it('reads smooth skin above the lashes as a monolid', () => {
+  test('reads smooth skin above the lashes as a monolid', () => {
     expect(
       analyzeFeatures({}, { lidTexture: measureTexture(SMOOTH_LID) }).measurements.lidType,
     ).toBe('monolid');
   });
 
-  it('reads a fold that slopes over the outer lid as a hood', () => {
+  test('reads a fold that slopes over the outer lid as a hood', () => {
     const hoodedLid = createLid((height, x) =>
       height < 0.2 * x ? 0.7 : 0.5 * Math.exp(-height / 0.15),
     );
@@ -171,13 +171,13 @@ describe('the lid', () => {
     ).toBe('hooded');
   });
 
-  it('still finds the crease at a quarter of the light', () => {
+  test('still finds the crease at a quarter of the light', () => {
     const lidTexture = measureTexture((point) => CREASED_LID(point) / 4);
 
     expect(analyzeFeatures({}, { lidTexture }).measurements.lidType).toBe('crease');
   });
 
-  it('puts a monolid before a clear tilt', () => {
+  test('puts a monolid before a clear tilt', () => {
     const analysis = analyzeFeatures(
       { tiltDegrees: 8 },
       { lidTexture: measureTexture(SMOOTH_LID) },
@@ -186,13 +186,13 @@ describe('the lid', () => {
     expect(analysis.detectedEyeShape).toBe('monolid');
   });
 
-  it('returns no crease points for a monolid', () => {
+  test('returns no crease points for a monolid', () => {
     const { eyes } = analyzeFeatures({}, { lidTexture: measureTexture(SMOOTH_LID) });
 
     expect(eyes[0]).not.toHaveProperty('creasePoints');
   });
 
-  it('states no lid type for a very blurred photo', () => {
+  test('states no lid type for a very blurred photo', () => {
     const analysis = analyzeFeatures(
       {},
       { lidTexture: measureTexture(SMOOTH_LID), sharpness: 0.35 },
@@ -204,7 +204,7 @@ describe('the lid', () => {
     });
   });
 
-  it('traces the crease at its height', () => {
+  test('traces the crease at its height', () => {
     const middle = traceCreaseLine(sampleLidStrip(CREASED_LID, createEye('right')))[4]!;
 
     expect(middle.y - getLashLineY(middle.x)).toBeCloseTo(CREASE_HEIGHT, 2);
@@ -212,7 +212,7 @@ describe('the lid', () => {
 });
 
 describe('photo warnings', () => {
-  it.each([
+  test.each([
     ['a good photo', {}, []],
     ['a broad smile', { face: SMILING_FACE }, ['smile']],
     ['a turned head', { face: { ...RELAXED_FACE, yawDegrees: 25 } }, ['pose']],

@@ -83,7 +83,7 @@ function measureProportions({ eyes, mesh }: SearchResult, face: FaceGeometry | n
   // A turned head shortens the eye's width, which every height is divided by.
   const yawFactor = Math.cos(((face?.yawDegrees ?? 0) * Math.PI) / 180);
   const [first, second] = eyes;
-  const isPair = first && second;
+  const isPair = first !== undefined && second !== undefined;
   return {
     aperture: yawFactor * getMean(eyes.map(getAperture)),
     tiltDegrees: isPair
@@ -130,19 +130,19 @@ export function measureEye(photo: Photo, eye: EyeLandmarks) {
   };
 }
 
-export function measurePhotoFeatures(photo: Photo, found: SearchResult): PhotoFeatures {
-  const face = found.mesh ? measureFaceGeometry(found.mesh) : null;
-  const measuredEyes = found.eyes.map((eye) => measureEye(photo, eye));
+export function measurePhotoFeatures(photo: Photo, result: SearchResult): PhotoFeatures {
+  const face = result.mesh ? measureFaceGeometry(result.mesh) : null;
+  const measuredEyes = result.eyes.map((eye) => measureEye(photo, eye));
 
   return {
     eyes: measuredEyes.map(({ eye }) => eye),
-    proportions: measureProportions(found, face),
-    lowerLidGap: getMean(found.eyes.map(getLowerLidGap)),
+    proportions: measureProportions(result, face),
+    lowerLidGap: getMean(result.eyes.map(getLowerLidGap)),
     lidTexture: measuredEyes[0]!.texture.map((_, index) =>
       getMean(measuredEyes.map(({ texture }) => texture[index]!)),
     ),
     face,
-    eyeWidthPixels: getMean(found.eyes.map(getEyeWidth)),
+    eyeWidthPixels: getMean(result.eyes.map(getEyeWidth)),
     brightness: Math.max(...measuredEyes.map(({ brightness }) => brightness)),
     sharpness: Math.max(...measuredEyes.map(({ sharpness }) => sharpness)),
   };

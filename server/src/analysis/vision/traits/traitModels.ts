@@ -38,12 +38,13 @@ export interface TraitModels {
   direction: LidModel;
 }
 
-export function predictLidProbability(
-  { intercept, weights }: LidModel,
-  lidTexture: number[],
-): number {
+export function predictLidLogit({ intercept, weights }: LidModel, lidTexture: number[]): number {
   const flatWeights = TEXTURE_CHANNEL_NAMES.flatMap((channel) => weights[channel].flat());
-  return applySigmoid(intercept + getDotProduct(flatWeights, lidTexture));
+  return intercept + getDotProduct(flatWeights, lidTexture);
+}
+
+export function predictLidProbability(model: LidModel, lidTexture: number[]): number {
+  return applySigmoid(predictLidLogit(model, lidTexture));
 }
 
 function predictSmileProbability({ intercept, weights }: TraitModels['smile'], mouth: MouthShape) {
