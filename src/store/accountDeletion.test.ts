@@ -79,6 +79,16 @@ test('wipes the phone when a 401 follows a restart during the deletion', async (
   expect(await getOutcome()).toEqual(WIPED);
 });
 
+test('a repeated deletion succeeds when the first one was applied without a response', async () => {
+  const { api, device, failDeletionOffline, getOutcome } = await setUpDeviceWithLook();
+  await failDeletionOffline();
+  api.handlers['DELETE /account'] = throwUnauthorized;
+
+  await device.dispatch(deleteAccountAndCache());
+
+  expect(await getOutcome()).toEqual(WIPED);
+});
+
 test('wipes the phone on a 401 when the server has all of its work', async () => {
   const { device, receiveUnauthorized, getOutcome } = await setUpDeviceWithLook();
   await device.synchronize();

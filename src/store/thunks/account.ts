@@ -17,16 +17,19 @@ export function signOutOfAccount(options: { wipeData: boolean }): AppThunk<Promi
 
 /** Wipes the phone's data even if a concurrent request answers 401 first; see handleUnauthorized. */
 export function deleteAccountAndCache(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { api, persistence, runExclusive }) =>
+  return (dispatch, getState, { api, persistence, runExclusive }) =>
     runExclusive(async () => {
+      const isRetry = getState().session.deletionStatus === 'unconfirmed';
       dispatch(setDeletionStatus('pending'));
       // The stored status survives a restart. A full storage must not prevent the deletion.
       await Promise.allSettled([persistence.saveChanges()]);
       try {
         await deleteAccount(api);
       } catch (error) {
-        const isSessionExpired = getErrorStatus(error) === 401;
-        if (isSessionExpired) await dispatch(expireSession());
+        const isUnauthorized = getErrorStatus(error) === 401;
+        // The server applied the previous request, which also deleted the session.
+        if (isUnauthorized && isRetry) return dispatch(endSession({ wipeData: true }));
+        if (isUnauthorized) await dispatch(expireSession());
         else dispatch(setDeletionStatus('unconfirmed'));
         throw error;
       }
