@@ -11,7 +11,7 @@ import {
 } from '../../hooks/useStore';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { navigationRef } from '../../navigation/navigationRef';
-import { synchronizeRecords } from '../../store';
+import { selectHasAllRecords, synchronizeRecords } from '../../store';
 import { selectNamedAppointments, selectPreferences } from '../../store/connectionSelectors';
 import { exportAppointments, syncCalendars } from '../../store/thunks/calendarSync';
 import { loadPreferences } from '../../store/thunks/preferences';
@@ -39,6 +39,7 @@ export function BackgroundTasks() {
   const dispatch = useAppDispatch();
   const preferences = useLoadedPreferences();
   const appointments = useAppSelector(selectNamedAppointments);
+  const hasAllRecords = useAppSelector(selectHasAllRecords);
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
   const isArtist = useIsArtist();
@@ -65,8 +66,8 @@ export function BackgroundTasks() {
   }, [notifications, isSyncActive]);
 
   useEffect(() => {
-    if (isSyncActive) void dispatch(exportAppointments(calendar));
-  }, [dispatch, calendar, appointments, isSyncActive]);
+    if (isSyncActive && hasAllRecords) void dispatch(exportAppointments(calendar));
+  }, [dispatch, calendar, appointments, hasAllRecords, isSyncActive]);
 
   useEffect(() => {
     if (isSyncActive && isOnline) void dispatch(syncCalendars(calendar));

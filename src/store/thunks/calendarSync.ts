@@ -15,7 +15,7 @@ import {
 import type { DeviceCalendarService } from '../../services/device/DeviceServices';
 import { selectNamedAppointments, selectPreferences } from '../connectionSelectors';
 import type { RootState } from '../rootReducer';
-import { selectUser } from '../selectors';
+import { selectHasAllRecords, selectUser } from '../selectors';
 import { updateConnections } from '../slices/connectionsSlice';
 import type { AppThunk } from '../types';
 import { synchronizeRecords } from './sync';
@@ -62,8 +62,8 @@ function writeDeviceEvents(calendar: DeviceCalendarService): AppThunk<Promise<vo
     const isGranted = (await calendar.getPermission()) === 'granted';
     const state = getState();
     const connection = selectDeviceConnection(state);
-    // Before the first pull, every event would look like that of a deleted appointment.
-    if (!isGranted || !connection || state.sync.cursor === null) return;
+    // Until the first sync's last page, an appointment that is not pulled yet would look deleted.
+    if (!isGranted || !connection || !selectHasAllRecords(state)) return;
     const appointments = selectNamedAppointments(state);
     const idChanges = await writeAppointmentEvents(calendar, connection.ownerId, appointments);
     for (const { appointmentId, deviceEventId } of idChanges) {
