@@ -157,6 +157,16 @@ test('signing out deletes the temporary copies of photos', async () => {
   await waitFor(() => expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1));
 });
 
+test('an expired session deletes the temporary copies of photos', async () => {
+  const deleteTemporaryFiles = jest.fn(async () => {});
+  const app = await renderArtistApp({ deleteTemporaryFiles });
+  app.api.handlers['GET /sync'] = () => {
+    throw new ApiRefusal(401, 'unauthorized', 'Sign in again.');
+  };
+  await app.runBackgroundFetch();
+  await waitFor(() => expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1));
+});
+
 describe('reminders', () => {
   async function switchReminders(isOn: boolean) {
     await fireEventAsync(screen.getByLabelText('Appointment reminders'), 'valueChange', isOn);

@@ -7,8 +7,8 @@ import { selectSessionStatus } from '../../store';
 import { selectPreferences } from '../../store/connectionSelectors';
 
 /**
- * Removes clients' names from the phone's calendar, and their photos from its temporary files,
- * when the user signs out or deletes the account. An expired session keeps both.
+ * Removes clients' photos from the phone's temporary files when the session ends, and their names
+ * from its calendar. An expired session keeps the events, which other devices may share.
  */
 export function useSignOutCleanup(): void {
   const { calendar, deleteTemporaryFiles } = useDeviceServices();
@@ -19,10 +19,11 @@ export function useSignOutCleanup(): void {
   useEffect(() => {
     if (!userId) return;
     return () => {
-      if (selectSessionStatus(store.getState()) !== 'signedOut') return;
+      const status = selectSessionStatus(store.getState());
+      if (status === 'signedIn') return;
       Promise.all([
         deleteTemporaryFiles(),
-        isCalendarConnected && removeAppointmentEvents(calendar, userId),
+        status === 'signedOut' && isCalendarConnected && removeAppointmentEvents(calendar, userId),
       ]).catch(() => showToast("We couldn't remove everything from this phone.", 'danger'));
     };
   }, [calendar, deleteTemporaryFiles, isCalendarConnected, store, userId]);
