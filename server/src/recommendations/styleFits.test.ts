@@ -81,6 +81,19 @@ describe('reasons', () => {
     expect(joinSentences(fits)).not.toMatch(/\bwing|outwards|sweep/i);
   });
 
+  test('a cluster map that is described as a wing is longer at the corner than at the centre', () => {
+    fc.assert(
+      fc.property(traitsArbitrary, answersArbitrary, (traits, answers) => {
+        const flatFits = listStyleFits(traits, { ...answers, method: 'clusters' }).filter(
+          ({ zones }) => zones[4]?.lengthMm === zones[2]?.lengthMm,
+        );
+        const reasons = flatFits.flatMap((fit) => [fit.reason, ...fit.supportingReasons]);
+
+        expect(reasons.filter((reason) => /\bwing|sweep/i.test(reason))).toEqual([]);
+      }),
+    );
+  });
+
   test('a relaxed curl that fitting replaced is not warned of', () => {
     const traits = deriveTraits(createEyeAnalysis('hooded'));
 

@@ -4,7 +4,13 @@ import { type RankedStyle, rankStyles, RECOMMENDATION_COUNT } from './ranking';
 import { measureStyle } from './styleProfile';
 import type { EyeTraits } from './traits';
 import { listCautions } from './wording/cautions';
-import { type Benefit, fillTemplate, listBenefits, listDrawbacks } from './wording/explanations';
+import {
+  type Benefit,
+  fillTemplate,
+  listBenefits,
+  listDrawbacks,
+  omitFlattenedWing,
+} from './wording/explanations';
 import {
   pickSupportingReasons,
   pickUnusedReason,
@@ -31,8 +37,9 @@ export function listStyleFits(traits: EyeTraits, answers: ConsultationAnswers): 
     const design = { zones, texture: style.texture, method: answers.method ?? 'extensions' };
     const formatBenefit = ({ template }: Benefit) => fillTemplate(template, design);
     const fittedProfile = measureStyle({ ...style, zones });
-    const benefits = listBenefits(contributions, fittedProfile);
-    const drawbacks = listDrawbacks(contributions, fittedProfile);
+    const statedContributions = omitFlattenedWing(contributions, design);
+    const benefits = listBenefits(statedContributions, fittedProfile);
+    const drawbacks = listDrawbacks(statedContributions, fittedProfile);
 
     let benefit: Benefit | undefined;
     let reason = createGeneralReason(rankedStyle, traits);

@@ -1,7 +1,7 @@
 import type { LashDesign, LashMethod, Texture } from '../../types/api.generated';
 import type { Contribution } from '../scoring';
 import type { StyleProfile } from '../styleProfile';
-import { getPeakZone } from '../zoneStatistics';
+import { getMaxLengthMm, getPeakZone } from '../zoneStatistics';
 import { ANSWER_PHRASES } from './answerPhrases';
 import type { Phrases } from './phrases';
 import { TRAIT_PHRASES } from './traitPhrases';
@@ -42,6 +42,19 @@ function holdsAfterFitting(
   fittedProfile: StyleProfile,
 ): boolean {
   return fittedProfile[attribute] * Math.sign(attributeValue) >= MIN_FITTED_ATTRIBUTE_VALUE;
+}
+
+/** Omits a style's wing when tray sizes leave the outer cluster no longer than the centre one. */
+export function omitFlattenedWing(
+  contributions: Contribution[],
+  { zones, method }: Pick<LashDesign, 'zones' | 'method'>,
+): Contribution[] {
+  const innerHalfZones = zones.slice(0, Math.ceil(zones.length / 2));
+  const hasWing = getMaxLengthMm(zones.slice(-1)) > getMaxLengthMm(innerHalfZones);
+  if (method !== 'clusters' || hasWing) return contributions;
+  return contributions.filter(
+    ({ attribute, attributeValue }) => attribute !== 'outerWeight' || attributeValue < 0,
+  );
 }
 
 /** Returns the statements in the style's favour that still hold after fitting, strongest first. */
