@@ -1,4 +1,6 @@
+import { createZones } from '../../../dev/inMemoryApi/fixedCatalogue';
 import { InMemoryState } from '../../../dev/inMemoryApi/state';
+import { MAP_FIELDS } from '../../../tests/setUpDevice';
 import { listDifferences } from './recordDifferences';
 
 test('lists only the typed fields that differ', () => {
@@ -8,5 +10,18 @@ test('lists only the typed fields that differ', () => {
   expect(listDifferences(lost, current)).toEqual([
     { label: 'Allergies', lostText: 'Empty', currentText: 'Latex' },
     { label: 'Notes', lostText: 'D curl', currentText: 'C curl' },
+  ]);
+});
+
+test('lists both designs of a map whose zones differ', () => {
+  const lost = new InMemoryState().addRecord('maps', MAP_FIELDS);
+  const current = { ...lost, zones: createZones([8, 9, 12]) };
+
+  expect(listDifferences(lost, current)).toEqual([
+    {
+      label: 'Map',
+      lostText: expect.stringMatching(/, 10\sC+$/),
+      currentText: expect.stringMatching(/, 12\sC+$/),
+    },
   ]);
 });

@@ -1,5 +1,7 @@
+import type { LashMap, Zone } from '../../types/api.generated';
 import type { QueuedRecord } from '../../types/records';
 import { formatDate } from '../../utils/dateTime';
+import { describeSetType } from '../../utils/lashDesign';
 
 export interface RecordDifference {
   label: string;
@@ -24,16 +26,31 @@ function formatField(record: QueuedRecord, field: string): string {
   return field === 'patchTestDate' ? formatDate(value, 'D MMM YYYY') : value;
 }
 
-/** Lists the typed fields that restoring lostRecord would change. */
+function formatZones(zones: Zone[]): string {
+  return zones.map(({ lengthMm, curl }) => `${lengthMm}\u00a0${curl}`).join(', ');
+}
+
+function formatMapDesign(map: LashMap): string {
+  const rightEyeText = map.rightEyeZones && `right eye ${formatZones(map.rightEyeZones)}`;
+  return [describeSetType(map), formatZones(map.zones), rightEyeText].filter(Boolean).join(' · ');
+}
+
+/** Lists the typed fields, and a map's design, that restoring lostRecord would change. */
 export function listDifferences(
   lostRecord: QueuedRecord,
   currentRecord: QueuedRecord,
 ): RecordDifference[] {
-  return Object.entries(FIELD_LABELS)
-    .map(([field, label]) => ({
-      label,
-      lostText: formatField(lostRecord, field),
-      currentText: formatField(currentRecord, field),
-    }))
-    .filter(({ lostText, currentText }) => lostText !== currentText);
+  const rows = Object.entries(FIELD_LABELS).map(([field, label]) => ({
+    label,
+    lostText: formatField(lostRecord, field),
+    currentText: formatField(currentRecord, field),
+  }));
+  if ('zones' in lostRecord && 'zones' in currentRecord) {
+    rows.push({
+      label: 'Map',
+      lostText: formatMapDesign(lostRecord),
+      currentText: formatMapDesign(currentRecord),
+    });
+  }
+  return rows.filter(({ lostText, currentText }) => lostText !== currentText);
 }
