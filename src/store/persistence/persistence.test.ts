@@ -167,3 +167,20 @@ test('format version 1 is read with its records, queue, lost edits, drafts and c
   await device.synchronize();
   expect(getServerNotes()).toContain('unsent');
 });
+
+test("format version 1 is read with the app's user and catalogue", async () => {
+  const { device } = await setUpDevice();
+  const entries = {
+    formatVersion: '1',
+    user: '{"id":"u1","role":"artist"}',
+    catalogue: '{"styles":[{"id":"doll"}],"templates":[]}',
+  };
+  device.databases.set('lashline', new Map(Object.entries(entries)));
+
+  await device.restart();
+
+  expect(device.state).toMatchObject({
+    session: { status: 'signedIn', user: { id: 'u1' }, deletionStatus: 'none' },
+    catalogue: { styles: [{ id: 'doll' }] },
+  });
+});

@@ -9,6 +9,7 @@ import {
   listBusyBlocks,
   setUpServerWithGoogle,
 } from '../../../test/googleCalendar';
+import { enqueueJob } from '../../jobs/enqueue';
 import { exportGoogleEvents } from './eventSync';
 
 const START = '2027-03-01T15:00:00.000Z';
@@ -108,6 +109,24 @@ describe('writing events', () => {
 
     const starts = (await google.listEvents()).map(({ start }) => start?.dateTime);
     expect(starts).toEqual([LATER_START, START]);
+  });
+
+  test("a write that an earlier version queued under the owner's full id still runs", async () => {
+    const { studio, google, appointment } = await createExportedAppointment();
+    const ownerId = studio.user.id;
+    await server.pool.query("UPDATE appointments SET status = 'cancelled' WHERE id = $1", [
+      appointment.id,
+    ]);
+
+    await enqueueJob(
+      server.pool,
+      'write_google_event',
+      { ownerId, appointmentId: appointment.id },
+      { queueName: `google:${ownerId}` },
+    );
+    await server.waitForWrites(studio);
+
+    expect(await google.listEvents()).toEqual([]);
   });
 
   test('a rate-limited write is retried', async () => {
