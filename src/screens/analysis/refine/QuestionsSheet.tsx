@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceChip } from '../../../components/ChoiceChip';
-import { radii, spacing } from '../../../config/theme';
+import { colors, radii, spacing } from '../../../config/theme';
 import type { ConsultationAnswers } from '../../../types/api.generated';
 import type { StyleOption } from '../styles/styleOption';
 import { type AnalyzedPhoto, StyleThumbnail } from '../styles/StyleThumbnail';
@@ -79,7 +79,13 @@ export function QuestionsSheet({
 }
 
 const styles = StyleSheet.create({
-  ranking: { flexDirection: 'row', gap: spacing.sm },
+  ranking: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   rankedStyle: { flex: 1, gap: spacing.xs },
   thumbnail: { borderRadius: radii.thumbnail },
 });
