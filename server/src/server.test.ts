@@ -47,15 +47,19 @@ test('stopping the server lets a running request finish', async () => {
   const stoppingServer = await startTestServer({ eyeAnalyzer: fixedEyeAnalyzer });
   const { api } = await stoppingServer.signUp();
   const lockHolder = await stoppingServer.pool.connect();
-  await lockHolder.query('BEGIN; LOCK TABLE users');
-  const responsePromise = api.get('/account').then(({ status }) => status);
-  const countWaitingQueries = async () =>
+  // A row lock blocks only this request, so a blocked query shows that the request is running.
+  await lockHolder.query('BEGIN; SELECT FROM users FOR NO KEY UPDATE');
+  const responsePromise = api
+    .patch('/account')
+    .send({ role: 'diy' })
+    .then(({ status }) => status);
+  const countBlockedQueries = async () =>
     (
       await lockHolder.query(
-        "SELECT FROM pg_locks WHERE relation = 'users'::regclass AND NOT granted",
+        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
       )
     ).rowCount;
-  await expect.poll(countWaitingQueries).toBe(1);
+  await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(1);
 
   const stopPromise = stoppingServer.stop();
   await lockHolder.query('COMMIT');
