@@ -38,7 +38,16 @@ export async function createDatabaseIfMissing(databaseUrl: string, templateName 
   );
 }
 
+/** WITH (FORCE) fails on an autovacuum worker unless the role is a superuser; a plain DROP ends it. */
 export async function dropDatabase(databaseUrl: string) {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await runMaintenanceStatement(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  const name = getDatabaseName(databaseUrl);
+  await runMaintenanceStatement(
+    databaseUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
+  );
+  await runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`,
+  );
 }
